@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+const MAX_AMOUNT_CENTS = 100_000_000;
+
+export const amountCentsSchema = z
+  .int('Enter an amount')
+  .positive('Enter an amount above $0')
+  .max(MAX_AMOUNT_CENTS, 'Enter at most $1,000,000');
+
+const CURRENCY_MARKER = /^(?:USD\s?)?\$?|(?:\$|USD)$/gi;
+const US_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d{0,2}))?$/;
+
+/** Returns null for text that is not one unambiguous US amount, such as `1.850` or `18,50`. */
+export function parseAmountCents(text: string): number | null {
+  const amountText = text.trim().replace(CURRENCY_MARKER, '').trim();
+  const [, dollars = '', cents = ''] = US_AMOUNT.exec(amountText) ?? [];
+  if (dollars === '' && cents === '') return null;
+  return Number(dollars.replaceAll(',', '')) * 100 + Number(cents.padEnd(2, '0'));
+}
+
+/** An amount as a user types it, converted to cents. */
+export const amountTextSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter an amount')
+  .transform(parseAmountCents)
+  .pipe(z.number('Enter dollars and cents, like 1,850.00'))
+  .pipe(amountCentsSchema);
+
+const usdFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
+export function formatCents(amountCents: number): string {
+  return usdFormat.format(amountCents / 100);
+}

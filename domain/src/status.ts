@@ -1,0 +1,39 @@
+export const LOAD_STATUSES = [
+  'new',
+  'dispatched',
+  'in_transit',
+  'delivered',
+  'paid',
+  'cancelled',
+] as const;
+export type LoadStatus = (typeof LOAD_STATUSES)[number];
+
+/** In the order that a load passes through them. */
+export const SUB_STATUSES = [
+  'none',
+  'en_route',
+  'at_pickup',
+  'loaded',
+  'at_delivery',
+  'delivered',
+] as const;
+export type SubStatus = (typeof SUB_STATUSES)[number];
+
+/** The sub-statuses that GPS or a manual button can set. */
+export const STOP_SUB_STATUSES = ['at_pickup', 'loaded', 'at_delivery'] as const;
+export type StopSubStatus = (typeof STOP_SUB_STATUSES)[number];
+
+export const EVENT_SOURCES = ['gps', 'manual', 'system'] as const;
+export type EventSource = (typeof EVENT_SOURCES)[number];
+
+export interface StatusEvent {
+  loadId: string;
+  from: LoadStatus | SubStatus;
+  to: LoadStatus | SubStatus;
+  source: EventSource;
+  at: string;
+}
+
+export function hasReachedSubStatus(current: SubStatus, target: SubStatus): boolean {
+  return SUB_STATUSES.indexOf(current) >= SUB_STATUSES.indexOf(target);
+}
