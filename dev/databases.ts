@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+
+import pg from 'pg';
+
+import { devSettings } from './settings';
+
+export class DatabaseSetupError extends Error {}
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Creates the database that `databaseUrl` names, unless it exists. */
+export async function ensureDatabase(databaseUrl: string): Promise<void> {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const existing = await runServerQuery(
+    databaseUrl,
+    `select from pg_database where datname = ${pg.escapeLiteral(name)}`,
+  );
+  if (existing.rowCount === 0) {
+    await runServerQuery(databaseUrl, `create database ${pg.escapeIdentifier(name)}`);
+  }
+}
+
+/** Creates an empty database on the server that DATABASE_URL names. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const name = `dockmile_scratch_${randomBytes(6).toString('hex')}`;
+  const url = replaceDatabaseName(devSettings.DATABASE_URL, name);
+  await ensureDatabase(url);
+  return {
+    url,
+    async drop() {
+      await runServerQuery(url, `drop database ${name} with (force)`);
+    },
+  };
+}
+
+async function runServerQuery(databaseUrl: string, statement: string): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    return await client.query(statement);
+  } catch (error) {
+    throw new DatabaseSetupError(describeFailure(new URL(databaseUrl), error), { cause: error });
+  } finally {
+    await client.end();
+  }
+}
+
+function describeFailure({ host, username }: URL, error: unknown): string {
+  const problem =
+    error instanceof pg.DatabaseError
+      ? `PostgreSQL at ${host} refused the user "${username}": ${error.message}.`
+      : `PostgreSQL is not reachable at ${host}.`;
+  return [
+    problem,
+    'Start PostgreSQL and create the development user, with the password "dockmile":',
+    '',
+    '  sudo -u postgres createuser --createdb --pwprompt dockmile',
+    '',
+    'Or set DATABASE_URL to a server and a user that can create databases.',
+  ].join('\n');
+}
+
+function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}

@@ -1,0 +1,35 @@
+import { requestCodeSchema, verifyCodeSchema } from '@dockmile/domain/session';
+import { getConnInfo } from '@hono/node-server/conninfo';
+import { zValidator } from '@hono/zod-validator';
+import { Hono } from 'hono';
+
+import type { AppEnvironment } from '../http/context';
+import { rejectInvalid } from '../http/validation';
+import { requireSession } from './middleware';
+import { consumeOneTimeCode, sendOneTimeCode } from './oneTimeCodes';
+import { enforceRateLimit } from './rateLimits';
+import { createSession, deleteSession } from './sessions';
+
+export const authRoutes = new Hono<AppEnvironment>()
+  .post('/auth/code', zValidator('json', requestCodeSchema, rejectInvalid), async (context) => {
+    const { dependencies } = context.var;
+    const { email } = context.req.valid('json');
+    const { perEmail, perClientAddress } = dependencies.settings.codeRequestLimits;
+    const clientAddress = getConnInfo(context).remote.address;
+    await enforceRateLimit(dependencies, `code-address:${clientAddress}`, perClientAddress);
+    await enforceRateLimit(dependencies, `code-email:${email}`, perEmail);
+    await sendOneTimeCode(dependencies, email, 'sign_in');
+    return context.body(null, 204);
+  })
+  .post('/auth/verify', zValidator('json', verifyCodeSchema, rejectInvalid), async (context) => {
+    const { dependencies } = context.var;
+    const { email, code } = context.req.valid('json');
+    await consumeOneTimeCode(dependencies, email, 'sign_in', code);
+    const token = await createSession(dependencies.database, email, dependencies.getCurrentTime());
+    return context.json({ token });
+  })
+  .get('/auth/session', requireSession, (context) => context.json(context.var.session))
+  .delete('/auth/session', requireSession, async (context) => {
+    await deleteSession(context.var.dependencies.database, context.var.sessionToken);
+    return context.body(null, 204);
+  });

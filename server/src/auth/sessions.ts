@@ -1,0 +1,60 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import type { Session } from '@dockmile/domain/session';
+import { calculateElapsedMs, DAY_MS, HOUR_MS } from '@dockmile/domain/time';
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../db/database';
+import { companies, users } from '../db/schema/accounts';
+import { sessions } from '../db/schema/auth';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+// Updating lastUsedAt on every request would turn each read into a write.
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(
+  database: Database,
+  email: string,
+  now: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database.insert(sessions).values({ tokenHash: hashToken(token), email, lastUsedAt: now });
+  return token;
+}
+
+export async function findSession(
+  database: Database,
+  token: string,
+  now: string,
+): Promise<Session | null> {
+  const isThisSession = eq(sessions.tokenHash, hashToken(token));
+  const [row] = await database
+    .select({
+      email: sessions.email,
+      lastUsedAt: sessions.lastUsedAt,
+      user: users,
+      company: companies,
+    })
+    .from(sessions)
+    .leftJoin(users, and(eq(users.email, sessions.email), users.active))
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .where(isThisSession);
+  if (!row) return null;
+
+  const { lastUsedAt, ...session } = row;
+  const idleMs = calculateElapsedMs(lastUsedAt, now);
+  if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
+  if (idleMs >= LAST_USED_RESOLUTION_MS) {
+    await database.update(sessions).set({ lastUsedAt: now }).where(isThisSession);
+  }
+  return session;
+}
+
+export async function deleteSession(database: Database, token: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}

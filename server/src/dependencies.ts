@@ -1,0 +1,25 @@
+import type { Logger } from 'pino';
+
+import type { Database } from './db/database';
+import type { MediaStore } from './documents/mediaStore';
+import type { Extractor } from './extraction/extractor';
+import type { Mailer } from './mail/mailer';
+
+export interface Settings {
+  /** The origin of upload and tracking URLs, without a trailing slash. */
+  publicUrl: string;
+  upgradeRequestEmail: string;
+  /** The number of one-time codes that can be requested in each rate-limit window. */
+  codeRequestLimits: { perEmail: number; perClientAddress: number };
+}
+
+export interface Dependencies {
+  database: Database;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  extractor: Extractor;
+  logger: Logger;
+  settings: Settings;
+  /** Returns an ISO 8601 timestamp in UTC. */
+  getCurrentTime: () => string;
+}

@@ -1,0 +1,80 @@
+import type { Load, LoadChange } from '@dockmile/domain/load';
+import type { SetSubStatusInput } from '@dockmile/domain/loadInput';
+import { applyManualSubStatus } from '@dockmile/domain/subStatus';
+import { applyTransition } from '@dockmile/domain/transitions';
+
+import type { Transaction } from '../db/database';
+import { type Actor, resolveActionTime } from '../http/context';
+import { HttpError } from '../http/errors';
+import { lockLoad, saveLoadChange, type StoredLoad } from './loadStore';
+import { getLoad } from './readLoads';
+
+/** Locks the load, saves the change that `getChange` derives from it, and returns the result. */
+export async function changeLoad(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  getChange: (load: StoredLoad) => LoadChange<StoredLoad>,
+): Promise<Load> {
+  const load = await lockLoad(transaction, actor, loadId);
+  await saveLoadChange(transaction, load, getChange(load), actor.now);
+  return getLoad(transaction, actor, loadId);
+}
+
+export function acceptLoad(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  occurredAt?: string,
+): Promise<Load> {
+  return changeLoad(transaction, actor, loadId, (load) => {
+    assertAssignedDriver(actor, load);
+    return applyTransition(load, { type: 'accept' }, resolveActionTime(actor, occurredAt));
+  });
+}
+
+export function cancelLoad(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  occurredAt?: string,
+): Promise<Load> {
+  return changeLoad(transaction, actor, loadId, (load) =>
+    applyTransition(load, { type: 'cancel' }, resolveActionTime(actor, occurredAt)),
+  );
+}
+
+export function setSubStatus(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  input: SetSubStatusInput,
+): Promise<Load> {
+  return changeLoad(transaction, actor, loadId, (load) => {
+    // Only the assigned driver's position says where the dock is.
+    const position = load.driverId === actor.user.id ? input.position : undefined;
+    const occurredAt = resolveActionTime(actor, input.occurredAt);
+    return applyManualSubStatus(load, { ...input, position }, occurredAt);
+  });
+}
+
+export function setLocationStatus(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  isLocationOff: boolean,
+): Promise<Load> {
+  return changeLoad(transaction, actor, loadId, (load) => {
+    assertAssignedDriver(actor, load);
+    return { load: { ...load, isLocationOff }, statusEvents: [] };
+  });
+}
+
+function assertAssignedDriver(actor: Actor, load: StoredLoad): void {
+  if (load.driverId === actor.user.id) return;
+  throw new HttpError(
+    403,
+    'not_assigned_driver',
+    `Action requires the assigned driver: loadId=${load.id}, userId=${actor.user.id}`,
+  );
+}

@@ -1,0 +1,94 @@
+import { RuleViolationError } from '@dockmile/domain/errors';
+import type { Load } from '@dockmile/domain/load';
+import {
+  type CreateLoadInput,
+  hasOrderedStopDates,
+  STOP_DATE_ORDER_ISSUE,
+  type UpdateLoadInput,
+} from '@dockmile/domain/loadInput';
+import { STOP_KINDS } from '@dockmile/domain/stop';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../db/database';
+import { documents } from '../db/schema/documents';
+import { loads } from '../db/schema/loads';
+import { STOP_SEQUENCE_NUMBERS, stops } from '../db/schema/stops';
+import type { Actor } from '../http/context';
+import { createValidationError } from '../http/errors';
+import { resolveStop } from '../stops/resolveStop';
+import { lockLoad, saveLoadChange } from './loadStore';
+import { getLoad } from './readLoads';
+
+/** Repeating an `id` returns the existing load unchanged. */
+export async function createLoad(
+  transaction: Transaction,
+  actor: Actor,
+  input: CreateLoadInput,
+): Promise<Load> {
+  const { pickup, delivery, ...loadFields } = input;
+  const insertion = await transaction
+    .insert(loads)
+    .values({
+      ...loadFields,
+      companyId: actor.company.id,
+      createdAt: actor.now,
+      updatedAt: actor.now,
+    })
+    .onConflictDoNothing();
+  if (insertion.rowCount === 1) {
+    await transaction.insert(stops).values(
+      STOP_KINDS.map((stopKind) => ({
+        ...resolveStop(actor, input[stopKind]),
+        loadId: input.id,
+        sequenceNumber: STOP_SEQUENCE_NUMBERS[stopKind],
+      })),
+    );
+  }
+  return getLoad(transaction, actor, input.id);
+}
+
+export async function updateLoad(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  { pickup, delivery, ...loadFields }: UpdateLoadInput,
+): Promise<Load> {
+  const lockedLoad = await lockLoad(transaction, actor, loadId);
+  const load = {
+    ...lockedLoad,
+    ...loadFields,
+    pickup: { ...lockedLoad.pickup, ...(pickup && resolveStop(actor, pickup)) },
+    delivery: { ...lockedLoad.delivery, ...(delivery && resolveStop(actor, delivery)) },
+  };
+  if (!hasOrderedStopDates(load)) {
+    const { path, message } = STOP_DATE_ORDER_ISSUE;
+    throw createValidationError({ [path.join('.')]: message });
+  }
+  await saveLoadChange(transaction, lockedLoad, { load, statusEvents: [] }, actor.now);
+  return getLoad(transaction, actor, loadId);
+}
+
+/** Returns the storage keys of the load's files, to be deleted after the transaction commits. */
+export async function deleteLoad(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+): Promise<string[]> {
+  const { status } = await lockLoad(transaction, actor, loadId);
+  if (status !== 'new') {
+    throw new RuleViolationError(
+      'load_not_deletable',
+      `Only a new load can be deleted: loadId=${loadId}, status=${status}`,
+    );
+  }
+  const loadDocuments = await transaction
+    .select()
+    .from(documents)
+    .where(eq(documents.loadId, loadId));
+  // An unassigned load is new again, but can hold its former driver's POD.
+  if (loadDocuments.some((document) => document.type === 'pod')) {
+    throw new RuleViolationError('load_has_pod', `Load has a POD: loadId=${loadId}`);
+  }
+  await transaction.delete(loads).where(eq(loads.id, loadId));
+  return loadDocuments.map((document) => document.storageKey);
+}

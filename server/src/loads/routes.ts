@@ -1,0 +1,63 @@
+import { createLoadSchema, listLoadsSchema, updateLoadSchema } from '@dockmile/domain/loadInput';
+import { zValidator } from '@hono/zod-validator';
+import { Hono } from 'hono';
+
+import { requireAdmin, requireMember } from '../auth/middleware';
+import type { AppEnvironment } from '../http/context';
+import { runIdempotentWrite } from '../http/idempotency';
+import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { createLoad, deleteLoad, updateLoad } from './editLoads';
+import { listLoads } from './listLoads';
+import { listMyLoads } from './listMyLoads';
+import { getLoad } from './readLoads';
+
+export const loadRoutes = new Hono<AppEnvironment>()
+  .get(
+    '/loads',
+    requireMember,
+    zValidator('query', listLoadsSchema, rejectInvalid),
+    async (context) => {
+      const { dependencies, actor } = context.var;
+      return context.json(
+        await listLoads(dependencies.database, actor, context.req.valid('query')),
+      );
+    },
+  )
+  .get('/my-loads', requireMember, async (context) => {
+    const { dependencies, actor } = context.var;
+    return context.json({ loads: await listMyLoads(dependencies.database, actor) });
+  })
+  .post(
+    '/loads',
+    requireAdmin,
+    zValidator('json', createLoadSchema, rejectInvalid),
+    async (context) => {
+      const load = await runIdempotentWrite(context, (transaction, actor) =>
+        createLoad(transaction, actor, context.req.valid('json')),
+      );
+      return context.json(load, 201);
+    },
+  )
+  .get('/loads/:id', requireMember, validateIdParameter, async (context) => {
+    const { dependencies, actor } = context.var;
+    return context.json(await getLoad(dependencies.database, actor, context.req.valid('param').id));
+  })
+  .patch(
+    '/loads/:id',
+    requireAdmin,
+    validateIdParameter,
+    zValidator('json', updateLoadSchema, rejectInvalid),
+    async (context) => {
+      const load = await runIdempotentWrite(context, (transaction, actor) =>
+        updateLoad(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
+      );
+      return context.json(load);
+    },
+  )
+  .delete('/loads/:id', requireAdmin, validateIdParameter, async (context) => {
+    const storageKeys = await runIdempotentWrite(context, (transaction, actor) =>
+      deleteLoad(transaction, actor, context.req.valid('param').id),
+    );
+    await context.var.dependencies.mediaStore.deleteFiles(storageKeys);
+    return context.body(null, 204);
+  });

@@ -1,0 +1,73 @@
+import { randomInt } from 'node:crypto';
+
+import type { Company } from '@dockmile/domain/company';
+import { type Invite, INVITE_CODE_LENGTH, type RedeemInviteInput } from '@dockmile/domain/invite';
+import { DAY_MS, shiftTimestamp } from '@dockmile/domain/time';
+import type { Role, User } from '@dockmile/domain/user';
+import { and, eq } from 'drizzle-orm';
+
+import { lockCompany } from '../companies/lockCompany';
+import { getSingleRow, type Transaction } from '../db/database';
+import { invites } from '../db/schema/accounts';
+import type { Dependencies } from '../dependencies';
+import type { Actor } from '../http/context';
+import { HttpError } from '../http/errors';
+import { insertMember } from './insertMember';
+import { assertWithinPlanLimit, isOpenInvite } from './seats';
+
+// Omits the look-alike characters 0, O, 1, I and L.
+const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
+
+export async function createInvite(
+  transaction: Transaction,
+  actor: Actor,
+  role: Role,
+): Promise<Invite> {
+  const company = await lockCompany(transaction, actor.company.id);
+  const rows = await transaction
+    .insert(invites)
+    .values({
+      code: generateInviteCode(),
+      companyId: company.id,
+      role,
+      expiresAt: shiftTimestamp(actor.now, INVITE_LIFETIME_MS),
+    })
+    .returning();
+  await assertWithinPlanLimit(transaction, company, actor.now);
+  return getSingleRow(rows);
+}
+
+export function redeemInvite(
+  { database, getCurrentTime }: Dependencies,
+  email: string,
+  { code, name }: RedeemInviteInput,
+): Promise<{ user: User; company: Company }> {
+  const now = getCurrentTime();
+  return database.transaction(async (transaction) => {
+    const { companyId } = await getOpenInvite(transaction, code, now);
+    const company = await lockCompany(transaction, companyId);
+    // A concurrent redemption may have used the invite before the lock was granted.
+    const { role } = await getOpenInvite(transaction, code, now);
+    const hasDriverRole = role === 'driver';
+    const user = await insertMember(transaction, { companyId, role, hasDriverRole, name, email });
+    await transaction.update(invites).set({ usedBy: user.id }).where(eq(invites.code, code));
+    await assertWithinPlanLimit(transaction, company, now);
+    return { user, company };
+  });
+}
+
+async function getOpenInvite(transaction: Transaction, code: string, now: string): Promise<Invite> {
+  const [invite] = await transaction
+    .select()
+    .from(invites)
+    .where(and(eq(invites.code, code), isOpenInvite(now)));
+  if (!invite) throw new HttpError(404, 'invalid_invite', 'The invite is unknown, used or expired');
+  return invite;
+}
+
+function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
+  ).join('');
+}
