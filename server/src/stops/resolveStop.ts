@@ -10,14 +10,15 @@ import { find as findTimeZones } from 'geo-tz';
 
 import type { Actor } from '../http/context';
 import { convertLocalTime } from '../timeZones';
+import { parseAddress } from './parseAddress';
 import type { StoredStop } from './stopRows';
-import { findLocality, type Locality } from './zipTable';
+import { formatCityState, type Locality } from './zipTable';
 
 export type ResolvedStop = Omit<StoredStop, keyof StopTimes>;
 
 /** Derives a stop's location, time zone and appointment window from what the user entered. */
 export function resolveStop(actor: Actor, input: StopInput): ResolvedStop {
-  const locality = findLocality(input.address);
+  const { locality } = parseAddress(input.address);
   const location = locateStop(input, locality);
   const coordinates = getCoordinates(location);
   const timeZone =
@@ -27,7 +28,7 @@ export function resolveStop(actor: Actor, input: StopInput): ResolvedStop {
   return {
     address: input.address,
     facilityName: input.facilityName ?? null,
-    cityState: locality?.cityState ?? null,
+    cityState: locality && formatCityState(locality),
     localDate: input.localDate ?? null,
     localStartTime: input.localStartTime ?? null,
     localEndTime: input.localEndTime ?? null,
