@@ -4,18 +4,15 @@ import type { User } from '@dockmile/domain/user';
 import { getSingleRow } from '../db/database';
 import { companies } from '../db/schema/accounts';
 import type { Dependencies } from '../dependencies';
-import { createValidationError } from '../http/errors';
 import { insertMember } from '../team/insertMember';
-import { isTimeZone } from '../timeZones';
+import { assertTimeZone } from './assertTimeZone';
 
 export async function createCompany(
   { database, getCurrentTime }: Dependencies,
   email: string,
   { ownerName, hasDriverRole, ...companyFields }: CreateCompanyInput,
 ): Promise<{ user: User; company: Company }> {
-  if (!isTimeZone(companyFields.timeZone)) {
-    throw createValidationError({ timeZone: 'Choose a time zone' });
-  }
+  assertTimeZone(companyFields.timeZone);
   return database.transaction(async (transaction) => {
     const company = getSingleRow(
       await transaction
