@@ -10,6 +10,7 @@ import { pino } from 'pino';
 
 import type { ServerAddresses } from './apiClient';
 import { allowLoopbackOrigins, startControlServer } from './controlServer';
+import { fakePurchaseVerifier } from './fakes/purchaseVerifier';
 import { startInbox } from './inbox';
 
 export interface DevServerOptions {
@@ -49,6 +50,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer(inbox.smtpUrl, 'Dockmile <no-reply@dockmile.test>'),
     mediaStore: createDirectoryMediaStore(options.mediaDirectory),
     extractor: options.dependencies?.extractor ?? createDocumentExtractor(),
+    purchaseVerifier: fakePurchaseVerifier,
     getCurrentTime: () => new Date().toISOString(),
     ...options.dependencies,
     settings: {

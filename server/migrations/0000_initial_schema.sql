@@ -37,6 +37,16 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_length" CHECK (length("invites"."code") = 8)
 );
 --> statement-breakpoint
+CREATE TABLE "pending_media_deletions" (
+	"company_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "upgrade_requests" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"plan" "plan" NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -221,6 +231,7 @@ CREATE TABLE "stops" (
 --> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upgrade_requests" ADD CONSTRAINT "upgrade_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_load_id_loads_id_fk" FOREIGN KEY ("load_id") REFERENCES "public"."loads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,4 +260,5 @@ CREATE INDEX "loads_board_index" ON "loads" USING btree ("company_id","status","
 CREATE INDEX "loads_driver_index" ON "loads" USING btree ("driver_id","status");--> statement-breakpoint
 CREATE INDEX "loads_delivered_at_index" ON "loads" USING btree ("company_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "loads_paid_at_index" ON "loads" USING btree ("company_id","paid_at");--> statement-breakpoint
-CREATE INDEX "status_events_load_index" ON "status_events" USING btree ("load_id","id");
+CREATE INDEX "status_events_load_index" ON "status_events" USING btree ("load_id","id");--> statement-breakpoint
+CREATE INDEX "positions_driver_index" ON "positions" USING btree ("driver_id");

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { Database } from './db/database';
 import type { MediaStore } from './documents/mediaStore';
 import type { Extractor } from './extraction/extractor';
@@ -18,6 +19,7 @@ export interface Dependencies {
   mailer: Mailer;
   mediaStore: MediaStore;
   extractor: Extractor;
+  purchaseVerifier: PurchaseVerifier;
   logger: Logger;
   settings: Settings;
   /** Returns an ISO 8601 timestamp in UTC. */

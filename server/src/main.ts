@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 
 import { createApp } from './app';
+import { rejectingPurchaseVerifier } from './billing/purchaseVerifier';
 import { applyMigrations, openDatabase } from './db/database';
 import { createDirectoryMediaStore } from './documents/mediaStore';
 import { readEnvironment } from './environment';
@@ -19,6 +20,7 @@ const app = createApp({
   mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
   mediaStore: createDirectoryMediaStore(environment.MEDIA_DIRECTORY),
   extractor: createDocumentExtractor(),
+  purchaseVerifier: rejectingPurchaseVerifier,
   getCurrentTime: () => new Date().toISOString(),
   settings: {
     publicUrl: environment.PUBLIC_URL,

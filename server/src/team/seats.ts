@@ -1,6 +1,6 @@
 import type { Company } from '@dockmile/domain/company';
 import { RuleViolationError } from '@dockmile/domain/errors';
-import { DRIVER_LIMIT_BY_PLAN } from '@dockmile/domain/plan';
+import { DRIVER_LIMIT_BY_PLAN, type SeatUsage } from '@dockmile/domain/plan';
 import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../db/database';
@@ -11,20 +11,20 @@ export function isOpenInvite(now: string): SQL | undefined {
 }
 
 /** A seat is used by an active user who drives, or by an open driver invite. */
-async function countUsedSeats(
+export async function getSeatUsage(
   executor: QueryExecutor,
-  companyId: string,
+  company: Company,
   now: string,
-): Promise<number> {
+): Promise<SeatUsage> {
   const driverCount = await executor.$count(
     users,
-    and(eq(users.companyId, companyId), users.active, users.hasDriverRole),
+    and(eq(users.companyId, company.id), users.active, users.hasDriverRole),
   );
   const inviteCount = await executor.$count(
     invites,
-    and(eq(invites.companyId, companyId), eq(invites.role, 'driver'), isOpenInvite(now)),
+    and(eq(invites.companyId, company.id), eq(invites.role, 'driver'), isOpenInvite(now)),
   );
-  return driverCount + inviteCount;
+  return { usedCount: driverCount + inviteCount, limit: DRIVER_LIMIT_BY_PLAN[company.plan] };
 }
 
 /** Call after a write that takes a seat, with the company locked. Throwing rolls the write back. */
@@ -33,11 +33,11 @@ export async function assertWithinPlanLimit(
   lockedCompany: Company,
   now: string,
 ): Promise<void> {
-  const driverLimit = DRIVER_LIMIT_BY_PLAN[lockedCompany.plan];
-  if ((await countUsedSeats(transaction, lockedCompany.id, now)) > driverLimit) {
+  const { usedCount, limit } = await getSeatUsage(transaction, lockedCompany, now);
+  if (usedCount > limit) {
     throw new RuleViolationError(
       'plan_limit_reached',
-      `Plan limit reached: plan=${lockedCompany.plan}, driverLimit=${driverLimit}`,
+      `Plan limit reached: plan=${lockedCompany.plan}, driverLimit=${limit}`,
     );
   }
 }

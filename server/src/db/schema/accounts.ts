@@ -87,3 +87,16 @@ export const invites = pgTable(
     check('invites_code_length', sql`length(${table.code}) = 8`),
   ],
 );
+
+export const upgradeRequests = pgTable('upgrade_requests', {
+  companyId: uuid()
+    .primaryKey()
+    .references(() => companies.id, { onDelete: 'cascade' }),
+  plan: planEnum().notNull(),
+  requestedAt: isoTimestamp().notNull(),
+});
+
+/** A deleted company whose files are still in the media store. */
+export const pendingMediaDeletions = pgTable('pending_media_deletions', {
+  companyId: uuid().primaryKey(),
+});

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, doublePrecision, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { check, doublePrecision, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 import { isoTimestamp } from '../columns';
 import { users } from './accounts';
@@ -23,6 +23,7 @@ export const positions = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.loadId, table.driverId, table.recordedAt] }),
+    index('positions_driver_index').on(table.driverId),
     check('positions_coordinate_range', sql`abs(${table.lat}) <= 90 and abs(${table.lng}) <= 180`),
   ],
 );
