@@ -7,6 +7,12 @@ export const amountCentsSchema = z
   .positive('Enter an amount above $0')
   .max(MAX_AMOUNT_CENTS, 'Enter at most $1,000,000');
 
+/** A negative amount is a credit, such as an advance or a discount. */
+export const signedAmountCentsSchema = z
+  .int('Enter an amount')
+  .refine((amountCents) => amountCents !== 0, 'Enter an amount other than $0')
+  .refine((amountCents) => Math.abs(amountCents) <= MAX_AMOUNT_CENTS, 'Enter at most $1,000,000');
+
 const CURRENCY_MARKER = /^(?:USD\s?)?\$?|(?:\$|USD)$/gi;
 const US_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d{0,2}))?$/;
 
