@@ -117,8 +117,10 @@ CREATE TABLE "invoices" (
 	"due_at" date NOT NULL,
 	"line_items" jsonb NOT NULL,
 	"total_cents" bigint NOT NULL,
+	"snapshot" jsonb NOT NULL,
 	"sent_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invoices_company_number_unique" UNIQUE("company_id","number"),
 	CONSTRAINT "invoices_total_positive" CHECK ("invoices"."total_cents" > 0),
 	CONSTRAINT "invoices_due_not_before_issue" CHECK ("invoices"."due_at" >= "invoices"."issued_at")
@@ -255,6 +257,7 @@ CREATE INDEX "documents_load_index" ON "documents" USING btree ("load_id");--> s
 CREATE INDEX "documents_invoice_index" ON "documents" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_current_per_load_unique" ON "invoices" USING btree ("load_id") WHERE "invoices"."voided_at" is null;--> statement-breakpoint
+CREATE INDEX "invoices_load_index" ON "invoices" USING btree ("load_id");--> statement-breakpoint
 CREATE INDEX "load_assignments_load_index" ON "load_assignments" USING btree ("load_id","driver_id");--> statement-breakpoint
 CREATE INDEX "loads_board_index" ON "loads" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "loads_driver_index" ON "loads" USING btree ("driver_id","status");--> statement-breakpoint

@@ -1,5 +1,69 @@
+import { createInvoiceSchema } from '@dockmile/domain/invoice';
+import { timedActionSchema } from '@dockmile/domain/loadInput';
+import { zValidator } from '@hono/zod-validator';
+import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';
 
+import { requireAdmin } from '../auth/middleware';
+import { invoices } from '../db/schema/invoices';
 import type { AppEnvironment } from '../http/context';
+import { runIdempotentWrite } from '../http/idempotency';
+import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { getLoad } from '../loads/readLoads';
+import { markInvoiceSent, voidInvoice } from './changeInvoice';
+import { createInvoice } from './createInvoice';
+import { previewNumberAndDates } from './invoiceNumbers';
+import { paymentRoutes } from './paymentRoutes';
+import { findInvoices, getInvoice } from './readInvoices';
 
-export const invoiceRoutes = new Hono<AppEnvironment>();
+export const invoiceRoutes = new Hono<AppEnvironment>()
+  .route('/', paymentRoutes)
+  .get('/loads/:id/invoice-preview', requireAdmin, validateIdParameter, async (context) => {
+    const { actor } = context.var;
+    const { database } = context.var.dependencies;
+    // Answers 404 for a load of another company.
+    await getLoad(database, actor, context.req.valid('param').id);
+    return context.json(await previewNumberAndDates(database, actor.company, actor.now));
+  })
+  .get('/loads/:id/invoices', requireAdmin, validateIdParameter, async (context) => {
+    const { actor } = context.var;
+    const { database } = context.var.dependencies;
+    const load = await getLoad(database, actor, context.req.valid('param').id);
+    const loadInvoices = await findInvoices(database, actor, eq(invoices.loadId, load.id));
+    return context.json({ invoices: loadInvoices });
+  })
+  .post(
+    '/invoices',
+    requireAdmin,
+    zValidator('json', createInvoiceSchema, rejectInvalid),
+    async (context) => {
+      const invoice = await runIdempotentWrite(context, (transaction, actor) =>
+        createInvoice(transaction, actor, context.req.valid('json')),
+      );
+      return context.json(invoice, 201);
+    },
+  )
+  .get('/invoices/:id', requireAdmin, validateIdParameter, async (context) => {
+    const { dependencies, actor } = context.var;
+    const { id } = context.req.valid('param');
+    return context.json(await getInvoice(dependencies.database, actor, id));
+  })
+  .post(
+    '/invoices/:id/mark-sent',
+    requireAdmin,
+    validateIdParameter,
+    zValidator('json', timedActionSchema, rejectInvalid),
+    async (context) => {
+      const { occurredAt } = context.req.valid('json');
+      const invoice = await runIdempotentWrite(context, (transaction, actor) =>
+        markInvoiceSent(transaction, actor, context.req.valid('param').id, occurredAt),
+      );
+      return context.json(invoice);
+    },
+  )
+  .post('/invoices/:id/void', requireAdmin, validateIdParameter, async (context) => {
+    const invoice = await runIdempotentWrite(context, (transaction, actor) =>
+      voidInvoice(transaction, actor, context.req.valid('param').id),
+    );
+    return context.json(invoice);
+  });

@@ -1,5 +1,32 @@
+import { dateRangeSchema } from '@dockmile/domain/revenue';
+import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
+import { requireAdmin } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
+import { rejectInvalid } from '../http/validation';
+import { exportLoads } from './exportLoads';
+import { getRevenue } from './getRevenue';
 
-export const revenueRoutes = new Hono<AppEnvironment>();
+const validateDateRange = zValidator('query', dateRangeSchema, rejectInvalid);
+
+export const revenueRoutes = new Hono<AppEnvironment>()
+  .get('/revenue', requireAdmin, validateDateRange, async (context) => {
+    const { dependencies, actor } = context.var;
+    // One snapshot keeps a concurrent payment from counting as neither outstanding nor paid.
+    const revenue = await dependencies.database.transaction(
+      (transaction) => getRevenue(transaction, actor, context.req.valid('query')),
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    return context.json(revenue);
+  })
+  .get('/exports/loads.csv', requireAdmin, validateDateRange, async (context) => {
+    const { dependencies, actor } = context.var;
+    const range = context.req.valid('query');
+    const { fileName, csv } = await exportLoads(dependencies.database, actor, range);
+    return context.body(csv, 200, {
+      'Content-Type': 'text/csv; charset=utf-8',
+      'Content-Disposition': `attachment; filename="${fileName}"`,
+      'Cache-Control': 'private, no-store',
+    });
+  });

@@ -1,8 +1,10 @@
+import type { InvoiceLineItem, InvoiceSnapshot } from '@dockmile/domain/invoice';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   check,
   date,
+  index,
   jsonb,
   pgTable,
   text,
@@ -28,16 +30,19 @@ export const invoices = pgTable(
     number: text().notNull(),
     issuedAt: date().notNull(),
     dueAt: date().notNull(),
-    lineItems: jsonb().$type<{ label: string; amountCents: number }[]>().notNull(),
+    lineItems: jsonb().$type<InvoiceLineItem[]>().notNull(),
     totalCents: bigint({ mode: 'number' }).notNull(),
+    snapshot: jsonb().$type<InvoiceSnapshot>().notNull(),
     sentAt: isoTimestamp(),
     voidedAt: isoTimestamp(),
+    createdAt: isoTimestamp().notNull(),
   },
   (table) => [
     unique('invoices_company_number_unique').on(table.companyId, table.number),
     uniqueIndex('invoices_current_per_load_unique')
       .on(table.loadId)
       .where(sql`${table.voidedAt} is null`),
+    index('invoices_load_index').on(table.loadId),
     check('invoices_total_positive', sql`${table.totalCents} > 0`),
     check('invoices_due_not_before_issue', sql`${table.dueAt} >= ${table.issuedAt}`),
   ],

@@ -1,0 +1,37 @@
+import type { Company } from '@dockmile/domain/company';
+import { calculateDetention } from '@dockmile/domain/detention';
+import type { CreateInvoiceInput, InvoiceSnapshot, InvoiceStop } from '@dockmile/domain/invoice';
+import { listInvoiceBlockers } from '@dockmile/domain/invoiceDraft';
+import type { Load } from '@dockmile/domain/load';
+import type { Stop } from '@dockmile/domain/stop';
+
+import { getLocalDate } from '../timeZones';
+
+export function buildSnapshot(
+  load: Load,
+  company: Company,
+  { extraLineItems = [], useFactoring = true }: CreateInvoiceInput,
+  now: string,
+): InvoiceSnapshot {
+  const { name, address, billingEmail, mcNumber, dotNumber } = company;
+  const billedStopKinds = extraLineItems.flatMap((lineItem) => lineItem.detentionStopKind ?? []);
+  return {
+    carrier: { name, address, billingEmail, mcNumber, dotNumber },
+    factoring: useFactoring ? company.factoring : null,
+    broker: { name: load.brokerName, email: load.brokerEmail },
+    referenceNumbers: load.referenceNumbers,
+    pickup: buildInvoiceStop(load.pickup, load.pickup.arrivedAt),
+    delivery: buildInvoiceStop(load.delivery, load.delivery.departedAt ?? load.deliveredAt),
+    paymentTermsDays: company.paymentTermsDays,
+    detentions: billedStopKinds.flatMap(
+      (stopKind) => calculateDetention(load, stopKind, company, now) ?? [],
+    ),
+    isPodPartial: listInvoiceBlockers(load).includes('pod_incomplete'),
+  };
+}
+
+function buildInvoiceStop(stop: Stop, visitedAt: string | null): InvoiceStop {
+  const { address, facilityName, cityState, timeZoneAbbreviation, utcOffsetMinutes } = stop;
+  const date = visitedAt && stop.timeZone ? getLocalDate(visitedAt, stop.timeZone) : stop.localDate;
+  return { address, facilityName, cityState, timeZoneAbbreviation, utcOffsetMinutes, date };
+}

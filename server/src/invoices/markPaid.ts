@@ -1,0 +1,33 @@
+import type { Load } from '@dockmile/domain/load';
+import { applyPayment, getAmountDueCents, type MarkPaidInput } from '@dockmile/domain/payment';
+
+import type { Transaction } from '../db/database';
+import { type Actor, resolveActionTime } from '../http/context';
+import { createValidationError } from '../http/errors';
+import { lockLoad, saveLoadChange } from '../loads/loadStore';
+import { getLoad } from '../loads/readLoads';
+import { convertLocalTime, getLocalDate } from '../timeZones';
+
+export async function markLoadPaid(
+  transaction: Transaction,
+  actor: Actor,
+  loadId: string,
+  input: MarkPaidInput,
+): Promise<Load> {
+  const lockedLoad = await lockLoad(transaction, actor, loadId);
+  const amountDueCents = getAmountDueCents(await getLoad(transaction, actor, loadId));
+  const change = applyPayment(lockedLoad, input, amountDueCents, resolvePaidAt(actor, input));
+  await saveLoadChange(transaction, lockedLoad, change, actor.now);
+  return getLoad(transaction, actor, loadId);
+}
+
+function resolvePaidAt(actor: Actor, { occurredAt, paidDate }: MarkPaidInput): string {
+  const { timeZone } = actor.company;
+  const actionTime = resolveActionTime(actor, occurredAt);
+  if (!paidDate || paidDate === getLocalDate(actionTime, timeZone)) return actionTime;
+  if (paidDate > getLocalDate(actor.now, timeZone)) {
+    throw createValidationError({ paidDate: "The payment date can't be in the future" });
+  }
+  // Noon falls on the same date for a phone in any other US time zone.
+  return resolveActionTime(actor, convertLocalTime(paidDate, '12:00', timeZone));
+}
