@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { amountTextSchema, formatCents, parseAmountCents } from './money';
+import { amountTextSchema, formatCents, parseAmountCents, signedAmountTextSchema } from './money';
 
 describe('parseAmountCents', () => {
   it.each([
@@ -30,6 +30,21 @@ describe('amountTextSchema', () => {
     ['1.850', 'Enter dollars and cents, like 1,850.00'],
   ])('rejects %j with %j', (text, expectedMessage) => {
     expect(amountTextSchema.safeParse(text).error.issues[0].message).toBe(expectedMessage);
+  });
+});
+
+describe('signedAmountTextSchema', () => {
+  it.each([
+    ['$1,850.00', 185_000],
+    [' -$1,850.00 ', -185_000],
+    ['$-50', -5000],
+    ['($19.99)', -1999],
+  ])('reads %j as %i cents', (text, expectedCents) => {
+    expect(signedAmountTextSchema.parse(text)).toBe(expectedCents);
+  });
+
+  it.each(['-0', '--5', '-1.850', '(50', '-1,000,000.01'])('rejects %j', (text) => {
+    expect(signedAmountTextSchema.safeParse(text).success).toBe(false);
   });
 });
 

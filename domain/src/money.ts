@@ -15,6 +15,7 @@ export const signedAmountCentsSchema = z
 
 const CURRENCY_MARKER = /^(?:USD\s?)?\$?|(?:\$|USD)$/gi;
 const US_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d{0,2}))?$/;
+const NEGATIVE_AMOUNT = /^\$?[-−–](.+)$|^\((.+)\)$/;
 
 /** Returns null for text that is not one unambiguous US amount, such as `1.850` or `18,50`. */
 export function parseAmountCents(text: string): number | null {
@@ -24,14 +25,35 @@ export function parseAmountCents(text: string): number | null {
   return Number(dollars.replaceAll(',', '')) * 100 + Number(cents.padEnd(2, '0'));
 }
 
+/** Also reads a credit, written as `-$50`, `$-50` or `($50)`. */
+function parseSignedAmountCents(text: string): number | null {
+  const [, afterMinusSign, inParentheses] = NEGATIVE_AMOUNT.exec(text) ?? [];
+  const creditText = afterMinusSign ?? inParentheses;
+  if (creditText === undefined) return parseAmountCents(text);
+  const creditCents = parseAmountCents(creditText);
+  return creditCents === null ? null : -creditCents;
+}
+
+function createAmountTextSchema(
+  parseCents: (text: string) => number | null,
+  centsSchema: z.ZodType<number, number>,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Enter an amount')
+    .transform(parseCents)
+    .pipe(z.number('Enter dollars and cents, like 1,850.00'))
+    .pipe(centsSchema);
+}
+
 /** An amount as a user types it, converted to cents. */
-export const amountTextSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter an amount')
-  .transform(parseAmountCents)
-  .pipe(z.number('Enter dollars and cents, like 1,850.00'))
-  .pipe(amountCentsSchema);
+export const amountTextSchema = createAmountTextSchema(parseAmountCents, amountCentsSchema);
+
+export const signedAmountTextSchema = createAmountTextSchema(
+  parseSignedAmountCents,
+  signedAmountCentsSchema,
+);
 
 const usdFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
