@@ -3,6 +3,7 @@ import { timedActionSchema } from '@dockmile/domain/loadInput';
 import { zValidator } from '@hono/zod-validator';
 import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';
+import * as z from 'zod';
 
 import { requireAdmin } from '../auth/middleware';
 import { invoices } from '../db/schema/invoices';
@@ -13,6 +14,7 @@ import { getLoad } from '../loads/readLoads';
 import { markInvoiceSent, voidInvoice } from './changeInvoice';
 import { createInvoice } from './createInvoice';
 import { previewNumberAndDates } from './invoiceNumbers';
+import { buildMergedPdf } from './mergedPdf/buildMergedPdf';
 import { paymentRoutes } from './paymentRoutes';
 import { findInvoices, getInvoice } from './readInvoices';
 
@@ -48,6 +50,21 @@ export const invoiceRoutes = new Hono<AppEnvironment>()
     const { id } = context.req.valid('param');
     return context.json(await getInvoice(dependencies.database, actor, id));
   })
+  .get(
+    '/invoices/:id/merged-pdf',
+    requireAdmin,
+    validateIdParameter,
+    zValidator('query', z.object({ omitPending: z.stringbool().optional() }), rejectInvalid),
+    async (context) => {
+      const { dependencies, actor } = context.var;
+      const invoice = await getInvoice(dependencies.database, actor, context.req.valid('param').id);
+      const bytes = await buildMergedPdf(dependencies, actor, invoice, context.req.valid('query'));
+      return context.body(bytes, 200, {
+        'Content-Type': 'application/pdf',
+        'Cache-Control': 'private, no-store',
+      });
+    },
+  )
   .post(
     '/invoices/:id/mark-sent',
     requireAdmin,
