@@ -91,6 +91,16 @@ export interface LoadPage {
   nextCursor: string | null;
 }
 
+export interface MapLoad extends Load {
+  /** `Limon, CO`, for `lastPosition`. */
+  nearestCity: string | null;
+}
+
+export interface BrokerSuggestion {
+  name: string;
+  email: string | null;
+}
+
 /** The stop that the truck is at, or is driving to. */
 export function getCurrentStopKind(load: Pick<LoadProgress, 'subStatus'>): StopKind {
   return hasReachedSubStatus(load.subStatus, 'loaded') ? 'delivery' : 'pickup';

@@ -50,9 +50,12 @@ export type UpdateLoadInput = z.output<typeof updateLoadSchema>;
 export const listLoadsSchema = z.object({
   status: allowBlank(z.string().pipe(z.enum(LOAD_STATUSES))).optional(),
   searchText: createTextSchema(120).optional(),
+  referenceNumber: createTextSchema(60).optional(),
   cursor: createTextSchema(200).optional(),
 });
 export type ListLoadsInput = z.output<typeof listLoadsSchema>;
+
+export const listBrokersSchema = listLoadsSchema.pick({ searchText: true });
 
 export const timedActionSchema = z.object({ occurredAt: timestampSchema.optional() });
 

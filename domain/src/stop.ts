@@ -21,6 +21,13 @@ export interface StopLocation {
   locationPrecision: LocationPrecision;
 }
 
+/** The location that the server gives to an address without coordinates. */
+export interface StopLocationPreview extends StopLocation {
+  source: 'facility' | 'centroid' | 'none';
+  cityState: string | null;
+  timeZone: string;
+}
+
 export interface StopTimes {
   arrivedAt: string | null;
   arrivalSource: EventSource | null;
