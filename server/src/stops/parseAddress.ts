@@ -1,8 +1,8 @@
-import { calculateDistanceMeters } from '@dockmile/domain/geometry';
+import { calculateDistanceMeters, type Coordinates } from '@dockmile/domain/geometry';
 
 import { findCity, findStateCode, findZipCode, type Locality, splitWords } from './zipTable';
 
-export interface ParsedAddress {
+interface ParsedAddress {
   /** The lowercase words before the city, or every word when `locality` is null. */
   streetWords: string[];
   locality: Locality | null;
@@ -15,56 +15,71 @@ interface SuffixMatch<Value> {
 
 const COUNTRY_SUFFIX = / (?:u ?s ?a?|united states(?: of america)?)$/;
 const ZIP_CODE_SUFFIX = /(?<!\d|\b(?:box|suite|ste|unit|dock|door) )(\d{5})(?: ?\d{4})?$/;
-const MAX_STATE_WORD_COUNT = 3;
-const MAX_CITY_WORD_COUNT = 5;
-/** A ZIP code further than this from the named city is treated as mistyped. */
-const MAX_ZIP_CODE_DISTANCE_METERS = 60_000;
+/** These state codes also end street names, as Court and Northeast. */
+const AMBIGUOUS_STATE_WORD = /^(?:ct|ne)$/;
+const MAX_NAME_WORD_COUNT = 5;
+const LOCALITY_RADIUS_METERS = 60_000;
 
 /** Reads the ZIP code, state and city from the end of a US address. Each part is optional. */
 export function parseAddress(address: string): ParsedAddress {
   const text = splitWords(address).join(' ').replace(COUNTRY_SUFFIX, '');
   const zipLocality = findZipCode(ZIP_CODE_SUFFIX.exec(text)?.[1] ?? '');
   const words = splitWords(text.replace(ZIP_CODE_SUFFIX, '').trim().replace(COUNTRY_SUFFIX, ''));
-  const state = matchLongestSuffix(words, MAX_STATE_WORD_COUNT, findStateCode);
-  const isZipCodeInState = !state || state.value === zipLocality?.stateCode;
-
-  if (zipLocality && isZipCodeInState) {
-    return resolveZipCode(state?.precedingWords ?? words, zipLocality);
+  const [state] = matchSuffixes(words, findStateCode);
+  if (zipLocality && (!state || state.value === zipLocality.stateCode)) {
+    return resolveZipCode(address, state?.precedingWords ?? words, zipLocality);
   }
-  const city = state && matchCity(state.precedingWords, state.value);
-  if (!city) return { streetWords: splitWords(text), locality: null };
-  return { streetWords: city.precedingWords, locality: city.value };
+
+  const [city] = state ? matchCities(address, state.precedingWords, state.value) : [];
+  if (city) return { streetWords: city.precedingWords, locality: city.value };
+  if (zipLocality && AMBIGUOUS_STATE_WORD.test(words.at(-1) ?? '')) {
+    return { streetWords: words, locality: zipLocality };
+  }
+  return { streetWords: splitWords(text), locality: null };
 }
 
-function resolveZipCode(words: string[], zipLocality: Locality): ParsedAddress {
-  const nearbyCity = matchLongestSuffix(words, MAX_CITY_WORD_COUNT, (name) => {
-    const city = findCity(name, zipLocality.stateCode);
-    if (!city) return null;
-    return calculateDistanceMeters(city, zipLocality) <= MAX_ZIP_CODE_DISTANCE_METERS ? city : null;
-  });
-  if (nearbyCity) return { streetWords: nearbyCity.precedingWords, locality: zipLocality };
+export function isNearLocality(coordinates: Coordinates, locality: Locality): boolean {
+  return calculateDistanceMeters(coordinates, locality) <= LOCALITY_RADIUS_METERS;
+}
 
-  const distantCity = matchCity(words, zipLocality.stateCode);
+/** A ZIP code far from the city that `words` ends with is treated as mistyped. */
+function resolveZipCode(address: string, words: string[], zipLocality: Locality): ParsedAddress {
+  const cities = matchCities(address, words, zipLocality.stateCode);
+  const consistentCity =
+    cities.find(({ value }) => value.city === zipLocality.city) ??
+    cities.find(({ value }) => isNearLocality(value, zipLocality));
+  if (consistentCity) return { streetWords: consistentCity.precedingWords, locality: zipLocality };
+
+  // Only a whole segment overrides the ZIP code: Farmers Branch must not match a distant Branch.
+  const distantCity = cities.find(({ precedingWords }) =>
+    splitSegments(address).includes(words.slice(precedingWords.length).join(' ')),
+  );
   if (!distantCity) return { streetWords: words, locality: zipLocality };
-  const isSameCity = distantCity.value.city === zipLocality.city;
-  return {
-    streetWords: distantCity.precedingWords,
-    locality: isSameCity ? zipLocality : distantCity.value,
-  };
+  return { streetWords: distantCity.precedingWords, locality: distantCity.value };
 }
 
-function matchCity(words: string[], stateCode: string): SuffixMatch<Locality> | null {
-  return matchLongestSuffix(words, MAX_CITY_WORD_COUNT, (name) => findCity(name, stateCode));
+/** A name cannot span segments, so `Robert St S, St Paul` does not match South St. Paul. */
+function matchCities(address: string, words: string[], stateCode: string): SuffixMatch<Locality>[] {
+  const segments = splitSegments(address);
+  return matchSuffixes(words, (name) =>
+    segments.some((segment) => segment.includes(name)) ? findCity(name, stateCode) : null,
+  );
 }
 
-function matchLongestSuffix<Value>(
+function splitSegments(address: string): string[] {
+  return address.split(/[,\n]/).map((segment) => splitWords(segment).join(' '));
+}
+
+/** Returns the suffixes of `words` for which `findValue` has a result, longest first. */
+function matchSuffixes<Value>(
   words: string[],
-  maxWordCount: number,
   findValue: (suffix: string) => Value | null,
-): SuffixMatch<Value> | null {
-  for (let index = Math.max(0, words.length - maxWordCount); index < words.length; index += 1) {
+): SuffixMatch<Value>[] {
+  const matches: SuffixMatch<Value>[] = [];
+  const startIndex = Math.max(0, words.length - MAX_NAME_WORD_COUNT);
+  for (let index = startIndex; index < words.length; index += 1) {
     const value = findValue(words.slice(index).join(' '));
-    if (value) return { value, precedingWords: words.slice(0, index) };
+    if (value) matches.push({ value, precedingWords: words.slice(0, index) });
   }
-  return null;
+  return matches;
 }
