@@ -142,6 +142,7 @@ CREATE TABLE "loads" (
 	"broker_name" text NOT NULL,
 	"broker_email" text,
 	"reference_numbers" text[] NOT NULL,
+	"searchable_text" text DEFAULT '' NOT NULL,
 	"rate_cents" integer NOT NULL,
 	"accepted_at" timestamp (3) with time zone,
 	"delivered_at" timestamp (3) with time zone,
@@ -213,6 +214,8 @@ CREATE TABLE "stops" (
 	"lat" double precision,
 	"lng" double precision,
 	"location_precision" "location_precision" NOT NULL,
+	"is_facility_copy" boolean DEFAULT false NOT NULL,
+	"replaced_location" jsonb,
 	"time_zone" text NOT NULL,
 	"time_zone_abbreviation" text NOT NULL,
 	"utc_offset_minutes" smallint NOT NULL,
@@ -260,6 +263,7 @@ CREATE UNIQUE INDEX "invoices_current_per_load_unique" ON "invoices" USING btree
 CREATE INDEX "invoices_load_index" ON "invoices" USING btree ("load_id");--> statement-breakpoint
 CREATE INDEX "load_assignments_load_index" ON "load_assignments" USING btree ("load_id","driver_id");--> statement-breakpoint
 CREATE INDEX "loads_board_index" ON "loads" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "loads_created_at_index" ON "loads" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "loads_driver_index" ON "loads" USING btree ("driver_id","status");--> statement-breakpoint
 CREATE INDEX "loads_delivered_at_index" ON "loads" USING btree ("company_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "loads_paid_at_index" ON "loads" USING btree ("company_id","paid_at");--> statement-breakpoint

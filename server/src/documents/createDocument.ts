@@ -9,6 +9,7 @@ import { invoices } from '../db/schema/invoices';
 import { type Actor, resolveActionTime } from '../http/context';
 import { createNotFoundError, HttpError } from '../http/errors';
 import { lockCompanyLoad, saveLoadChange, type StoredLoad, touchLoad } from '../loads/loadStore';
+import { saveFacilities } from '../stops/facilities';
 import { canAccessDocumentType, getDocument, wasEverAssigned } from './access';
 
 /** Registers a document before its bytes are uploaded. The first POD page delivers the load. */
@@ -36,6 +37,7 @@ export async function createDocument(
   if (input.type === 'pod' && canDeliver(actor, load)) {
     const change = applyTransition(load, { type: 'deliver' }, capturedAt);
     await saveLoadChange(transaction, load, change, actor.now);
+    await saveFacilities(transaction, actor, [load.pickup, load.delivery]);
   } else {
     await touchLoad(transaction, load, actor.now);
   }

@@ -9,6 +9,7 @@ import { runIdempotentWrite } from '../http/idempotency';
 import { rejectInvalid, validateIdParameter } from '../http/validation';
 import { getDocument } from './access';
 import { createDocument } from './createDocument';
+import { deleteDocument } from './deleteDocument';
 import { storeContent } from './storeContent';
 
 export const documentRoutes = new Hono<AppEnvironment>()
@@ -25,6 +26,13 @@ export const documentRoutes = new Hono<AppEnvironment>()
       return context.json({ document, uploadUrl }, 201);
     },
   )
+  .delete('/documents/:id', requireMember, validateIdParameter, async (context) => {
+    const storageKeys = await runIdempotentWrite(context, (transaction, actor) =>
+      deleteDocument(transaction, actor, context.req.valid('param').id),
+    );
+    await context.var.dependencies.mediaStore.deleteFiles(storageKeys);
+    return context.body(null, 204);
+  })
   .put('/documents/:id/content', requireMember, validateIdParameter, async (context) => {
     const { dependencies, actor } = context.var;
     const { id } = context.req.valid('param');

@@ -6,6 +6,7 @@ import { applyTransition } from '@dockmile/domain/transitions';
 import type { Transaction } from '../db/database';
 import { type Actor, resolveActionTime } from '../http/context';
 import { HttpError } from '../http/errors';
+import { applySavedFacility, recordDriverLocation } from '../stops/refineLocation';
 import { lockLoad, saveLoadChange, type StoredLoad } from './loadStore';
 import { getLoad } from './readLoads';
 
@@ -14,10 +15,10 @@ export async function changeLoad(
   transaction: Transaction,
   actor: Actor,
   loadId: string,
-  getChange: (load: StoredLoad) => LoadChange<StoredLoad>,
+  getChange: (load: StoredLoad) => LoadChange<StoredLoad> | Promise<LoadChange<StoredLoad>>,
 ): Promise<Load> {
   const load = await lockLoad(transaction, actor, loadId);
-  await saveLoadChange(transaction, load, getChange(load), actor.now);
+  await saveLoadChange(transaction, load, await getChange(load), actor.now);
   return getLoad(transaction, actor, loadId);
 }
 
@@ -27,9 +28,12 @@ export function acceptLoad(
   loadId: string,
   occurredAt?: string,
 ): Promise<Load> {
-  return changeLoad(transaction, actor, loadId, (load) => {
+  return changeLoad(transaction, actor, loadId, async (load) => {
     assertAssignedDriver(actor, load);
-    return applyTransition(load, { type: 'accept' }, resolveActionTime(actor, occurredAt));
+    const pickup = await applySavedFacility(transaction, actor, load.pickup);
+    const delivery = await applySavedFacility(transaction, actor, load.delivery);
+    const acceptedAt = resolveActionTime(actor, occurredAt);
+    return applyTransition({ ...load, pickup, delivery }, { type: 'accept' }, acceptedAt);
   });
 }
 
@@ -50,11 +54,19 @@ export function setSubStatus(
   loadId: string,
   input: SetSubStatusInput,
 ): Promise<Load> {
-  return changeLoad(transaction, actor, loadId, (load) => {
+  return changeLoad(transaction, actor, loadId, async (load) => {
     // Only the assigned driver's position says where the dock is.
     const position = load.driverId === actor.user.id ? input.position : undefined;
     const occurredAt = resolveActionTime(actor, input.occurredAt);
-    return applyManualSubStatus(load, { ...input, position }, occurredAt);
+    const change = applyManualSubStatus(load, { ...input, position }, occurredAt);
+    const pickup = await recordDriverLocation(transaction, actor, load.pickup, change.load.pickup);
+    const delivery = await recordDriverLocation(
+      transaction,
+      actor,
+      load.delivery,
+      change.load.delivery,
+    );
+    return { ...change, load: { ...change.load, pickup, delivery } };
   });
 }
 

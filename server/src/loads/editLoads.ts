@@ -15,9 +15,11 @@ import { loads } from '../db/schema/loads';
 import { STOP_SEQUENCE_NUMBERS, stops } from '../db/schema/stops';
 import type { Actor } from '../http/context';
 import { createValidationError } from '../http/errors';
-import { resolveStop } from '../stops/resolveStop';
+import { resolveEditedStop, resolveStop } from '../stops/resolveStop';
+import { assertBillingTermsEditable } from './billingTerms';
 import { lockLoad, saveLoadChange } from './loadStore';
 import { getLoad } from './readLoads';
+import { buildSearchableText } from './search';
 
 /** Repeating an `id` returns the existing load unchanged. */
 export async function createLoad(
@@ -26,10 +28,15 @@ export async function createLoad(
   input: CreateLoadInput,
 ): Promise<Load> {
   const { pickup, delivery, ...loadFields } = input;
+  const resolvedStops = {
+    pickup: await resolveStop(transaction, actor, pickup),
+    delivery: await resolveStop(transaction, actor, delivery),
+  };
   const insertion = await transaction
     .insert(loads)
     .values({
       ...loadFields,
+      searchableText: buildSearchableText({ ...loadFields, ...resolvedStops }),
       companyId: actor.company.id,
       createdAt: actor.now,
       updatedAt: actor.now,
@@ -38,7 +45,7 @@ export async function createLoad(
   if (insertion.rowCount === 1) {
     await transaction.insert(stops).values(
       STOP_KINDS.map((stopKind) => ({
-        ...resolveStop(actor, input[stopKind]),
+        ...resolvedStops[stopKind],
         loadId: input.id,
         sequenceNumber: STOP_SEQUENCE_NUMBERS[stopKind],
       })),
@@ -57,13 +64,14 @@ export async function updateLoad(
   const load = {
     ...lockedLoad,
     ...loadFields,
-    pickup: { ...lockedLoad.pickup, ...(pickup && resolveStop(actor, pickup)) },
-    delivery: { ...lockedLoad.delivery, ...(delivery && resolveStop(actor, delivery)) },
+    pickup: await resolveEditedStop(transaction, actor, lockedLoad.pickup, pickup),
+    delivery: await resolveEditedStop(transaction, actor, lockedLoad.delivery, delivery),
   };
   if (!hasOrderedStopDates(load)) {
     const { path, message } = STOP_DATE_ORDER_ISSUE;
     throw createValidationError({ [path.join('.')]: message });
   }
+  await assertBillingTermsEditable(transaction, lockedLoad, load);
   await saveLoadChange(transaction, lockedLoad, { load, statusEvents: [] }, actor.now);
   return getLoad(transaction, actor, loadId);
 }

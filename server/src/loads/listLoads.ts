@@ -9,6 +9,7 @@ import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createValidationError } from '../http/errors';
 import { findLoads, isVisibleTo } from './readLoads';
+import { hasReferenceNumber, matchesSearchText } from './search';
 
 const PAGE_SIZE = 25;
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
@@ -16,15 +17,20 @@ const cursorSchema = z.tuple([timestampSchema, idSchema]);
 export async function listLoads(
   database: Database,
   actor: Actor,
-  { status, cursor }: ListLoadsInput,
+  { status, searchText, referenceNumber, cursor }: ListLoadsInput,
 ): Promise<LoadPage> {
+  const searchCondition = and(
+    searchText ? matchesSearchText(database, actor, searchText) : undefined,
+    referenceNumber === undefined ? undefined : hasReferenceNumber(referenceNumber),
+  );
   const condition = and(
+    searchCondition,
     status ? eq(loads.status, status) : undefined,
     cursor ? isAfterCursor(cursor) : undefined,
   );
   const [matchingLoads, countsByStatus] = await Promise.all([
     findLoads(database, actor, condition, PAGE_SIZE + 1),
-    countLoadsByStatus(database, actor),
+    countLoadsByStatus(database, actor, searchCondition),
   ]);
   const pageLoads = matchingLoads.slice(0, PAGE_SIZE);
   const lastLoad = matchingLoads.length > PAGE_SIZE ? pageLoads.at(-1) : undefined;
@@ -42,11 +48,12 @@ function isAfterCursor(cursor: string): SQL {
 async function countLoadsByStatus(
   database: Database,
   actor: Actor,
+  condition: SQL | undefined,
 ): Promise<LoadPage['countsByStatus']> {
   const rows = await database
     .select({ status: loads.status, loadCount: count() })
     .from(loads)
-    .where(isVisibleTo(actor))
+    .where(and(isVisibleTo(actor), condition))
     .groupBy(loads.status);
   const counts = { new: 0, dispatched: 0, in_transit: 0, delivered: 0, paid: 0, cancelled: 0 };
   for (const { status, loadCount } of rows) counts[status] = loadCount;

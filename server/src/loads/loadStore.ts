@@ -8,6 +8,7 @@ import { STOP_SEQUENCE_NUMBERS, stops } from '../db/schema/stops';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { convertStopRows, type StoredStop } from '../stops/stopRows';
+import { buildSearchableText } from './search';
 
 export type StoredLoad = typeof loads.$inferSelect & Record<StopKind, StoredStop>;
 
@@ -47,7 +48,8 @@ export async function saveLoadChange(
   change: LoadChange<StoredLoad>,
   now: string,
 ): Promise<void> {
-  const { pickup, delivery, ...loadFields } = getChangedFields(lockedLoad, change.load);
+  const changedLoad = { ...change.load, searchableText: buildSearchableText(change.load) };
+  const { pickup, delivery, ...loadFields } = getChangedFields(lockedLoad, changedLoad);
   await transaction
     .update(loads)
     .set({ ...loadFields, version: lockedLoad.version + 1, updatedAt: now })

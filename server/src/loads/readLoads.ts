@@ -1,6 +1,7 @@
 import { isVisibleToDriver } from '@dockmile/domain/document';
 import { calculateEta } from '@dockmile/domain/eta';
 import type { AdminOnlyLoadFields, Load } from '@dockmile/domain/load';
+import { isTrackable } from '@dockmile/domain/trackingLink';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../db/database';
@@ -8,7 +9,7 @@ import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { findRecentPositions } from '../positions/recentPositions';
-import { convertStopRows } from '../stops/stopRows';
+import { convertStopRows, omitInternalFields } from '../stops/stopRows';
 
 const REDACTED_ADMIN_FIELDS: Record<keyof AdminOnlyLoadFields, null> = {
   rateCents: null,
@@ -35,6 +36,7 @@ export async function findLoads(
   limit?: number,
 ): Promise<Load[]> {
   const rows = await executor.query.loads.findMany({
+    columns: { searchableText: false },
     where: and(isVisibleTo(actor), condition),
     orderBy: [desc(loads.createdAt), desc(loads.id)],
     limit,
@@ -54,13 +56,18 @@ export async function findLoads(
   const recentPositionsByLoadId = await findRecentPositions(executor, rows);
 
   return rows.map(({ stops, invoices: [invoice = null], ...row }) => {
-    const storedLoad = { ...row, ...convertStopRows(stops) };
+    const { pickup, delivery } = convertStopRows(stops);
+    const storedLoad = {
+      ...row,
+      pickup: omitInternalFields(pickup),
+      delivery: omitInternalFields(delivery),
+    };
     const load: Load = {
       ...storedLoad,
       currency: 'USD',
       invoice,
       invoiceId: invoice?.id ?? null,
-      trackingActive: row.trackingToken !== null,
+      trackingActive: row.trackingToken !== null && isTrackable(row, actor.now),
       eta: calculateEta(storedLoad, recentPositionsByLoadId.get(row.id) ?? []),
     };
     return actor.user.role === 'admin' ? load : redactForDriver(load);

@@ -1,4 +1,9 @@
-import { createLoadSchema, listLoadsSchema, updateLoadSchema } from '@dockmile/domain/loadInput';
+import {
+  createLoadSchema,
+  listBrokersSchema,
+  listLoadsSchema,
+  updateLoadSchema,
+} from '@dockmile/domain/loadInput';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
@@ -7,7 +12,9 @@ import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
 import { rejectInvalid, validateIdParameter } from '../http/validation';
 import { createLoad, deleteLoad, updateLoad } from './editLoads';
+import { listBrokers } from './listBrokers';
 import { listLoads } from './listLoads';
+import { listMapLoads } from './listMapLoads';
 import { listMyLoads } from './listMyLoads';
 import { getLoad } from './readLoads';
 
@@ -27,6 +34,20 @@ export const loadRoutes = new Hono<AppEnvironment>()
     const { dependencies, actor } = context.var;
     return context.json({ loads: await listMyLoads(dependencies.database, actor) });
   })
+  .get('/map', requireAdmin, async (context) => {
+    const { dependencies, actor } = context.var;
+    return context.json({ loads: await listMapLoads(dependencies.database, actor) });
+  })
+  .get(
+    '/brokers',
+    requireAdmin,
+    zValidator('query', listBrokersSchema, rejectInvalid),
+    async (context) => {
+      const { dependencies, actor } = context.var;
+      const { searchText = '' } = context.req.valid('query');
+      return context.json({ brokers: await listBrokers(dependencies.database, actor, searchText) });
+    },
+  )
   .post(
     '/loads',
     requireAdmin,

@@ -1,30 +1,63 @@
-import { tzName, tzOffset } from '@date-fns/tz';
-import {
-  getCoordinates,
-  type StopInput,
-  type StopLocation,
-  type StopTimes,
-} from '@dockmile/domain/stop';
-import { shiftDate, shiftTimestamp } from '@dockmile/domain/time';
-import { find as findTimeZones } from 'geo-tz';
+import type { StopInput, StopLocationPreview, StopTimes } from '@dockmile/domain/stop';
 
+import type { QueryExecutor } from '../db/database';
 import type { Actor } from '../http/context';
-import { convertLocalTime } from '../timeZones';
+import { findFacility } from './facilities';
+import { locateEditedStop, locateStop, type StoredLocation } from './locateStop';
 import { parseAddress } from './parseAddress';
 import type { StoredStop } from './stopRows';
-import { formatCityState, type Locality } from './zipTable';
+import { resolveSchedule } from './stopSchedule';
+import { formatCityState } from './zipTable';
 
-export type ResolvedStop = Omit<StoredStop, keyof StopTimes>;
+type ResolvedStop = Omit<StoredStop, keyof StopTimes>;
+
+const SOURCE_BY_PRECISION = {
+  precise: 'facility',
+  approximate: 'centroid',
+  unknown: 'none',
+} as const;
 
 /** Derives a stop's location, time zone and appointment window from what the user entered. */
-export function resolveStop(actor: Actor, input: StopInput): ResolvedStop {
+export async function resolveStop(
+  executor: QueryExecutor,
+  actor: Actor,
+  input: StopInput,
+): Promise<ResolvedStop> {
+  const facility = await findFacility(executor, actor, input.address);
+  return buildStop(actor, input, locateStop(input, facility));
+}
+
+/** Keeps the arrival and departure times. Returns `stop` when the edit has no `input` for it. */
+export async function resolveEditedStop(
+  executor: QueryExecutor,
+  actor: Actor,
+  stop: StoredStop,
+  input: StopInput | undefined,
+): Promise<StoredStop> {
+  if (!input) return stop;
+  const facility = await findFacility(executor, actor, input.address);
+  return { ...stop, ...buildStop(actor, input, locateEditedStop(stop, input, facility)) };
+}
+
+export async function previewStopLocation(
+  executor: QueryExecutor,
+  actor: Actor,
+  address: string,
+): Promise<StopLocationPreview> {
+  const stop = await resolveStop(executor, actor, { address });
+  const { lat, lng, locationPrecision, cityState, timeZone } = stop;
+  return {
+    lat,
+    lng,
+    locationPrecision,
+    source: SOURCE_BY_PRECISION[locationPrecision],
+    cityState,
+    timeZone,
+  };
+}
+
+function buildStop(actor: Actor, input: StopInput, location: StoredLocation): ResolvedStop {
   const { locality } = parseAddress(input.address);
-  const location = locateStop(input, locality);
-  const coordinates = getCoordinates(location);
-  const timeZone =
-    (coordinates && findTimeZones(coordinates.lat, coordinates.lng)[0]) ?? actor.company.timeZone;
-  const appointmentWindow = calculateWindow(input, timeZone);
-  const appointmentTime = new Date(appointmentWindow.windowStart ?? actor.now);
   return {
     address: input.address,
     facilityName: input.facilityName ?? null,
@@ -32,37 +65,7 @@ export function resolveStop(actor: Actor, input: StopInput): ResolvedStop {
     localDate: input.localDate ?? null,
     localStartTime: input.localStartTime ?? null,
     localEndTime: input.localEndTime ?? null,
-    timeZone,
-    timeZoneAbbreviation: tzName(timeZone, appointmentTime, 'short'),
-    utcOffsetMinutes: tzOffset(timeZone, appointmentTime),
     ...location,
-    ...appointmentWindow,
+    ...resolveSchedule(actor, input, location),
   };
-}
-
-function locateStop(input: StopInput, locality: Locality | null): StopLocation {
-  const coordinates = getCoordinates(input);
-  if (coordinates && input.locationPrecision !== 'unknown') {
-    return { ...coordinates, locationPrecision: input.locationPrecision ?? 'precise' };
-  }
-  if (locality) return { lat: locality.lat, lng: locality.lng, locationPrecision: 'approximate' };
-  return { lat: null, lng: null, locationPrecision: 'unknown' };
-}
-
-function calculateWindow(
-  { localDate, localStartTime, localEndTime }: StopInput,
-  timeZone: string,
-): Pick<StoredStop, 'windowStart' | 'windowEnd'> {
-  if (!localDate) return { windowStart: null, windowEnd: null };
-  const nextDate = shiftDate(localDate, 1);
-  const startTime = localStartTime ?? '00:00';
-  const endTime = localEndTime ?? localStartTime;
-  const windowStart = convertLocalTime(localDate, startTime, timeZone);
-  if (!endTime) {
-    const nextMidnight = convertLocalTime(nextDate, '00:00', timeZone);
-    return { windowStart, windowEnd: shiftTimestamp(nextMidnight, -1) };
-  }
-  // A window such as 22:00 to 02:00 ends on the next day.
-  const endDate = endTime < startTime ? nextDate : localDate;
-  return { windowStart, windowEnd: convertLocalTime(endDate, endTime, timeZone) };
 }

@@ -1,4 +1,4 @@
-import type { StopKind } from '@dockmile/domain/stop';
+import type { Stop, StopKind } from '@dockmile/domain/stop';
 
 import { STOP_SEQUENCE_NUMBERS, type stops } from '../db/schema/stops';
 
@@ -7,6 +7,14 @@ export type StoredStop = Omit<StopRow, 'loadId' | 'sequenceNumber'>;
 
 export function convertStopRows(rows: StopRow[]): Record<StopKind, StoredStop> {
   return { pickup: getStop(rows, 'pickup'), delivery: getStop(rows, 'delivery') };
+}
+
+export function omitInternalFields({
+  isFacilityCopy,
+  replacedLocation,
+  ...stop
+}: StoredStop): Stop {
+  return stop;
 }
 
 function getStop(rows: StopRow[], stopKind: StopKind): StoredStop {

@@ -46,6 +46,8 @@ export const loads = pgTable(
     brokerName: text().notNull(),
     brokerEmail: text(),
     referenceNumbers: text().array().notNull(),
+    /** The result of buildSearchableText, stored so that a search needs no join. */
+    searchableText: text().notNull().default(''),
     rateCents: integer().notNull(),
     acceptedAt: isoTimestamp(),
     deliveredAt: isoTimestamp(),
@@ -69,6 +71,7 @@ export const loads = pgTable(
       foreignColumns: [users.companyId, users.id],
     }),
     index('loads_board_index').on(table.companyId, table.status, table.createdAt, table.id),
+    index('loads_created_at_index').on(table.companyId, table.createdAt, table.id),
     index('loads_driver_index').on(table.driverId, table.status),
     index('loads_delivered_at_index').on(table.companyId, table.deliveredAt),
     index('loads_paid_at_index').on(table.companyId, table.paidAt),

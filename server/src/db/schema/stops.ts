@@ -1,9 +1,11 @@
-import { LOCATION_PRECISIONS } from '@dockmile/domain/stop';
+import { LOCATION_PRECISIONS, type StopLocation } from '@dockmile/domain/stop';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   doublePrecision,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -33,6 +35,10 @@ export const stops = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     locationPrecision: locationPrecisionEnum().notNull(),
+    /** The location equals what the saved facility held when the location was set. */
+    isFacilityCopy: boolean().notNull().default(false),
+    /** The location before the driver's manual arrival. Null unless that arrival set lat and lng. */
+    replacedLocation: jsonb().$type<StopLocation>(),
     timeZone: text().notNull(),
     timeZoneAbbreviation: text().notNull(),
     utcOffsetMinutes: smallint().notNull(),
