@@ -66,6 +66,8 @@ function parseLink(link: string): Coordinates | null {
 }
 
 function parseCoordinateText(text: string): Coordinates | null {
+  // Without a degree sign or a decimal point, `50 N 100 W` is a street address.
+  if (!/[°.]/.test(text)) return null;
   const suffixedText = text.toUpperCase().replace(HEMISPHERE_PREFIX_TEXT, '$2$1 $4$3');
   const match = HEMISPHERE_SUFFIX_TEXT.exec(suffixedText);
   if (!match) return matchCoordinates(DECIMAL_TEXT, text);

@@ -35,7 +35,8 @@ const STREET_WORD_ABBREVIATIONS = new Map(
 );
 /** Omitted from the key, so that `Suite 200` equals `#200`. */
 const UNIT_DESIGNATORS = new Set(['suite', 'ste', 'unit']);
-const HOUSE_NUMBER_AND_STREET = /(?<!\b(?:box|hwy|rte|exit|i|us) )\b[nsew]?\d+[a-z]? \S/;
+const HOUSE_NUMBER_AND_STREET =
+  /(?<!\b(?:box|hwy|rte|exit|i|us) )\b(?:[nsew]\d+)?[nsew]?\d+[a-z]? \S/;
 
 /** Returns text that is equal for different spellings of one address. */
 export function createAddressKey(address: string): string {
