@@ -1,4 +1,7 @@
-import { createTextSchema } from './fields';
+import * as z from 'zod';
+
+import { allowBlank, createTextSchema } from './fields';
+import { phoneNumberSchema } from './phoneNumber';
 
 export const ROLES = ['admin', 'driver'] as const;
 export type Role = (typeof ROLES)[number];
@@ -17,3 +20,20 @@ export interface User {
 }
 
 export const personNameSchema = createTextSchema(80).min(1, 'Enter your name');
+
+/** The fields that an admin sets on any member. */
+export const memberFieldsSchema = z.object({
+  phone: allowBlank(phoneNumberSchema),
+  truckNumber: allowBlank(createTextSchema(20)),
+});
+
+export const updateMemberSchema = memberFieldsSchema.partial();
+
+/** The fields that members set on themselves. */
+export const profileFieldsSchema = memberFieldsSchema.extend({
+  name: personNameSchema,
+  hasDriverRole: z.boolean(),
+});
+
+export const updateProfileSchema = profileFieldsSchema.partial();
+export type UpdateProfileInput = z.output<typeof updateProfileSchema>;

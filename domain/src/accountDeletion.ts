@@ -1,0 +1,16 @@
+import * as z from 'zod';
+
+import { oneTimeCodeSchema } from './session';
+
+/** What deleting the account would do, for the warning that precedes it. */
+export interface AccountDeletionPreview {
+  /** True for the company's last active admin. */
+  willDeleteCompany: boolean;
+  /** The user's dispatched and in-transit loads, which lose their driver. */
+  activeLoadCount: number;
+}
+
+export const deleteAccountSchema = z.object({
+  code: oneTimeCodeSchema,
+  isCompanyDeletionConfirmed: z.boolean().default(false),
+});
