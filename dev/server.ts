@@ -4,9 +4,10 @@ import type { Dependencies, Settings } from '@dockmile/server/dependencies';
 import { createDirectoryMediaStore } from '@dockmile/server/documents/mediaStore';
 import { createDocumentExtractor } from '@dockmile/server/extraction/documentExtractor';
 import { startListener } from '@dockmile/server/http/listen';
+import { createLogger } from '@dockmile/server/logger';
 import { createSmtpMailer, type EmailMessage } from '@dockmile/server/mail/mailer';
+import { startMaintenance } from '@dockmile/server/maintenance/startMaintenance';
 import { Hono } from 'hono';
-import { pino } from 'pino';
 
 import type { ServerAddresses } from './apiClient';
 import { allowLoopbackOrigins, startControlServer } from './controlServer';
@@ -32,7 +33,7 @@ export interface DevServer extends ServerAddresses {
 
 /** Starts the API with a local SMTP inbox, for `npm run dev` and for tests. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const logger = pino({ level: 'error' });
+  const logger = createLogger('error');
   const database = openDatabase(options.databaseUrl, logger);
   await applyMigrations(database);
   const inbox = await startInbox({ onMessage: options.onEmail });
@@ -56,12 +57,16 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     settings: {
       publicUrl: `http://${options.lanAddress ?? '127.0.0.1'}:${apiListener.port}`,
       upgradeRequestEmail: 'upgrades@dockmile.test',
+      privacyContactEmail: 'privacy@dockmile.test',
+      trustedProxyCount: 0,
       codeRequestLimits: { perEmail: 1000, perClientAddress: 100_000 },
+      codeAttemptLimits: { perEmail: 1000, perClientAddress: 100_000 },
       ...options.settings,
     },
   };
   const app = createApp(dependencies);
   devApp.all('*', (context) => app.fetch(context.req.raw, context.env));
+  const maintenance = startMaintenance(dependencies);
 
   return {
     apiUrl: `http://127.0.0.1:${apiListener.port}`,
@@ -69,6 +74,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     dependencies,
     async close() {
       await Promise.all([apiListener.close(), controlServer.close()]);
+      await maintenance.stop();
       await Promise.all([inbox.close(), dependencies.extractor.close()]);
       await database.$client.end();
     },

@@ -11,6 +11,7 @@ import { extractionRoutes } from './extraction/routes';
 import { limitBodySize } from './http/bodyLimits';
 import type { AppEnvironment } from './http/context';
 import { handleError, HttpError } from './http/errors';
+import { logRequest } from './http/requestLog';
 import { invoiceRoutes } from './invoices/routes';
 import { loadRoutes } from './loads/routes';
 import { loadStatusRoutes } from './loads/statusRoutes';
@@ -18,6 +19,7 @@ import { positionRoutes } from './positions/routes';
 import { privacyRoutes } from './privacy/routes';
 import { revenueRoutes } from './revenue/routes';
 import { stopRoutes } from './stops/routes';
+import { inviteRoutes } from './team/inviteRoutes';
 import { teamRoutes } from './team/routes';
 import { trackingRoutes } from './tracking/routes';
 
@@ -31,6 +33,7 @@ const apiRoutes = new Hono<AppEnvironment>()
   .route('/', authRoutes)
   .route('/', companyRoutes)
   .route('/', teamRoutes)
+  .route('/', inviteRoutes)
   .route('/', billingRoutes)
   .route('/', privacyRoutes)
   .route('/', loadRoutes)
@@ -53,6 +56,7 @@ export function createApp(dependencies: Dependencies): Hono<AppEnvironment> {
     context.set('dependencies', dependencies);
     return next();
   });
+  app.use(logRequest);
   app.use(limitBodySize);
   app.route('/', apiRoutes);
   app.notFound((context) => handleError(new HttpError(404, 'not_found', 'Unknown route'), context));

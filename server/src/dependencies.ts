@@ -10,8 +10,16 @@ export interface Settings {
   /** The origin of upload and tracking URLs, without a trailing slash. */
   publicUrl: string;
   upgradeRequestEmail: string;
+  privacyContactEmail: string;
+  /** The number of reverse proxies in front of the server that append to X-Forwarded-For. */
+  trustedProxyCount: number;
   /** The number of one-time codes that can be requested in each rate-limit window. */
   codeRequestLimits: { perEmail: number; perClientAddress: number };
+  /**
+   * The number of codes that can be tried in each rate-limit window. `perEmail` applies to invite
+   * codes only, because a one-time code counts its own attempts.
+   */
+  codeAttemptLimits: { perEmail: number; perClientAddress: number };
 }
 
 export interface Dependencies {

@@ -1,11 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '@dockmile/domain/time';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { ApiClient, getLatestCode, signIn } from '@/dev/apiClient';
-import { createTestAdmin, generateEmail } from '@/tests/support/factories';
+import { createTestAdmin, createTestCarrier, generateEmail } from '@/tests/support/factories';
+import { getSessionStatus } from '@/tests/support/teamFactories';
 import { startTestServer } from '@/tests/support/testServer';
 
-import { sessions } from '../db/schema/auth';
+import { oneTimeCodes, sessions } from '../db/schema/auth';
 
 const server = await startTestServer();
 const anonymousClient = new ApiClient(server);
@@ -73,11 +75,27 @@ describe('sign-in codes', () => {
       expect((await verifyCode(email, code)).status).toBe(expectedStatus);
     },
   );
+
+  it('uses up exactly 5 attempts for 50 concurrent wrong codes', async () => {
+    const { email, wrongCode } = await requestCode();
+
+    await Promise.all(Array.from({ length: 50 }, () => verifyCode(email, wrongCode)));
+
+    const rows = await server.dependencies.database
+      .select()
+      .from(oneTimeCodes)
+      .where(eq(oneTimeCodes.email, email));
+    expect(rows).toMatchObject([{ attemptCount: 5 }]);
+  });
 });
 
 describe('sessions', () => {
-  const getSessionStatus = async (client) =>
-    (await client.sendRequest('GET', '/auth/session')).status;
+  it("omits the company's detention rate for a driver", async () => {
+    const { admin, driver } = await createTestCarrier(server);
+    await admin.patch('/company', { detentionHourlyRateCents: 7500 });
+
+    expect((await driver.get('/auth/session')).company.detentionHourlyRateCents).toBeNull();
+  });
 
   it('has no user and no company before set-up', async () => {
     const email = generateEmail();

@@ -1,8 +1,9 @@
 import { requestCodeSchema, verifyCodeSchema } from '@dockmile/domain/session';
-import { getConnInfo } from '@hono/node-server/conninfo';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
+import { redactCompany } from '../companies/redactCompany';
+import { getClientAddress } from '../http/clientAddress';
 import type { AppEnvironment } from '../http/context';
 import { rejectInvalid } from '../http/validation';
 import { requireSession } from './middleware';
@@ -15,7 +16,7 @@ export const authRoutes = new Hono<AppEnvironment>()
     const { dependencies } = context.var;
     const { email } = context.req.valid('json');
     const { perEmail, perClientAddress } = dependencies.settings.codeRequestLimits;
-    const clientAddress = getConnInfo(context).remote.address;
+    const clientAddress = getClientAddress(context, dependencies.settings.trustedProxyCount);
     await enforceRateLimit(dependencies, `code-address:${clientAddress}`, perClientAddress);
     await enforceRateLimit(dependencies, `code-email:${email}`, perEmail);
     await sendOneTimeCode(dependencies, email, 'sign_in');
@@ -24,11 +25,17 @@ export const authRoutes = new Hono<AppEnvironment>()
   .post('/auth/verify', zValidator('json', verifyCodeSchema, rejectInvalid), async (context) => {
     const { dependencies } = context.var;
     const { email, code } = context.req.valid('json');
+    const { perClientAddress } = dependencies.settings.codeAttemptLimits;
+    const clientAddress = getClientAddress(context, dependencies.settings.trustedProxyCount);
+    await enforceRateLimit(dependencies, `verify-address:${clientAddress}`, perClientAddress);
     await consumeOneTimeCode(dependencies, email, 'sign_in', code);
     const token = await createSession(dependencies.database, email, dependencies.getCurrentTime());
     return context.json({ token });
   })
-  .get('/auth/session', requireSession, (context) => context.json(context.var.session))
+  .get('/auth/session', requireSession, (context) => {
+    const { email, user, company } = context.var.session;
+    return context.json({ email, user, company: user && company && redactCompany(company, user) });
+  })
   .delete('/auth/session', requireSession, async (context) => {
     await deleteSession(context.var.dependencies.database, context.var.sessionToken);
     return context.body(null, 204);

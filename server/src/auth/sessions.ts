@@ -4,11 +4,11 @@ import type { Session } from '@dockmile/domain/session';
 import { calculateElapsedMs, DAY_MS, HOUR_MS } from '@dockmile/domain/time';
 import { and, eq } from 'drizzle-orm';
 
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { companies, users } from '../db/schema/accounts';
 import { sessions } from '../db/schema/auth';
 
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Updating lastUsedAt on every request would turn each read into a write.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
@@ -53,6 +53,13 @@ export async function findSession(
 
 export async function deleteSession(database: Database, token: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function deleteSessionsByEmail(
+  transaction: Transaction,
+  email: string,
+): Promise<void> {
+  await transaction.delete(sessions).where(eq(sessions.email, email));
 }
 
 function hashToken(token: string): string {

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { listEmails } from '@/dev/apiClient';
 import { createFakeReceipt } from '@/dev/fakes/receipts';
@@ -6,18 +6,17 @@ import { createTestAdmin } from '@/tests/support/factories';
 import { createTwoDriverCarrier, purchaseTestPlan } from '@/tests/support/teamFactories';
 import { startTestServer } from '@/tests/support/testServer';
 
-import { outboxEmails } from '../db/schema/outbox';
+import { waitForOutboxFlushes } from '../mail/outbox';
 
 const server = await startTestServer();
-const { database, settings } = server.dependencies;
 
 function requestPlan(admin, plan) {
   return admin.sendRequest('POST', '/billing/upgrade-requests', { plan });
 }
 
 async function listOperatorEmails({ company }) {
-  await vi.waitUntil(async () => (await database.$count(outboxEmails)) === 0, { timeout: 30_000 });
-  const emails = await listEmails(server, settings.upgradeRequestEmail);
+  await waitForOutboxFlushes();
+  const emails = await listEmails(server, server.dependencies.settings.upgradeRequestEmail);
   return emails.filter(({ text }) => text.includes(company.id));
 }
 

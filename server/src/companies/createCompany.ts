@@ -4,7 +4,7 @@ import type { User } from '@dockmile/domain/user';
 import { getSingleRow } from '../db/database';
 import { companies } from '../db/schema/accounts';
 import type { Dependencies } from '../dependencies';
-import { insertMember } from '../team/insertMember';
+import { insertMember } from '../team/memberStore';
 import { assertTimeZone } from './assertTimeZone';
 
 export async function createCompany(

@@ -1,7 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { signIn } from '@/dev/apiClient';
-import { buildCompanyInput, createTestAdmin, generateEmail } from '@/tests/support/factories';
+import {
+  buildCompanyInput,
+  createDeliveredLoad,
+  createTestAdmin,
+  createTestCarrier,
+  generateEmail,
+} from '@/tests/support/factories';
 import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
@@ -100,5 +108,39 @@ describe('PATCH /company', () => {
     const response = await admin.sendRequest('PATCH', '/company', changes);
 
     expect(Object.keys(response.body.error.fields)).toEqual([path]);
+  });
+});
+
+describe('PATCH /company after invoice 1001', () => {
+  const EXPECTED_FIELDS = { nextInvoiceNo: expect.stringContaining('1001 was already issued') };
+
+  async function issueFirstInvoice() {
+    const { admin, driver } = await createTestCarrier(server);
+    const load = await createDeliveredLoad({ admin, driver });
+    return { admin, invoice: await admin.post('/invoices', { id: randomUUID(), loadId: load.id }) };
+  }
+
+  async function getErrorFields(admin, changes) {
+    return (await admin.sendRequest('PATCH', '/company', changes)).body.error.fields;
+  }
+
+  it('refuses the issued number', async () => {
+    const { admin } = await issueFirstInvoice();
+
+    expect(await getErrorFields(admin, { nextInvoiceNo: 1001 })).toEqual(EXPECTED_FIELDS);
+  });
+
+  it('refuses the number of a voided invoice', async () => {
+    const { admin, invoice } = await issueFirstInvoice();
+    await admin.post(`/invoices/${invoice.id}/void`);
+
+    expect(await getErrorFields(admin, { nextInvoiceNo: 1001 })).toEqual(EXPECTED_FIELDS);
+  });
+
+  it('refuses a prefix change that produces the issued number', async () => {
+    const { admin } = await issueFirstInvoice();
+    await admin.patch('/company', { invoicePrefix: 'BM-', nextInvoiceNo: 1001 });
+
+    expect(await getErrorFields(admin, { invoicePrefix: '' })).toEqual(EXPECTED_FIELDS);
   });
 });

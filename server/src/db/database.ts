@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -48,4 +49,12 @@ export function getSingleRow<Row>(rows: Row[]): Row {
     throw new Error(`Expected exactly one row: rowCount=${rows.length}`);
   }
   return row;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.constraint === constraintName
+  );
 }

@@ -1,5 +1,4 @@
 import { type ErrorResponseBody, RuleViolationError } from '@dockmile/domain/errors';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
@@ -32,10 +31,8 @@ export function createValidationError(fields: Record<string, string>): HttpError
 export function handleError(error: Error, context: Context<AppEnvironment>): Response {
   const { status, code, message, fields } = convertToHttpError(error);
   if (status === 500) {
-    // DrizzleQueryError's message lists the query parameters, which can hold tokens.
-    const loggedError = error instanceof DrizzleQueryError ? error.cause : error;
     const route = `${context.req.method} ${routePath(context, -1)}`;
-    context.var.dependencies.logger.error({ err: loggedError, route }, 'Request failed');
+    context.var.dependencies.logger.error({ err: error, route }, 'Request failed');
   }
   return context.json({ error: { code, message, fields } } satisfies ErrorResponseBody, status);
 }

@@ -1,6 +1,9 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
-import { serve } from '@hono/node-server';
+import { getRequestListener } from '@hono/node-server';
 
 export interface HttpListener {
   port: number;
@@ -8,13 +11,30 @@ export interface HttpListener {
   close(): Promise<void>;
 }
 
-type ServeOptions = Pick<Parameters<typeof serve>[0], 'fetch' | 'hostname' | 'port'>;
+interface ListenerOptions {
+  fetch: Parameters<typeof getRequestListener>[0];
+  hostname: string;
+  port: number;
+}
 
-export function startListener(options: ServeOptions): Promise<HttpListener> {
-  return new Promise((resolve, reject) => {
-    const server = serve(options, ({ port }) => {
-      resolve({ port, close: promisify(server.close.bind(server)) });
-    });
-    server.once('error', reject);
-  });
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export async function startListener({
+  fetch,
+  hostname,
+  port,
+}: ListenerOptions): Promise<HttpListener> {
+  const server = createServer(getRequestListener(fetch, { hostname }));
+  await once(server.listen(port, hostname), 'listening');
+  return { port: (server.address() as AddressInfo).port, close: () => closeServer(server) };
+}
+
+async function closeServer(server: Server): Promise<void> {
+  // server.close leaves a busy keep-alive connection open after its response has been sent.
+  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  try {
+    await promisify(server.close.bind(server))();
+  } finally {
+    clearInterval(timer);
+  }
 }

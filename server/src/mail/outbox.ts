@@ -9,6 +9,8 @@ import type { EmailMessage } from './mailer';
 const RETRY_DELAY_MS = MINUTE_MS;
 const MAX_EMAIL_AGE_MS = 2 * DAY_MS;
 
+const activeFlushes = new Set<Promise<void>>();
+
 /** Stores an email with the write that causes it, so that an SMTP outage fails neither. */
 export async function enqueueEmail(
   transaction: Transaction,
@@ -19,7 +21,18 @@ export async function enqueueEmail(
 }
 
 /** Sends every email that is due. Logs failures and never rejects, so callers need not wait. */
-export async function flushOutbox(dependencies: Dependencies): Promise<void> {
+export function flushOutbox(dependencies: Dependencies): Promise<void> {
+  const flush = sendDueEmails(dependencies).finally(() => activeFlushes.delete(flush));
+  activeFlushes.add(flush);
+  return flush;
+}
+
+/** Closing the database during a flush would leave a sent email in the outbox, to be sent again. */
+export async function waitForOutboxFlushes(): Promise<void> {
+  await Promise.all(activeFlushes);
+}
+
+async function sendDueEmails(dependencies: Dependencies): Promise<void> {
   const { database, logger } = dependencies;
   const now = dependencies.getCurrentTime();
   try {

@@ -8,11 +8,11 @@ import { and, eq } from 'drizzle-orm';
 
 import { lockCompany } from '../companies/lockCompany';
 import { getSingleRow, type Transaction } from '../db/database';
-import { invites } from '../db/schema/accounts';
+import { invites, users } from '../db/schema/accounts';
 import type { Dependencies } from '../dependencies';
 import type { Actor } from '../http/context';
 import { HttpError } from '../http/errors';
-import { insertMember } from './insertMember';
+import { insertMember, saveMemberChanges } from './memberStore';
 import { assertWithinPlanLimit, isOpenInvite } from './seats';
 
 // Omits the look-alike characters 0, O, 1, I and L.
@@ -49,12 +49,47 @@ export function redeemInvite(
     const company = await lockCompany(transaction, companyId);
     // A concurrent redemption may have used the invite before the lock was granted.
     const { role } = await getOpenInvite(transaction, code, now);
-    const hasDriverRole = role === 'driver';
-    const user = await insertMember(transaction, { companyId, role, hasDriverRole, name, email });
+    const user = await admitMember(transaction, { companyId, role, name, email });
     await transaction.update(invites).set({ usedBy: user.id }).where(eq(invites.code, code));
     await assertWithinPlanLimit(transaction, company, now);
     return { user, company };
   });
+}
+
+export async function revokeInvite(
+  transaction: Transaction,
+  actor: Actor,
+  code: string,
+): Promise<void> {
+  // The lock orders this against a redemption that has already read the invite.
+  const company = await lockCompany(transaction, actor.company.id);
+  const deletion = await transaction
+    .delete(invites)
+    .where(and(eq(invites.companyId, company.id), eq(invites.code, code), isOpenInvite(actor.now)));
+  if (deletion.rowCount === 0) throw createInvalidInviteError();
+}
+
+export async function revokeAdminInvites(
+  transaction: Transaction,
+  { company, now }: Actor,
+): Promise<void> {
+  await transaction
+    .delete(invites)
+    .where(and(eq(invites.companyId, company.id), eq(invites.role, 'admin'), isOpenInvite(now)));
+}
+
+/** A returning member keeps their id, and with it their past loads and their unsent photos. */
+async function admitMember(
+  transaction: Transaction,
+  { companyId, email, role, name }: Pick<User, 'companyId' | 'email' | 'role' | 'name'>,
+): Promise<User> {
+  const fields = { role, name, hasDriverRole: role === 'driver', active: true };
+  const [formerMember] = await transaction
+    .select()
+    .from(users)
+    .where(and(eq(users.companyId, companyId), eq(users.email, email), eq(users.active, false)));
+  if (formerMember) return saveMemberChanges(transaction, formerMember.id, fields);
+  return insertMember(transaction, { companyId, email, ...fields });
 }
 
 async function getOpenInvite(transaction: Transaction, code: string, now: string): Promise<Invite> {
@@ -62,8 +97,12 @@ async function getOpenInvite(transaction: Transaction, code: string, now: string
     .select()
     .from(invites)
     .where(and(eq(invites.code, code), isOpenInvite(now)));
-  if (!invite) throw new HttpError(404, 'invalid_invite', 'The invite is unknown, used or expired');
+  if (!invite) throw createInvalidInviteError();
   return invite;
+}
+
+function createInvalidInviteError(): HttpError {
+  return new HttpError(404, 'invalid_invite', 'The invite is unknown, used or expired');
 }
 
 function generateInviteCode(): string {

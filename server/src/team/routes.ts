@@ -1,38 +1,51 @@
-import { createInviteSchema, redeemInviteSchema } from '@dockmile/domain/invite';
+import { updateMemberSchema, updateProfileSchema } from '@dockmile/domain/user';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
-import { requireAdmin, requireSession } from '../auth/middleware';
+import { requireAdmin, requireMember } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid } from '../http/validation';
-import { createInvite, redeemInvite } from './invites';
-import { listMembers } from './listMembers';
+import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { deactivateMember, reactivateMember, updateMember } from './editMembers';
+import { getTeam } from './getTeam';
 
 export const teamRoutes = new Hono<AppEnvironment>()
   .get('/users', requireAdmin, async (context) => {
     const { dependencies, actor } = context.var;
-    return context.json({ users: await listMembers(dependencies.database, actor) });
+    return context.json(await getTeam(dependencies.database, actor));
   })
-  .post(
-    '/invites',
+  .patch(
+    '/users/:id',
     requireAdmin,
-    zValidator('json', createInviteSchema, rejectInvalid),
+    validateIdParameter,
+    zValidator('json', updateMemberSchema, rejectInvalid),
     async (context) => {
-      const invite = await runIdempotentWrite(context, (transaction, actor) =>
-        createInvite(transaction, actor, context.req.valid('json').role),
+      const member = await runIdempotentWrite(context, (transaction, actor) =>
+        updateMember(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
       );
-      return context.json(invite, 201);
+      return context.json(member);
     },
   )
-  .post(
-    '/invites/redeem',
-    requireSession,
-    zValidator('json', redeemInviteSchema, rejectInvalid),
+  .post('/users/:id/deactivate', requireAdmin, validateIdParameter, async (context) => {
+    const member = await runIdempotentWrite(context, (transaction, actor) =>
+      deactivateMember(transaction, actor, context.req.valid('param').id),
+    );
+    return context.json(member);
+  })
+  .post('/users/:id/reactivate', requireAdmin, validateIdParameter, async (context) => {
+    const member = await runIdempotentWrite(context, (transaction, actor) =>
+      reactivateMember(transaction, actor, context.req.valid('param').id),
+    );
+    return context.json(member);
+  })
+  .patch(
+    '/profile',
+    requireMember,
+    zValidator('json', updateProfileSchema, rejectInvalid),
     async (context) => {
-      const { dependencies, session } = context.var;
-      return context.json(
-        await redeemInvite(dependencies, session.email, context.req.valid('json')),
+      const user = await runIdempotentWrite(context, (transaction, actor) =>
+        updateMember(transaction, actor, actor.user.id, context.req.valid('json')),
       );
+      return context.json(user);
     },
   );

@@ -46,6 +46,8 @@ export const companies = pgTable(
   ],
 );
 
+export const ACTIVE_EMAIL_INDEX = 'users_active_email_unique';
+
 export const users = pgTable(
   'users',
   {
@@ -63,7 +65,7 @@ export const users = pgTable(
   },
   (table) => [
     // A deactivated driver can join another carrier with the same email.
-    uniqueIndex('users_active_email_unique')
+    uniqueIndex(ACTIVE_EMAIL_INDEX)
       .on(table.email)
       .where(sql`${table.active}`),
     unique('users_company_member_unique').on(table.companyId, table.id),
