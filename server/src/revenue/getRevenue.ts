@@ -5,9 +5,9 @@ import {
   type Revenue,
   type ShortPayTotal,
 } from '@dockmile/domain/revenue';
-import { and, count, isNotNull, sum } from 'drizzle-orm';
+import { and, count, isNotNull, sql, sum } from 'drizzle-orm';
 
-import type { QueryExecutor } from '../db/database';
+import type { Database, QueryExecutor } from '../db/database';
 import { invoices } from '../db/schema/invoices';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
@@ -18,7 +18,23 @@ import { isLoadInRange } from './dateRanges';
 import { getReceivables } from './receivables';
 import { listWeeklyTotals } from './weeklyTotals';
 
-export async function getRevenue(
+/** Reads one snapshot, so that a concurrent payment counts as either outstanding or paid. */
+export function getRevenue(
+  database: Database,
+  actor: Actor,
+  requestedRange: Partial<DateRange>,
+): Promise<Revenue> {
+  return database.transaction(
+    async (transaction) => {
+      // Starting parallel workers takes longer than the index scans that they would replace.
+      await transaction.execute(sql`set local max_parallel_workers_per_gather = 0`);
+      return calculateRevenue(transaction, actor, requestedRange);
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
+
+async function calculateRevenue(
   executor: QueryExecutor,
   { company, now }: Actor,
   requestedRange: Partial<DateRange>,

@@ -13,12 +13,7 @@ const validateDateRange = zValidator('query', dateRangeSchema, rejectInvalid);
 export const revenueRoutes = new Hono<AppEnvironment>()
   .get('/revenue', requireAdmin, validateDateRange, async (context) => {
     const { dependencies, actor } = context.var;
-    // One snapshot keeps a concurrent payment from counting as neither outstanding nor paid.
-    const revenue = await dependencies.database.transaction(
-      (transaction) => getRevenue(transaction, actor, context.req.valid('query')),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    );
-    return context.json(revenue);
+    return context.json(await getRevenue(dependencies.database, actor, context.req.valid('query')));
   })
   .get('/exports/loads.csv', requireAdmin, validateDateRange, async (context) => {
     const { dependencies, actor } = context.var;
