@@ -113,6 +113,12 @@ it('returns null when the company has no rate and the load has no override', () 
   expect(calculateAtPickup(buildLoadedLoad(), COMPANY_WITHOUT_RATE)).toBeNull();
 });
 
+it("runs in a driver's view, which hides both rates, when the load has its own free time", () => {
+  const load = buildLoadedLoad({}, { rateCents: null, detentionFreeMinutes: 120 });
+
+  expect(calculateAtPickup(load, COMPANY_WITHOUT_RATE).billableMinutes).toBe(90);
+});
+
 describe('end of the clock at the pickup', () => {
   it('is the current time while the truck is there', () => {
     const load = buildLoad({ subStatus: 'at_pickup', pickup: buildVisitedStop() });
