@@ -1,10 +1,83 @@
-import { HttpError } from '../http/errors';
-import type { Extractor } from './extractor';
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { pathToFileURL } from 'node:url';
 
-export function createDocumentExtractor(): Extractor {
+import type { ExtractionResult } from '@dockmile/domain/extraction';
+import { Piscina } from 'piscina';
+
+import { HttpError } from '../http/errors';
+import type { ExtractionRequest, Extractor } from './extractor';
+import type { ExtractionOutcome, ExtractionTask } from './worker';
+
+interface ExtractorLimits {
+  workerCount: number;
+  /** The number of scans that may wait for a worker. */
+  queueLength: number;
+  /** Includes the time in the queue. */
+  timeoutMs: number;
+}
+
+type ExtractionPool = Piscina<ExtractionTask, ExtractionOutcome>;
+
+const DEFAULT_LIMITS: ExtractorLimits = {
+  workerCount: Math.min(4, availableParallelism()),
+  queueLength: 8,
+  timeoutMs: 20_000,
+};
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+// On Linux, this gives request handling priority over OCR when the cores are busy.
+const NICE_INCREMENT = 5;
+
+export function createDocumentExtractor(limits: Partial<ExtractorLimits> = {}): Extractor {
+  const { workerCount, queueLength, timeoutMs } = { ...DEFAULT_LIMITS, ...limits };
+  const pool = createPool(workerCount);
+  let pendingCount = 0;
   return {
-    extractFields: () =>
-      Promise.reject(new HttpError(501, 'not_implemented', 'Extraction is not implemented')),
-    close: () => Promise.resolve(),
+    async extractFields(request) {
+      if (pendingCount >= workerCount + queueLength) {
+        throw new HttpError(
+          503,
+          'extraction_busy',
+          `Extraction queue is full: workerCount=${workerCount}, queueLength=${queueLength}`,
+        );
+      }
+      pendingCount += 1;
+      try {
+        return await runTask(pool, request, timeoutMs);
+      } finally {
+        pendingCount -= 1;
+      }
+    },
+    close: () => pool.destroy(),
   };
+}
+
+function createPool(workerCount: number): ExtractionPool {
+  const typeScriptLoader = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
+  return new Piscina({
+    filename: new URL('worker.ts', import.meta.url).href,
+    execArgv: ['--import', typeScriptLoader.href],
+    minThreads: 0,
+    maxThreads: workerCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    niceIncrement: NICE_INCREMENT,
+    // A worker that blocks on Atomics.wait between tasks would not collect its garbage.
+    atomics: 'disabled',
+  });
+}
+
+async function runTask(
+  pool: ExtractionPool,
+  request: ExtractionRequest,
+  timeoutMs: number,
+): Promise<ExtractionResult> {
+  // Piscina terminates the worker of an aborted task, and Node terminates its OCR thread with it.
+  const signal = AbortSignal.timeout(timeoutMs);
+  const task = { request, deadlineMs: Date.now() + timeoutMs };
+  const outcome = await pool.run(task, { signal }).catch((error: unknown) => {
+    if (!signal.aborted) throw error;
+    throw new HttpError(504, 'extraction_timeout', `Extraction timed out: timeoutMs=${timeoutMs}`);
+  });
+  if ('result' in outcome) return outcome.result;
+  throw new HttpError(outcome.error.status, outcome.error.code, outcome.error.message);
 }

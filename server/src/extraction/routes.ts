@@ -1,5 +1,19 @@
 import { Hono } from 'hono';
 
+import { requireAdmin } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
+import { getLocalDate } from '../timeZones';
 
-export const extractionRoutes = new Hono<AppEnvironment>();
+export const extractionRoutes = new Hono<AppEnvironment>().post(
+  '/extract',
+  requireAdmin,
+  async (context) => {
+    const { company, now } = context.var.actor;
+    const result = await context.var.dependencies.extractor.extractFields({
+      bytes: new Uint8Array(await context.req.arrayBuffer()),
+      carrier: company,
+      currentDate: getLocalDate(now, company.timeZone),
+    });
+    return context.json(result);
+  },
+);

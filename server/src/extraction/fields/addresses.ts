@@ -1,0 +1,170 @@
+import { findStateCode, findZipCode } from '../../stops/zipTable';
+import { getHeight, getVerticalOffset } from '../layout/geometry';
+import { listNeighbors, type Segment } from '../layout/segments';
+import { createSpan, type Span } from '../layout/spans';
+import type { Box } from '../page';
+import { STATE_LABELS, ZIP_LABELS } from '../vocabulary/addresses';
+import { matchCity } from './city';
+import { CONFIDENCE } from './field';
+import { removeStopHeading } from './headings';
+import { parseStreetBlock, type StreetBlock } from './street';
+
+/** The box is that of the line from the city to the state. */
+export interface Address extends StreetBlock, Box {
+  city: string;
+  stateCode: string;
+  zipCode: string | null;
+  confidence: number;
+  /** The segment that holds the state. */
+  segment: Segment;
+  /** The address's lines from top to bottom, ending with the city's. */
+  lines: Segment[];
+}
+
+interface StateMention {
+  span: Span;
+  stateCode: string;
+}
+
+const MAX_LINES_ABOVE_CITY = 4;
+/** In font heights, which allows one blank line inside an address. */
+const MAX_LINE_PITCH_RATIO = 2.9;
+const ZIP_AFTER_STATE = new RegExp(
+  String.raw`^[\s,.-]*(?:/[A-Z]{0,4}|USA?\b)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
+  'i',
+);
+
+/** An address is a state that follows a known city, or that precedes one of its ZIP codes. */
+export function findAddresses(segments: Segment[]): Address[] {
+  const addresses: Address[] = [];
+  const usedSegments = new Set<Segment>();
+  for (const mention of segments.flatMap(findStateMentions)) {
+    const address = readAddress(mention, usedSegments);
+    if (!address) continue;
+    addresses.push(address);
+    usedSegments.add(address.lines.at(-1) ?? address.segment);
+  }
+  return addresses;
+}
+
+export function formatAddress({ street, city, stateCode, zipCode }: Address): string {
+  return [street, city, zipCode ? `${stateCode} ${zipCode}` : stateCode].filter(Boolean).join(', ');
+}
+
+function findStateMentions(segment: Segment): StateMention[] {
+  const pattern = /\b(?:(?:new|north|south|west|rhode) )?(?:[a-z]{2,}|\w\w(?= \d{5}))/gi;
+  return [...segment.text.matchAll(pattern)].flatMap(({ 0: text, index }) => {
+    const textAfter = segment.text.slice(index + text.length);
+    const stateCode = findStateCode(text) ?? inferMisreadState(segment, text, textAfter);
+    return stateCode ? [{ span: createSpan(segment, index, index + text.length), stateCode }] : [];
+  });
+}
+
+/** OCR often confuses the letters of a state code, as in `1D` for `ID`. */
+function inferMisreadState(segment: Segment, text: string, textAfter: string): string | undefined {
+  const zipCode = segment.isOcr && text.length <= 3 && ZIP_AFTER_STATE.exec(textAfter)?.[1];
+  return zipCode ? findZipCode(zipCode)?.stateCode : undefined;
+}
+
+function readAddress(
+  { span, stateCode }: StateMention,
+  usedSegments: Set<Segment>,
+): Address | null {
+  const { segment } = span;
+  const zipSpan = findZipSpan(span, stateCode);
+  const zipCode = zipSpan?.text ?? null;
+  if (!zipCode && !isStateWithoutZip(span)) return null;
+  for (const cityLine of listCityLines(span)) {
+    const linesAbove = listLinesAbove(cityLine.segment, usedSegments);
+    const text = [...linesAbove.map((line) => line.text), cityLine.text].join('\n');
+    const match = matchCity({ text, stateCode, zipCode, isOcr: segment.isOcr });
+    if (!match) continue;
+    const block = readStreetBlock(match.textBefore, cityLine.segment);
+    const cityStart = Math.max(0, cityLine.text.lastIndexOf(match.city));
+    const isZipUnread = !zipCode && segment.isOcr && (!!block.street || /\d/.test(span.textAfter));
+    const legibility = isZipUnread ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
+    return {
+      ...block,
+      left: createSpan(cityLine.segment, cityStart, cityStart + 1).left,
+      top: span.top,
+      right: span.right,
+      bottom: span.bottom,
+      city: match.city,
+      stateCode,
+      zipCode,
+      confidence: Math.min(match.confidence, legibility),
+      segment,
+      lines: [...linesAbove, cityLine.segment],
+    };
+  }
+  return null;
+}
+
+/** The ZIP code follows the state, or is in the next cell, or on the next line. */
+function findZipSpan({ segment, textAfter }: Span, stateCode: string): Span | null {
+  const { below } = segment.neighbors;
+  const adjacentZipCode = ZIP_AFTER_STATE.exec(textAfter)?.[1];
+  if (adjacentZipCode) return locateText([segment], adjacentZipCode);
+  if (/\w/.test(textAfter)) return null;
+  const rowBelow = below ? [below, ...listNeighbors(below, 'right', 1)] : [];
+  for (const cells of [listNeighbors(segment, 'right', 2), rowBelow]) {
+    const zipCode = ZIP_AFTER_STATE.exec(cells.map((cell) => cell.text).join(' '))?.[1];
+    if (zipCode && findZipCode(zipCode)?.stateCode === stateCode) return locateText(cells, zipCode);
+  }
+  return null;
+}
+
+function locateText(segments: Segment[], text: string): Span | null {
+  const segment = segments.find((candidate) => candidate.text.includes(text));
+  if (!segment) return null;
+  const start = segment.text.lastIndexOf(text);
+  return createSpan(segment, start, start + text.length);
+}
+
+/** Many state codes are also words or street types: IN, OR, CO, CT. */
+function isStateWithoutZip({ text, textBefore, textAfter }: Span): boolean {
+  const isCode = /^[A-Z]{2}$/.test(text);
+  const isLastWord = !/^\s*[a-z]/i.test(textAfter);
+  if (/,\s*$/.test(textBefore)) return isCode || (isLastWord && !/^, ?[A-Z]{2}\b/.test(textAfter));
+  return isCode && isLastWord && !/^\d+ /.test(textBefore);
+}
+
+/** The city precedes the state, or is in the previous cell, or on the previous line. */
+function listCityLines({ segment, textBefore }: Span): { segment: Segment; text: string }[] {
+  const removeStateLabel = (text: string): string =>
+    text.replace(STATE_LABELS.atEnd, '').replace(/\bST:\s*$/i, '');
+  const rowLines = [
+    { segment, text: textBefore },
+    ...listNeighbors(segment, 'left', 2).map((cell) => ({ segment: cell, text: cell.text })),
+  ].map((line) => ({ ...line, text: removeStateLabel(line.text) }));
+  const rowLine = rowLines.find(({ text }) => /[a-z]/i.test(text));
+  if (rowLine?.segment === segment) return [rowLine];
+  const { above } = segment.neighbors;
+  const lines = [rowLine, above && { segment: above, text: above.text }].filter((line) => !!line);
+  return above?.text.endsWith(',') ? lines.reverse() : lines;
+}
+
+function listLinesAbove(cityLine: Segment, usedSegments: Set<Segment>): Segment[] {
+  const lines: Segment[] = [];
+  for (const line of listNeighbors(cityLine, 'above', MAX_LINES_ABOVE_CITY)) {
+    const lowerLine = lines[0] ?? cityLine;
+    const pitchRatio = getVerticalOffset(line, lowerLine) / getHeight(cityLine);
+    const isHeadingReached = removeStopHeading(lowerLine.text) !== lowerLine.text;
+    if (isHeadingReached || pitchRatio > MAX_LINE_PITCH_RATIO) break;
+    if (line.isProse || usedSegments.has(line)) break;
+    lines.unshift(line);
+  }
+  return lines;
+}
+
+/** The street is above the city, or in the table cell to its left. */
+function readStreetBlock(textBeforeCity: string, cityLine: Segment): StreetBlock {
+  const block = parseStreetBlock(textBeforeCity);
+  const [streetCell, nameCell] = listNeighbors(cityLine, 'left', 2);
+  if (block.street || !streetCell) return block;
+  const wrappedLine = /\d$/.test(streetCell.text) ? streetCell.neighbors.below?.text : '';
+  const rowBlock = parseStreetBlock(
+    `${nameCell?.text ?? ''}\n${streetCell.text} ${wrappedLine ?? ''}`,
+  );
+  return rowBlock.street ? rowBlock : block;
+}

@@ -1,0 +1,111 @@
+import { amountCentsSchema, parseAmountCents } from '@dockmile/domain/money';
+
+import { listNeighbors, type Segment } from '../layout/segments';
+import { findSpans, getUpperLabel, type Span } from '../layout/spans';
+import {
+  BASE_CHARGE_LABELS,
+  CARRIER_TOTAL_LABELS,
+  EXTRA_CHARGE_LABELS,
+  MEASUREMENT_UNITS,
+  NET_TOTAL_LABELS,
+  OTHER_AMOUNT_LABELS,
+  RATE_LABELS,
+  TOTAL_LABELS,
+  UNIT_PRICE_LABELS,
+} from '../vocabulary/charges';
+
+export type AmountRole =
+  'carrierTotal' | 'total' | 'netTotal' | 'base' | 'rate' | 'extra' | 'other';
+
+export interface Amount extends Span {
+  cents: number;
+  /** Null when no label is recognized. */
+  role: AmountRole | null;
+  hasCurrency: boolean;
+}
+
+const AMOUNT_PATTERN =
+  /(?:(?:USD ?)?\$ ?|USD ?|(?<![\w.,/#-]))\d[\d,]*(?:\.\d+)*(?![\d/:%]|-\d)(?: ?USD\b|(?![a-z]))/gi;
+const MAX_LABEL_WORD_COUNT = 5;
+
+/** Finds the sums of money outside the fine print, and a total that a sentence states. */
+export function findAmounts(segments: Segment[]): Amount[] {
+  return findSpans(segments, AMOUNT_PATTERN).flatMap((span) => {
+    const cents = parseCents(span);
+    if (!cents || isMeasurement(span)) return [];
+    const hasCurrency = /\$|USD/i.test(span.text) || /(?:\$|USD)\W*$/.test(getAdjacentText(span));
+    const role = span.segment.isProse ? classifySentence(span) : classifyAmount(span);
+    if (span.segment.isProse && !(role && hasCurrency)) return [];
+    const isMoney = hasCurrency || /\.\d\d$/.test(span.text) || isBareTotal(span);
+    return isMoney ? [{ ...span, cents, role, hasCurrency }] : [];
+  });
+}
+
+function parseCents({ text, segment }: Span): number | undefined {
+  const plainText = text.replace(/,$/, '').replace(/(?<=\.\d\d)0+$/, '');
+  // OCR confuses commas and periods, whose meaning follows from their position.
+  const correctedText = plainText.replace(/\.(?=\d{3}[.,])/, ',').replace(/,(?=\d\d(?!\d))/, '.');
+  return amountCentsSchema.safeParse(parseAmountCents(segment.isOcr ? correctedText : plainText))
+    .data;
+}
+
+function isMeasurement({ textAfter }: Span): boolean {
+  return MEASUREMENT_UNITS.atStart.test(textAfter) && !/^ per (?:load|truck|trip)/i.test(textAfter);
+}
+
+function getAdjacentText({ textBefore, segment }: Span): string {
+  return textBefore || (segment.neighbors.left?.text ?? '');
+}
+
+/** `Total Pay: 1850` has neither a currency nor cents. */
+function isBareTotal(span: Span): boolean {
+  const label = getAdjacentText(span);
+  const isPayLabel = CARRIER_TOTAL_LABELS.atEnd.test(label) || RATE_LABELS.atEnd.test(label);
+  return isPayLabel && /^[\d,]{3,6}$/.test(span.text);
+}
+
+function classifySentence({ textBefore }: Span): AmountRole | null {
+  const role = classifyLabel(keepLastWords(textBefore));
+  return role === 'carrierTotal' ? role : null;
+}
+
+/** Tries the labels from the nearest to the furthest. */
+function classifyAmount(span: Span): AmountRole | null {
+  const { segment, textBefore, textAfter } = span;
+  const leftCells = listNeighbors(segment, 'left', 5).filter(isLabelCell);
+  const hasOwnLabel = /[a-z]{3}.*:\W*$/i.test(textBefore);
+  const rightCell = segment.neighbors.right;
+  const labels = [
+    keepLastWords(textBefore.replace(/^.*\d\.\d\d(?=.*[a-z]{3})/i, '')),
+    textAfter.includes(':') ? '' : textAfter,
+    ...(hasOwnLabel ? [] : leftCells.slice(0, 1).map((cell) => cell.text)),
+    /\d/.test(getUpperLabel(span)) ? '' : getUpperLabel(span),
+    rightCell && leftCells.length === 0 && isLabelCell(rightCell) ? rightCell.text : '',
+  ];
+  return labels.map(classifyLabel).find(Boolean) ?? null;
+}
+
+function isLabelCell({ text, isProse }: Segment): boolean {
+  return (
+    !isProse &&
+    /[a-z]{3}/i.test(text.replace(/USD/g, '')) &&
+    !MEASUREMENT_UNITS.whole.test(text.replace(/\d/g, ''))
+  );
+}
+
+function keepLastWords(text: string): string {
+  return text.trim().split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
+}
+
+function classifyLabel(text: string): AmountRole | null {
+  // In `Total (fuel included)`, the remark does not make the amount a fuel charge.
+  const label = text.replace(/(?<=\w.*)(?:\(.*|\bincl.*)/i, '');
+  if (OTHER_AMOUNT_LABELS.anywhere.test(label) || /^\W*miles\W*$/i.test(label)) return 'other';
+  if (EXTRA_CHARGE_LABELS.anywhere.test(label)) return 'extra';
+  if (UNIT_PRICE_LABELS.anywhere.test(label)) return 'other';
+  if (NET_TOTAL_LABELS.anywhere.test(label)) return 'netTotal';
+  if (CARRIER_TOTAL_LABELS.anywhere.test(label)) return 'carrierTotal';
+  if (BASE_CHARGE_LABELS.anywhere.test(label)) return 'base';
+  if (TOTAL_LABELS.anywhere.test(label)) return 'total';
+  return RATE_LABELS.anywhere.test(label) ? 'rate' : null;
+}

@@ -1,0 +1,112 @@
+import { dateSchema } from '@dockmile/domain/fields';
+import { STOP_KINDS, type StopKind } from '@dockmile/domain/stop';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { findMinimum } from '../collections';
+import { listNeighbors, type Segment } from '../layout/segments';
+import { findSpans, getLeftLabel, getUpperLabel, type Span } from '../layout/spans';
+import { NOTE_LABELS } from '../vocabulary/general';
+import { APPOINTMENT_LABELS, OTHER_DATE_LABELS, STOP_DATE_LABELS } from '../vocabulary/stops';
+
+export interface DateMention extends Span {
+  /** `YYYY-MM-DD`. */
+  date: string;
+  /** The stop that the label names, as in `Ship Date`. */
+  kind: StopKind | null;
+  isLabeled: boolean;
+  isInNote: boolean;
+}
+
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTH_NAME = String.raw`(?<month>(?:${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?)\.?`;
+const MONTH = String.raw`(?<month>\d\d?)`;
+const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
+const FULL_YEAR = String.raw`(?<year>20\d\d)`;
+const YEAR = String.raw`(?<year>20\d\d|\d\d)`;
+
+/** Numeric dates are month first, unless they start with the year. */
+const DATE_FORMATS = [
+  `${FULL_YEAR}[-/.]${MONTH}[-/.]${DAY}`,
+  `${MONTH} ?/ ?${DAY} ?/ ?${YEAR}`,
+  `${MONTH}-${DAY}-${YEAR}`,
+  `${MONTH}\\.${DAY}\\.${YEAR}`,
+  `${DAY}[-/]?${MONTH_NAME}[-/]?${YEAR}`,
+  `${DAY} ${MONTH_NAME},? ${FULL_YEAR}`,
+  `${MONTH_NAME}[ -]?${DAY}[,. -]{1,2}${FULL_YEAR}`,
+  `${MONTH_NAME} ${DAY}`,
+  `${MONTH}/${DAY}`,
+];
+export const DATE_PATTERN = new RegExp(
+  String.raw`(?<![\w/#$])(?:${DATE_FORMATS.join('|')})(?![\d/])`,
+  'gi',
+);
+const WEEKDAY_AT_END = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W*$/i;
+const MAX_LABEL_WORD_COUNT = 4;
+
+/** Omits the dates that a label ties to something other than a stop, such as printing or signing. */
+export function findDates(segments: Segment[], currentDate: string): DateMention[] {
+  const spans = findSpans(segments, DATE_PATTERN);
+  const fullDates = spans.filter(hasYear).map((span) => parseDate(span.text, currentDate));
+  const referenceDate = fullDates.find(Boolean) ?? currentDate;
+  return spans.flatMap((span) => {
+    const date = parseDate(span.text, referenceDate);
+    const label = getDateLabel(span);
+    if (!date || OTHER_DATE_LABELS.anywhere.test(label) || isOnSignatureRow(span)) return [];
+    const kinds = STOP_KINDS.filter((kind) => STOP_DATE_LABELS[kind].anywhere.test(label));
+    const isLabeled = isDateLabel(label) || WEEKDAY_AT_END.test(span.textBefore);
+    // Without a label, `1/2` is more often a fraction or a page number.
+    if (/^\d\/\d$/.test(span.text) && !isLabeled) return [];
+    const isInNote = span.segment.isProse || NOTE_LABELS.anywhere.test(getLeftLabel(span));
+    const kind = kinds.length === 1 ? (kinds[0] ?? null) : null;
+    return [{ ...span, date, kind, isLabeled, isInNote }];
+  });
+}
+
+export function countDaysBetween(a: string, b: string): number {
+  return Math.abs(differenceInCalendarDays(a, b));
+}
+
+function readDateParts(text: string): Partial<Record<'year' | 'month' | 'day', string>> {
+  return [...text.matchAll(DATE_PATTERN)][0]?.groups ?? {};
+}
+
+function hasYear(span: Span): boolean {
+  return readDateParts(span.text).year !== undefined;
+}
+
+/** A date without a year takes the year that puts it nearest to `referenceDate`. */
+function parseDate(text: string, referenceDate: string): string | undefined {
+  const { year, month = '', day = '' } = readDateParts(text);
+  const monthNumber = Number(month) || MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1;
+  const monthAndDay = `${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const referenceYear = Number(referenceDate.slice(0, 4));
+  const years = year ? [year.padStart(4, '20')] : [-1, 0, 1].map((step) => referenceYear + step);
+  const dates = years
+    .map((candidateYear) => `${candidateYear}-${monthAndDay}`)
+    .filter((date) => dateSchema.safeParse(date).success);
+  return findMinimum(dates, (date) => countDaysBetween(date, referenceDate));
+}
+
+function getDateLabel(span: Span): string {
+  const bareSpan = { ...span, textBefore: span.textBefore.replace(WEEKDAY_AT_END, '') };
+  const leftWords = getLeftLabel(bareSpan).trim().split(' ');
+  const leftLabel = leftWords.slice(-MAX_LABEL_WORD_COUNT).join(' ');
+  if (isDateLabel(leftLabel)) return leftLabel;
+  const upperLabel = getUpperLabel(bareSpan);
+  // A line that holds its own value is not this date's caption.
+  return /\d{2}/.test(upperLabel) ? '' : upperLabel;
+}
+
+function isDateLabel(text: string): boolean {
+  const vocabularies = [APPOINTMENT_LABELS, OTHER_DATE_LABELS, ...Object.values(STOP_DATE_LABELS)];
+  return vocabularies.some((terms) => terms.anywhere.test(text));
+}
+
+function isOnSignatureRow({ segment }: Span): boolean {
+  const row = [
+    segment,
+    ...listNeighbors(segment, 'left', 4),
+    ...listNeighbors(segment, 'right', 2),
+  ];
+  return row.some((cell) => !cell.isProse && /\bsignature\b|\bpage \d/i.test(cell.text));
+}

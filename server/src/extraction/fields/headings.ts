@@ -1,0 +1,104 @@
+import { STOP_KINDS, type StopKind } from '@dockmile/domain/stop';
+
+import type { Segment } from '../layout/segments';
+import { createSpan, type Span } from '../layout/spans';
+import { CONTACT_LABELS } from '../vocabulary/addresses';
+import {
+  HEADING_PREFIXES,
+  HEADING_SUFFIXES,
+  NEUTRAL_STOP_HEADINGS,
+  OTHER_ADDRESS_PHRASES,
+  OTHER_PARTY_HEADINGS,
+  STOP_ACTIONS,
+  STOP_ATTRIBUTES,
+  STOP_DIRECTIONS,
+  STOP_PARTIES,
+} from '../vocabulary/stops';
+import type { TermPatterns } from '../vocabulary/terms';
+
+interface HeadingType {
+  /** `other` introduces an address that is not a stop, such as the carrier's or a remit-to. */
+  role: 'action' | 'party' | 'direction' | 'neutral' | 'other';
+  kind: StopKind | null;
+}
+
+export type Heading = Span & HeadingType;
+
+const STOP_INDEX = String.raw`[#(]? ?#? ?\d{1,2}(?: ?of ?\d{1,2})?\)?(?![\w/]|[:.,-]\d)`;
+const PREFIX = String.raw`^\W*(?:(?:${HEADING_PREFIXES.source}|${STOP_INDEX}|[A-F](?=[ .)]))\W{0,3}){0,4}`;
+const SUFFIX = String.raw`(?:\(s\))?(?:[ /&]{1,3}${HEADING_SUFFIXES.source}){0,3}`;
+
+const STOP_HEADING_TYPES: (HeadingType & { pattern: RegExp })[] = [
+  ...STOP_KINDS.map((kind) => defineHeadingType('action', kind, STOP_ACTIONS[kind])),
+  ...STOP_KINDS.map((kind) => defineHeadingType('party', kind, STOP_PARTIES[kind])),
+  ...STOP_KINDS.map((kind) => defineHeadingType('direction', kind, STOP_DIRECTIONS[kind])),
+  defineHeadingType('neutral', null, NEUTRAL_STOP_HEADINGS),
+];
+const OTHER_HEADING = new RegExp(
+  String.raw`^\W*${OTHER_PARTY_HEADINGS.source}${SUFFIX}(?: contact)?\s*(?::|$)|^.*${OTHER_ADDRESS_PHRASES.source}`,
+  'i',
+);
+
+export function findHeadings(segments: Segment[]): Heading[] {
+  return segments.flatMap((segment): Heading[] => {
+    const match = matchStopHeading(segment.text);
+    if (match && !isContactName(segment)) {
+      return [{ ...createSpan(segment, 0, match.length), role: match.role, kind: match.kind }];
+    }
+    const otherLength = OTHER_HEADING.exec(segment.text)?.[0].length;
+    if (!otherLength) return [];
+    return [{ ...createSpan(segment, 0, otherLength), role: 'other', kind: null }];
+  });
+}
+
+export function removeStopHeading(text: string): string {
+  const length = matchStopHeading(text)?.length;
+  return length ? removeStopHeading(text.slice(length)) : text;
+}
+
+function defineHeadingType(
+  role: HeadingType['role'],
+  kind: StopKind | null,
+  terms: TermPatterns,
+): HeadingType & { pattern: RegExp } {
+  const pattern = new RegExp(`${PREFIX}${terms.source}${SUFFIX}(?: ?${STOP_INDEX})?`, 'i');
+  return { role, kind, pattern };
+}
+
+function matchStopHeading(text: string): (HeadingType & { length: number }) | null {
+  // A wrapped sentence can start with a stop word, but not with a capital as well.
+  if (/^[a-z]/.test(text)) return null;
+  for (const { role, kind, pattern } of STOP_HEADING_TYPES) {
+    const headingText = pattern.exec(text)?.[0];
+    if (!headingText) continue;
+    const textAfter = text.slice(headingText.length);
+    if (!isHeadingEnd(role, headingText, textAfter)) return null;
+    const length = headingText.length;
+    return namesOtherKind(kind, textAfter)
+      ? { role: 'neutral', kind: null, length }
+      : { role, kind, length };
+  }
+  return null;
+}
+
+function isHeadingEnd(role: HeadingType['role'], headingText: string, textAfter: string): boolean {
+  if (/^\s*(?::|$)/.test(textAfter)) return true;
+  if (/\d\)?$/.test(headingText)) return role !== 'direction';
+  if (STOP_ATTRIBUTES.atStart.test(textAfter) || /^[.,']/.test(textAfter)) return false;
+  if (role === 'direction') return /^\s*[(/]/.test(textAfter);
+  if (/^\s*[^\sa-z]/i.test(textAfter)) return true;
+  // An abbreviation that a word follows is more often a name, such as Del Rio.
+  return role !== 'neutral' && headingText.length > 4 && /^ [A-Z]/.test(textAfter);
+}
+
+/** `Shipper / Consignee` heads a column that holds both kinds. */
+function namesOtherKind(kind: StopKind | null, textAfter: string): boolean {
+  const otherKind = kind === 'pickup' ? 'delivery' : 'pickup';
+  const text = textAfter.replace(/^ and /i, '');
+  return STOP_ACTIONS[otherKind].atStart.test(text) || STOP_PARTIES[otherKind].atStart.test(text);
+}
+
+function isContactName({ neighbors }: Segment): boolean {
+  const label = neighbors.left?.text ?? '';
+  return label.endsWith(':') && CONTACT_LABELS.whole.test(label);
+}

@@ -1,0 +1,145 @@
+import { amountCentsSchema } from '@dockmile/domain/money';
+
+import { findMaximum, sumValues } from '../collections';
+import { getHorizontalGap, getVerticalOffset, isSameRow } from '../layout/geometry';
+import type { Segment } from '../layout/segments';
+import { type Amount, type AmountRole, findAmounts } from './amounts';
+import { CONFIDENCE, type Field, limitConfidence } from './field';
+
+const TOTAL_SCORES: Partial<Record<AmountRole, number>> = {
+  carrierTotal: 5,
+  total: 4,
+  netTotal: 1,
+};
+const CHARGE_ROLES: (AmountRole | null)[] = ['base', 'rate', 'extra'];
+const PLAUSIBLE_RATE_CENTS = { min: 100_00, max: 20_000_00 };
+const MAX_CHARGE_PITCH_POINTS = 45;
+const MAX_COLUMN_GAP_POINTS = 20;
+
+/** Returns the carrier's total pay, checked against the sum of the charges. */
+export function findRate(segments: Segment[]): Field<number> | null {
+  const amounts = findAmounts(segments);
+  const rate = findLabeledTotal(amounts) ?? inferTotal(amounts);
+  if (!rate || !amountCentsSchema.safeParse(rate.value).success) return null;
+  return isPlausible(rate.value) ? rate : limitConfidence(rate, CONFIDENCE.doubtful);
+}
+
+function isPlausible(cents: number): boolean {
+  return cents >= PLAUSIBLE_RATE_CENTS.min && cents <= PLAUSIBLE_RATE_CENTS.max;
+}
+
+function getLabelScore({ role }: Amount): number {
+  return (role && TOTAL_SCORES[role]) ?? 0;
+}
+
+function findLabeledTotal(amounts: Amount[]): Field<number> | null {
+  // `Total` also heads weights and counts, so without a currency it must equal the charges.
+  const totals = amounts
+    .filter((amount) => getLabelScore(amount) > 0)
+    .map((amount) => ({ ...amount, isSum: isSumOfCharges(amount, amounts) }))
+    .filter((total) => total.hasCurrency || total.isSum || total.role === 'carrierTotal');
+  const total = findMaximum(
+    totals.toSorted((a, b) => b.cents - a.cents),
+    (candidate) =>
+      getLabelScore(candidate) +
+      (candidate.isSum ? 2 : 0) +
+      (isPlausible(candidate.cents) ? 4 : 0) -
+      (candidate.segment.isProse ? 2 : 0),
+  );
+  if (!total) return null;
+  const hasRival = totals.some(
+    (other) =>
+      other.cents !== total.cents &&
+      isPlausible(other.cents) &&
+      (other.cents > total.cents || (!total.isSum && other.role !== 'netTotal')),
+  );
+  if (hasRival) return { value: total.cents, confidence: CONFIDENCE.uncertain };
+  if (total.isSum) return { value: total.cents, confidence: CONFIDENCE.confirmed };
+  const isContradicted = listCharges(amounts).length > 0;
+  return {
+    value: total.cents,
+    confidence: isContradicted ? CONFIDENCE.uncertain : rateUnconfirmedAmount(total),
+  };
+}
+
+/** OCR can read a dollar sign as a digit, so an amount without one needs a check. */
+function rateUnconfirmedAmount({ segment, hasCurrency, legibility }: Amount): number {
+  if (segment.isProse || (segment.isOcr && !hasCurrency)) return CONFIDENCE.uncertain;
+  return Math.min(CONFIDENCE.likely, legibility);
+}
+
+function isSumOfCharges(total: Amount, amounts: Amount[]): boolean {
+  const others = amounts.filter((amount) => amount !== total && amount.role !== 'netTotal');
+  const column = listColumn(total, others.filter((amount) => amount.top < total.top).reverse());
+  const row = others.filter((amount) => isSameRow(amount, total) && amount.left < total.left);
+  return [column, row, listCharges(others)].some((charges) => sumCents(charges) === total.cents);
+}
+
+/** Without a labeled total, the total is the last charge if the others add up to it, or their sum. */
+function inferTotal(amounts: Amount[]): Field<number> | null {
+  const charges = listCharges(amounts);
+  const lastCharge = charges.at(-1);
+  if (!lastCharge) return null;
+  if (lastCharge.role !== 'extra' && sumCents(charges.slice(0, -1)) === lastCharge.cents) {
+    return { value: lastCharge.cents, confidence: CONFIDENCE.likely };
+  }
+  const isOnlyPrice =
+    lastCharge.role === 'rate' &&
+    amounts.every((amount) => amount.role === 'other' || amount.cents === lastCharge.cents);
+  return {
+    value: sumCents(charges),
+    confidence: isOnlyPrice ? rateUnconfirmedAmount(lastCharge) : CONFIDENCE.uncertain,
+  };
+}
+
+/** The base charge and the charges listed with it, taking each row's extended amount. */
+function listCharges(amounts: Amount[]): Amount[] {
+  const candidates = amounts.filter(({ role }) => role === null || CHARGE_ROLES.includes(role));
+  const extendedAmounts = candidates.filter(
+    (amount) => !candidates.some((other) => isExtensionOf(amount, other)),
+  );
+  const baseCharge = findMaximum(
+    extendedAmounts.filter(
+      ({ role, cents }) =>
+        (role === 'base' || role === 'rate') && cents >= PLAUSIBLE_RATE_CENTS.min,
+    ),
+    ({ role, hasCurrency }) => Number(role === 'base') + Number(hasCurrency) * 2,
+  );
+  if (!baseCharge) return [];
+  const index = extendedAmounts.indexOf(baseCharge);
+  const totalTop = amounts.find(
+    (amount) => getLabelScore(amount) > 1 && amount.top > baseCharge.bottom,
+  )?.top;
+  const laterAmounts = extendedAmounts
+    .slice(index + 1)
+    .filter(({ top }) => top < (totalTop ?? Infinity));
+  return [
+    ...listColumn(baseCharge, extendedAmounts.slice(0, index).reverse()).filter(
+      ({ role }) => role === 'extra',
+    ),
+    baseCharge,
+    ...laterAmounts.filter((amount) => amount.role === 'extra' && isSameRow(amount, baseCharge)),
+    ...listColumn(baseCharge, laterAmounts),
+  ];
+}
+
+/** In `Fuel  702  $0.64  $449.28`, the last amount extends the ones before it. */
+function isExtensionOf(amount: Amount, other: Amount): boolean {
+  return isSameRow(amount, other) && other.left > amount.left && other.role === amount.role;
+}
+
+/** Follows the column of `start` through `amounts`, which are ordered away from it. */
+function listColumn(start: Amount, amounts: Amount[]): Amount[] {
+  const column: Amount[] = [];
+  for (const amount of amounts) {
+    const previous = column.at(-1) ?? start;
+    if (Math.abs(getVerticalOffset(previous, amount)) > MAX_CHARGE_PITCH_POINTS) break;
+    const isInColumn = getHorizontalGap(start, amount) < MAX_COLUMN_GAP_POINTS;
+    if (isInColumn && !isSameRow(previous, amount)) column.push(amount);
+  }
+  return column;
+}
+
+function sumCents(amounts: Amount[]): number {
+  return sumValues(amounts.map((amount) => amount.cents));
+}

@@ -1,0 +1,113 @@
+import { findMaximum } from '../collections';
+import type { Segment } from '../layout/segments';
+import { findSpans, getLeftLabel, getUpperLabel, isInLetterhead, type Span } from '../layout/spans';
+import { STREET_TYPES } from '../vocabulary/addresses';
+import { MEASUREMENT_UNITS } from '../vocabulary/charges';
+import { RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
+import {
+  BILL_OF_LADING_LABELS,
+  REFERENCE_LABELS,
+  REFERENCE_QUALIFIERS,
+} from '../vocabulary/references';
+import { DATE_PATTERN } from './dates';
+import { CONFIDENCE, type Field, type ParseContext } from './field';
+
+interface Reference extends Span {
+  score: number;
+  occurrenceCount: number;
+}
+
+const IDENTIFIER_PATTERN =
+  /(?<![\w$@/-]|\d[.,:])(?=[a-z/-]*\d)[a-z\d][a-z\d/-]{1,28}[a-z\d](?![\w@]|[.,:]\d)/gi;
+const PHONE_NUMBER = /^(?:1-)?\d{3}-\d{3}-\d{4}$/;
+const EARLIER_LIST_ITEMS = /(?:\S*\d\S*[,;] ?)+$/;
+const MAX_REFERENCE_COUNT = 20;
+const QUALIFIED_LABEL_SCORE = 1;
+const UNLABELED_SCORE = 2;
+const OWN_BILL_OF_LADING_SCORE = 8;
+const MIN_LOAD_NUMBER_SCORE = 7;
+const MIN_SCORE_MARGIN = 2;
+
+/** Returns the labeled reference numbers, with the most likely load number first. */
+export function findReferences(
+  segments: Segment[],
+  carrier: ParseContext['carrier'],
+  isBillOfLading: boolean,
+): Field<string[]> | null {
+  const identifiers = findSpans(segments, IDENTIFIER_PATTERN).filter(
+    (span) =>
+      isIdentifier(span) && span.text !== carrier.mcNumber && span.text !== carrier.dotNumber,
+  );
+  const spansByText = Map.groupBy(identifiers, (span) => span.text);
+  const references = identifiers.flatMap((span): Reference[] => {
+    const labelScore = scoreLabels(span, isBillOfLading);
+    if (labelScore === 0) return [];
+    const occurrenceCount = spansByText.get(span.text)?.length ?? 1;
+    const score = labelScore + scorePosition(span) + Math.min(occurrenceCount - 1, 2) / 2;
+    return [{ ...span, score, occurrenceCount }];
+  });
+  const loadNumber = findMaximum(references, ({ score, legibility }) => score + legibility);
+  if (!loadNumber) return null;
+  const texts = new Set([loadNumber, ...references].map(({ text }) => text));
+  return {
+    value: [...texts].slice(0, MAX_REFERENCE_COUNT),
+    confidence: rateLoadNumber(loadNumber, references),
+  };
+}
+
+function isIdentifier({ text, textAfter }: Span): boolean {
+  const isHouseNumber =
+    /^ [a-z]/i.test(textAfter) && STREET_TYPES.anywhere.test(textAfter.split(' ', 5).join(' '));
+  return (
+    text.replace(DATE_PATTERN, '') !== '' &&
+    !PHONE_NUMBER.test(text) &&
+    !(MEASUREMENT_UNITS.atStart.test(textAfter) && !textAfter.includes(':')) &&
+    !/^\d+(?:lbs?|ft|[ap]m)$/i.test(text) &&
+    !isHouseNumber
+  );
+}
+
+function scoreLabels(span: Span, isBillOfLading: boolean): number {
+  const leftLabel = getLeftLabel({
+    ...span,
+    textBefore: span.textBefore.replace(EARLIER_LIST_ITEMS, ''),
+  });
+  const leftScore = scoreLabel(leftLabel, isBillOfLading);
+  // A label that ends in a colon or a number sign owns the value, even if it is not a reference.
+  if (leftScore > 0 || (/[a-z] ?[:#]\W*$/i.test(leftLabel) && !span.textBefore.startsWith('#')))
+    return leftScore;
+  if (/^ [a-z]/i.test(span.textAfter)) return 0;
+  const isAlone =
+    isInLetterhead(span) && /^#? ?[A-Z-]{0,5}\d{6,}$|^# ?\S+$/.test(span.segment.text);
+  return scoreLabel(getUpperLabel(span), isBillOfLading) || (isAlone ? UNLABELED_SCORE : 0);
+}
+
+function scoreLabel(text: string, isBillOfLading: boolean): number {
+  const label = text.replace(/\(s\)|'s\b/gi, '');
+  const matches = REFERENCE_LABELS.flatMap(({ terms, score }) => {
+    const match = terms.atEnd.exec(label);
+    return match ? [{ terms, score, start: match.index }] : [];
+  });
+  const longestMatch = findMaximum(matches, ({ start }) => -start);
+  if (!longestMatch) return 0;
+  const isQualified = REFERENCE_QUALIFIERS.atEnd.test(label.slice(0, longestMatch.start));
+  if (isQualified && !RATE_CONFIRMATION_TITLES.anywhere.test(label)) return QUALIFIED_LABEL_SCORE;
+  const isOwnNumber = isBillOfLading && longestMatch.terms === BILL_OF_LADING_LABELS;
+  return isOwnNumber ? OWN_BILL_OF_LADING_SCORE : longestMatch.score;
+}
+
+/** A form prints its own number at the top, often in or under its title. */
+function scorePosition(span: Span): number {
+  if (!isInLetterhead(span)) return span.segment.pageIndex === 0 ? 1 : 0;
+  const titleText = `${span.segment.neighbors.above?.text ?? ''} ${span.segment.text}`;
+  return RATE_CONFIRMATION_TITLES.anywhere.test(titleText) ? 4 : 2.5;
+}
+
+function rateLoadNumber(loadNumber: Reference, references: Reference[]): number {
+  const hasRival = references.some(
+    ({ text, score }) => text !== loadNumber.text && loadNumber.score - score < MIN_SCORE_MARGIN,
+  );
+  if (hasRival || loadNumber.score < MIN_LOAD_NUMBER_SCORE) return CONFIDENCE.uncertain;
+  if (loadNumber.occurrenceCount > 1) return CONFIDENCE.confirmed;
+  return Math.min(CONFIDENCE.likely, loadNumber.legibility);
+}

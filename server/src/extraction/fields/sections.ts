@@ -1,0 +1,80 @@
+import { findMinimum } from '../collections';
+import { getCenterX, getHeight, getHorizontalGap, getVerticalOffset } from '../layout/geometry';
+import type { Box } from '../page';
+import type { Heading } from './headings';
+
+/** The part of the page under a heading. Headings side by side divide the page into columns. */
+export interface Section {
+  heading: Heading;
+  left: number;
+  right: number;
+}
+
+/** In font heights: how far above its heading a value on the same row can be. */
+export const SAME_ROW_TOLERANCE = 0.7;
+
+const SIDE_BY_SIDE_TOLERANCE = 0.9;
+const ALIGNMENT_TOLERANCE_POINTS = 8;
+const MAX_OTHER_SECTION_HEIGHT_POINTS = 90;
+const MAX_OTHER_SECTION_GAP_POINTS = 130;
+// Values are usually under or to the right of their heading, so distance to the left costs more.
+const RIGHTWARD_COST = 0.04;
+const LEFTWARD_COST = 0.3;
+
+export function createSections(headings: Heading[]): Section[] {
+  return headings.map((heading) => {
+    const siblings = headings.filter((other) => areSideBySide(heading, other));
+    const leftSibling = siblings.findLast((other) => other.left < heading.left);
+    const rightSibling = siblings.find((other) => other.left > heading.left);
+    const isSidebar = heading.role === 'other' && isLeftAligned(heading);
+    const ownLeft = isSidebar ? heading.left - ALIGNMENT_TOLERANCE_POINTS : -Infinity;
+    return {
+      heading,
+      left: leftSibling ? findColumnBoundary(leftSibling, heading) : ownLeft,
+      right: rightSibling ? findColumnBoundary(heading, rightSibling) : Infinity,
+    };
+  });
+}
+
+/** Returns the nearest heading above `box` or at most `tolerance` font heights below it. */
+export function findHeadingOf(
+  box: Box,
+  sections: Section[],
+  tolerance = SAME_ROW_TOLERANCE,
+): Heading | undefined {
+  const headings = sections
+    .filter((section) => containsBox(section, box, tolerance))
+    .map((section) => section.heading);
+  return findMinimum(headings, (heading) => {
+    const horizontalCost = heading.left > box.right ? LEFTWARD_COST : RIGHTWARD_COST;
+    return getVerticalOffset(heading, box) + getHorizontalGap(heading, box) * horizontalCost;
+  });
+}
+
+function containsBox({ heading, left, right }: Section, box: Box, tolerance: number): boolean {
+  const offset = getVerticalOffset(heading, box);
+  if (offset < -tolerance * getHeight(box) || box.left < left || box.left >= right) return false;
+  if (heading.role !== 'other') return true;
+  return (
+    offset < MAX_OTHER_SECTION_HEIGHT_POINTS &&
+    getHorizontalGap(heading, box) < MAX_OTHER_SECTION_GAP_POINTS
+  );
+}
+
+function areSideBySide(a: Heading, b: Heading): boolean {
+  if (a.role === 'neutral' || b.role === 'neutral' || a.kind === b.kind) return false;
+  return Math.abs(getVerticalOffset(a, b)) < getHeight(a) * SIDE_BY_SIDE_TOLERANCE;
+}
+
+function findColumnBoundary(leftHeading: Heading, rightHeading: Heading): number {
+  const hasValueBetween = leftHeading.segment.neighbors.right !== rightHeading.segment;
+  if (hasValueBetween || isLeftAligned(rightHeading) || /\w/.test(rightHeading.textAfter)) {
+    return rightHeading.left - ALIGNMENT_TOLERANCE_POINTS;
+  }
+  return (getCenterX(leftHeading) + getCenterX(rightHeading)) / 2;
+}
+
+function isLeftAligned({ left, segment }: Heading): boolean {
+  const { below } = segment.neighbors;
+  return below !== undefined && Math.abs(below.left - left) < ALIGNMENT_TOLERANCE_POINTS;
+}

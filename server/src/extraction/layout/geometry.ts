@@ -1,0 +1,37 @@
+import type { Box } from '../page';
+
+export function getHeight(box: Box): number {
+  return box.bottom - box.top;
+}
+
+export function getCenterX(box: Box): number {
+  return (box.left + box.right) / 2;
+}
+
+export function getCenterY(box: Box): number {
+  return (box.top + box.bottom) / 2;
+}
+
+/** Positive when `box` is lower on the page than `origin`. */
+export function getVerticalOffset(origin: Box, box: Box): number {
+  return getCenterY(box) - getCenterY(origin);
+}
+
+/** 0 for boxes that overlap horizontally. */
+export function getHorizontalGap(a: Box, b: Box): number {
+  return Math.max(0, a.left - b.right, b.left - a.right);
+}
+
+export function isSameRow(a: Box, b: Box): boolean {
+  const overlap = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  return overlap > Math.min(getHeight(a), getHeight(b)) / 2;
+}
+
+export function mergeBoxes(boxes: Box[]): Box {
+  return {
+    left: Math.min(...boxes.map((box) => box.left)),
+    top: Math.min(...boxes.map((box) => box.top)),
+    right: Math.max(...boxes.map((box) => box.right)),
+    bottom: Math.max(...boxes.map((box) => box.bottom)),
+  };
+}
