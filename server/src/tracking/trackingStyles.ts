@@ -54,7 +54,7 @@ dl {
   font-size: 0.875rem;
 }
 dt { color: var(--text-muted); }
-dd { text-align: right; font-variant-numeric: tabular-nums; }
+dd { text-align: right; text-wrap: balance; font-variant-numeric: tabular-nums; }
 .note { text-align: center; }
 .expired { margin-top: 15vh; padding: 40px 20px; text-align: center; }
 `;
