@@ -1,10 +1,10 @@
 import type { BrokerSuggestion } from '@dockmile/domain/load';
-import { and, desc, eq, ilike } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
-import { createSubstringPattern } from './search';
+import { matchesBrokerName } from './search';
 
 const MAX_SUGGESTION_COUNT = 8;
 /** Bounds the rows read for a short `searchText`. A longer one reaches older brokers. */
@@ -19,12 +19,7 @@ export async function listBrokers(
   const rows = await database
     .select({ name: loads.brokerName, email: loads.brokerEmail })
     .from(loads)
-    .where(
-      and(
-        eq(loads.companyId, actor.company.id),
-        ilike(loads.brokerName, createSubstringPattern(searchText)),
-      ),
-    )
+    .where(and(eq(loads.companyId, actor.company.id), matchesBrokerName(searchText)))
     .orderBy(desc(loads.createdAt), desc(loads.id))
     .limit(MAX_MATCHING_LOAD_COUNT);
 

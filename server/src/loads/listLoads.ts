@@ -9,7 +9,7 @@ import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createValidationError } from '../http/errors';
 import { findLoads, isVisibleTo } from './readLoads';
-import { hasReferenceNumber, matchesSearchText } from './search';
+import { buildSearchCondition, hasReferenceNumber } from './search';
 
 const PAGE_SIZE = 25;
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
@@ -20,7 +20,7 @@ export async function listLoads(
   { status, searchText, referenceNumber, cursor }: ListLoadsInput,
 ): Promise<LoadPage> {
   const searchCondition = and(
-    searchText ? matchesSearchText(database, actor, searchText) : undefined,
+    searchText ? await buildSearchCondition(database, actor, searchText) : undefined,
     referenceNumber === undefined ? undefined : hasReferenceNumber(referenceNumber),
   );
   const condition = and(

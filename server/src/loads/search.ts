@@ -25,42 +25,59 @@ export function buildSearchableText({
 }
 
 /** Every term of `searchText` must occur in the load's searchable text or in its driver's name. */
-export function matchesSearchText(
+export async function buildSearchCondition(
   database: Database,
   actor: Actor,
   searchText: string,
-): SQL | undefined {
+): Promise<SQL | undefined> {
+  // Literal driver ids, unlike a subquery, let the planner estimate how many loads match.
+  const members = await database
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(eq(users.companyId, actor.company.id));
   const termConditions = splitSearchTerms(searchText).map((term) => {
-    const pattern = createSubstringPattern(term);
-    const matchingDriverIds = database
-      .select({ id: users.id })
-      .from(users)
-      .where(and(eq(users.companyId, actor.company.id), ilike(users.name, pattern)));
-    return or(like(loads.searchableText, pattern), inArray(loads.driverId, matchingDriverIds));
+    const driverIds = members
+      .filter(({ name }) => normalizeText(name).includes(term))
+      .map(({ id }) => id);
+    return or(containsTerm(term), inArray(loads.driverId, driverIds));
   });
   return and(...termConditions);
 }
 
 /** Matches a whole reference number, ignoring case. */
 export function hasReferenceNumber(referenceNumber: string): SQL | undefined {
-  // LIKE is redundant, but rejects most rows before the slower unnest.
-  const pattern = createSubstringPattern(splitSearchTerms(referenceNumber)[0] ?? '');
   return and(
-    like(loads.searchableText, pattern),
+    createPrefilter(referenceNumber),
     sql`lower(${referenceNumber}) in (select lower(unnest(${loads.referenceNumbers})))`,
   );
 }
 
+export function matchesBrokerName(searchText: string): SQL | undefined {
+  return and(
+    createPrefilter(searchText),
+    ilike(loads.brokerName, createSubstringPattern(searchText)),
+  );
+}
+
+/** Rejects most rows with LIKE, ahead of a slower comparison on one column. */
+function createPrefilter(text: string): SQL | undefined {
+  return and(...splitSearchTerms(text).map(containsTerm));
+}
+
+function containsTerm(term: string): SQL {
+  return like(loads.searchableText, createSubstringPattern(term));
+}
+
 /** Returns a LIKE pattern in which the wildcards of `text` are literal characters. */
-export function createSubstringPattern(text: string): string {
+function createSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
 function splitSearchTerms(text: string): string[] {
+  return [...new Set(normalizeText(text).match(/[^\s,#]+/g))];
+}
+
+function normalizeText(text: string): string {
   // The iOS keyboard types a typographic apostrophe.
-  const terms = text
-    .toLowerCase()
-    .replaceAll('’', "'")
-    .match(/[^\s,#]+/g);
-  return [...new Set(terms)];
+  return text.toLowerCase().replaceAll('’', "'");
 }
