@@ -75,6 +75,7 @@ export const ACCESS_TABLE = [
   ['POST /loads/:id/tracking-link', OWN_ADMIN],
   ['DELETE /loads/:id/tracking-link', OWN_ADMIN],
 
+  ['POST /extract', ANY_ADMIN],
   ['POST /documents', OWN_ADMIN_OR_DRIVER, buildDocumentInput],
   ['DELETE /documents/:id', OWN_ADMIN_OR_DRIVER],
   ['PUT /documents/:id/content', OWN_ADMIN_OR_DRIVER],
