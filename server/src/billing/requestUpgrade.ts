@@ -1,5 +1,7 @@
 import { RuleViolationError } from '@dockmile/domain/errors';
 import { type Entitlement, type Plan, PLAN_NAMES } from '@dockmile/domain/plan';
+import { DAY_MS, shiftTimestamp } from '@dockmile/domain/time';
+import { lte, ne, or } from 'drizzle-orm';
 
 import { lockCompany } from '../companies/lockCompany';
 import type { Transaction } from '../db/database';
@@ -9,7 +11,9 @@ import type { EmailMessage } from '../mail/mailer';
 import { enqueueEmail } from '../mail/outbox';
 import { assertEnoughSeats, getEntitlement } from './entitlements';
 
-/** Emails the operator and records `plan` as pending. Repeating a pending request does nothing. */
+const RESEND_INTERVAL_MS = DAY_MS;
+
+/** Records `plan` as pending, and emails the operator once per RESEND_INTERVAL_MS for it. */
 export async function requestUpgrade(
   transaction: Transaction,
   actor: Actor,
@@ -22,15 +26,24 @@ export async function requestUpgrade(
   }
   const entitlement = await getEntitlement(transaction, company, actor.now);
   assertEnoughSeats(plan, entitlement.seats);
-  if (plan === entitlement.pendingPlan) return entitlement;
 
   const fields = { plan, requestedAt: actor.now };
-  await transaction
+  const isChangedOrStale = or(
+    ne(upgradeRequests.plan, plan),
+    lte(upgradeRequests.requestedAt, shiftTimestamp(actor.now, -RESEND_INTERVAL_MS)),
+  );
+  const upsert = await transaction
     .insert(upgradeRequests)
     .values({ companyId: company.id, ...fields })
-    .onConflictDoUpdate({ target: upgradeRequests.companyId, set: fields });
-  const message = { to: operatorEmail, ...describeRequest(actor, entitlement, plan) };
-  await enqueueEmail(transaction, message, actor.now);
+    .onConflictDoUpdate({
+      target: upgradeRequests.companyId,
+      set: fields,
+      setWhere: isChangedOrStale,
+    });
+  if (upsert.rowCount === 1) {
+    const message = { to: operatorEmail, ...describeRequest(actor, entitlement, plan) };
+    await enqueueEmail(transaction, message, actor.now);
+  }
   return { ...entitlement, pendingPlan: plan };
 }
 

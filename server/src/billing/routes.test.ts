@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dockmile/domain/time';
 import { describe, expect, it } from 'vitest';
 
 import { listEmails } from '@/dev/apiClient';
@@ -59,6 +60,24 @@ describe('POST /billing/upgrade-requests', () => {
     await Promise.all([requestPlan(admin, 'growth'), requestPlan(admin, 'growth')]);
 
     expect(await listOperatorEmails(admin)).toHaveLength(1);
+  });
+
+  it('emails the operator again when the request is repeated a day later', async () => {
+    const admin = await createTestAdmin(server);
+    await requestPlan(admin, 'growth');
+    await waitForOutboxFlushes();
+    server.advanceClock(DAY_MS);
+
+    await requestPlan(admin, 'growth');
+
+    expect(await listOperatorEmails(admin)).toHaveLength(2);
+  });
+
+  it('answers the eleventh request in a rate-limit window with 429', async () => {
+    const admin = await createTestAdmin(server);
+    await Promise.all(Array.from({ length: 10 }, () => requestPlan(admin, 'growth')));
+
+    expect((await requestPlan(admin, 'starter')).status).toBe(429);
   });
 
   it('replaces the pending plan with a later request', async () => {

@@ -3,6 +3,7 @@ import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireAdmin } from '../auth/middleware';
+import { enforceRateLimit } from '../auth/rateLimits';
 import type { AppEnvironment } from '../http/context';
 import { HttpError } from '../http/errors';
 import { runIdempotentWrite } from '../http/idempotency';
@@ -10,6 +11,8 @@ import { rejectInvalid } from '../http/validation';
 import { flushOutbox } from '../mail/outbox';
 import { getEntitlement, setPlan } from './entitlements';
 import { requestUpgrade } from './requestUpgrade';
+
+const UPGRADE_REQUEST_LIMIT = 10;
 
 export const billingRoutes = new Hono<AppEnvironment>()
   .get('/billing/entitlement', requireAdmin, async (context) => {
@@ -21,9 +24,10 @@ export const billingRoutes = new Hono<AppEnvironment>()
     requireAdmin,
     zValidator('json', upgradeRequestSchema, rejectInvalid),
     async (context) => {
-      const { dependencies } = context.var;
+      const { dependencies, actor } = context.var;
       const { plan } = context.req.valid('json');
-      const entitlement = await runIdempotentWrite(context, (transaction, actor) =>
+      await enforceRateLimit(dependencies, `upgrade:${actor.user.email}`, UPGRADE_REQUEST_LIMIT);
+      const entitlement = await runIdempotentWrite(context, (transaction) =>
         requestUpgrade(transaction, actor, plan, dependencies.settings.upgradeRequestEmail),
       );
       void flushOutbox(dependencies);
