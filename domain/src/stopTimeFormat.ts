@@ -71,6 +71,6 @@ function formatDate(date: string): string {
 }
 
 /** Uses a fixed date, because the device's zone can skip `time` on a daylight-saving date. */
-function formatTime(time: string): string {
+export function formatTime(time: string): string {
   return format(parseISO(`2001-01-01T${time}`), 'h:mm a');
 }

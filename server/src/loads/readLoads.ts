@@ -70,7 +70,7 @@ export async function findLoads(
       trackingActive: row.trackingToken !== null && isTrackable(row, actor.now),
       eta: calculateEta(storedLoad, recentPositionsByLoadId.get(row.id) ?? []),
     };
-    return actor.user.role === 'admin' ? load : redactForDriver(load);
+    return actor.user.role === 'admin' ? load : redactForDriver(load, actor);
   });
 }
 
@@ -84,7 +84,11 @@ export async function getLoad(
   return load;
 }
 
-function redactForDriver(load: Load): Load {
+function redactForDriver(load: Load, { company }: Actor): Load {
   const documents = load.documents.filter((document) => isVisibleToDriver(document.type));
-  return { ...load, ...REDACTED_ADMIN_FIELDS, documents };
+  // A driver sees no hourly rate, so the free time is what says that detention applies.
+  const hasDetention = (load.detentionHourlyRateCents ?? company.detentionHourlyRateCents) !== null;
+  const freeMinutes = load.detentionFreeMinutes ?? company.detentionFreeMinutes;
+  const detentionFreeMinutes = hasDetention ? freeMinutes : null;
+  return { ...load, ...REDACTED_ADMIN_FIELDS, documents, detentionFreeMinutes };
 }
