@@ -1,0 +1,48 @@
+import {
+  type CreateDocumentInput,
+  FILE_EXTENSION_BY_MIME,
+  type LoadDocument,
+} from '@dockmile/domain/document';
+
+import type { HttpClient } from './client';
+
+/**
+ * Registers the document and uploads its bytes. The document id is the idempotency key: repeating
+ * it returns the current document, so a finished upload whose response was lost is not repeated.
+ */
+export async function uploadDocument(
+  api: HttpClient,
+  json: CreateDocumentInput,
+  uri: string,
+): Promise<LoadDocument> {
+  const { document, uploadUrl } = await api.sendRequest((routes) =>
+    routes.documents.$post({ json }),
+  );
+  if (document.uploaded) return document;
+  // The phone may reach the server at another address than the server's PUBLIC_URL.
+  const path = uploadUrl.slice(uploadUrl.lastIndexOf('/documents/'));
+  return api.uploadFile({ method: 'PUT', path, file: { uri, mime: json.mime } });
+}
+
+export async function deleteDocument(
+  api: HttpClient,
+  id: string,
+  idempotencyKey: string,
+): Promise<void> {
+  await api.sendRequest(
+    (routes) => routes.documents[':id'].$delete({ param: { id } }),
+    idempotencyKey,
+  );
+}
+
+/** Resolves with the URI of a cache file named `baseName` plus the type's extension. */
+export function downloadDocument(
+  api: HttpClient,
+  document: Pick<LoadDocument, 'id' | 'mime'>,
+  baseName: string,
+): Promise<string> {
+  return api.downloadFile(
+    `/documents/${document.id}/content`,
+    `${baseName}.${FILE_EXTENSION_BY_MIME[document.mime]}`,
+  );
+}

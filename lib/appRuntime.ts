@@ -1,0 +1,64 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { Services } from '@/services/services';
+import { setOffline, useConnectionStore } from '@/store/connectionStore';
+
+import { SessionManager } from './session/sessionManager';
+
+/** The part of the app that runs without a screen, as in a launch for a background task. */
+export interface AppRuntime {
+  services: Services;
+  sessionManager: SessionManager;
+  /** Removes the listeners and timers, as the end of the process does. Stored data stays. */
+  stopRuntime(): void;
+}
+
+/** Call synchronously from the entry file, so that the background tasks are defined in time. */
+export function startAppRuntime(services: Services): AppRuntime {
+  const sessionManager = new SessionManager(services);
+
+  async function flushWriteQueue(): Promise<void> {
+    const { member } = await sessionManager.restoreSession();
+    await member?.writeQueue.sender.flushAll();
+  }
+
+  function synchronizeWithServer(): void {
+    const { member } = sessionManager.store.getState();
+    // Each step that fails is repeated at the next trigger.
+    void Promise.allSettled([
+      flushWriteQueue(),
+      sessionManager.refreshSession(),
+      member?.queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+    ]);
+  }
+
+  services.backgroundSync.defineTask(flushWriteQueue);
+  services.backgroundSync.scheduleTask().catch(console.warn);
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    focusManager.setFocused(appState === 'active');
+    if (appState === 'active') synchronizeWithServer();
+  });
+  const removeConnectivityListener = services.connectivity.addListener((isConnected) => {
+    if (isConnected) synchronizeWithServer();
+    else setOffline(true);
+  });
+  // In a dead zone the system can report a connection throughout, so a response is a trigger too.
+  const removeConnectionListener = useConnectionStore.subscribe((state, previousState) => {
+    if (previousState.isOffline && !state.isOffline) flushWriteQueue().catch(console.warn);
+  });
+
+  return {
+    services,
+    sessionManager,
+    stopRuntime() {
+      appStateSubscription.remove();
+      removeConnectivityListener();
+      removeConnectionListener();
+      const { member } = sessionManager.store.getState();
+      member?.writeQueue.sender.stopSending();
+      member?.queryClient.clear();
+    },
+  };
+}

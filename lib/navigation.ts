@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to the home screen when the current screen was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,0 +1,57 @@
+import type { User } from '@dockmile/domain/user';
+import { QueryClient } from '@tanstack/react-query';
+
+import type { HttpClient } from '@/apis/client';
+import type { Services } from '@/services/services';
+
+import { LoadCache } from '../cache/loadCache';
+import { QueryPersistence } from '../cache/queryPersistence';
+import { QueueSender } from '../sync/queueSender';
+import { QueueStorage } from '../sync/queueStorage';
+import { WriteQueue } from '../sync/writeQueue';
+
+/** The cache and write queue of one user, bound to that user's token. Needs no mounted screen. */
+export interface MemberRuntime {
+  api: HttpClient;
+  queryClient: QueryClient;
+  loadCache: LoadCache;
+  writeQueue: WriteQueue;
+  /** Deletes the cache. Unsent writes stay stored until the same user signs in again. */
+  close(): Promise<void>;
+}
+
+export function createQueryClient(): QueryClient {
+  // Connectivity is only a hint, so requests are always tried. Polling takes the place of retries.
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({
+    defaultOptions: { queries: options, mutations: { ...options, gcTime: 0 } },
+  });
+}
+
+export async function openMemberRuntime(
+  services: Services,
+  api: HttpClient,
+  user: User,
+): Promise<MemberRuntime> {
+  const queryClient = createQueryClient();
+  const persistence = new QueryPersistence(queryClient, services.storage, user.id);
+  const [queueStorage] = await Promise.all([
+    QueueStorage.open(services.storage, user.id),
+    persistence.restoreQueries(),
+  ]);
+  const loadCache = new LoadCache(queryClient, persistence, user.id);
+  const sender = new QueueSender(queueStorage, { api, files: services.files, loadCache, user });
+  void sender.flushAll();
+
+  return {
+    api,
+    queryClient,
+    loadCache,
+    writeQueue: new WriteQueue(services, queueStorage, sender),
+    async close() {
+      sender.stopSending();
+      queryClient.clear();
+      await persistence.deleteStoredQueries();
+    },
+  };
+}

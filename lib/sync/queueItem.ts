@@ -1,0 +1,25 @@
+import type { CreateDocumentInput } from '@dockmile/domain/document';
+import type { Position } from '@dockmile/domain/position';
+
+import type { LoadWrite } from '@/apis/loadWrites';
+
+export type Write =
+  | LoadWrite
+  | { type: 'delete_load' }
+  | { type: 'record_position'; position: Position }
+  | { type: 'add_document'; input: CreateDocumentInput; fileName: string }
+  | { type: 'delete_document'; documentId: string };
+
+/** The stored format of one queued write. An item is replaced, never mutated. */
+export interface QueueItem {
+  /** Orders the items of one user. */
+  sequenceNumber: number;
+  idempotencyKey: string;
+  loadId: string;
+  /** Names the load in messages, even after the server stops returning it. */
+  loadLabel: string;
+  occurredAt: string;
+  write: Write;
+  /** The error code with which the server refused a document. The item waits for the user. */
+  refusalCode?: string;
+}

@@ -1,0 +1,3 @@
+export type NotificationService = object;
+
+export const deviceNotifications: NotificationService = {};

@@ -1,0 +1,79 @@
+import type { DocumentMimeType } from '@dockmile/domain/document';
+import * as DocumentPicker from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+/** A file in the cache directory, which the system may delete at any time. */
+export interface LocalFile {
+  uri: string;
+  mime: DocumentMimeType;
+}
+
+/** Every image comes back as a resized JPEG. A cancelled picker returns no files. */
+export interface PickerService {
+  requestCameraPermission(): Promise<boolean>;
+  takePhoto(): Promise<LocalFile[]>;
+  pickPhotos(): Promise<LocalFile[]>;
+  pickFiles(): Promise<LocalFile[]>;
+  /** Returns what the picker produced if Android destroyed the activity while it was open. */
+  recoverPendingPhotos(): Promise<LocalFile[]>;
+}
+
+// About 220 dots per inch on a letter page, which keeps handwriting and fine print legible.
+const MAX_EDGE_PIXELS = 2400;
+const JPEG_QUALITY = 0.75;
+
+export const devicePicker: PickerService = {
+  requestCameraPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+  async takePhoto() {
+    const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
+    return convertAssets(assets ?? []);
+  },
+  async pickPhotos() {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+    });
+    return convertAssets(assets ?? []);
+  },
+  async pickFiles() {
+    const { assets } = await DocumentPicker.getDocumentAsync({
+      type: ['application/pdf', 'image/*'],
+      multiple: true,
+    });
+    return convertAssets(assets ?? []);
+  },
+  async recoverPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? convertAssets(result.assets ?? []) : [];
+  },
+};
+
+interface PickedAsset {
+  uri: string;
+  mimeType?: string;
+}
+
+async function convertAssets(assets: PickedAsset[]): Promise<LocalFile[]> {
+  const files: LocalFile[] = [];
+  // One at a time, because each decoded photo takes tens of megabytes.
+  for (const { uri, mimeType } of assets) {
+    const isPdf = mimeType === 'application/pdf' || /\.pdf$/i.test(uri);
+    files.push(isPdf ? { uri, mime: 'application/pdf' } : await convertToJpeg(uri));
+  }
+  return files;
+}
+
+/** Always re-encodes, because the pickers can return HEIC, which the server cannot decode. */
+async function convertToJpeg(sourceUri: string): Promise<LocalFile> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > MAX_EDGE_PIXELS) {
+    const size =
+      image.width > image.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS };
+    image = await context.resize(size).renderAsync();
+  }
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return { uri, mime: 'image/jpeg' };
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind: 'success' | 'error' | 'info';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, kind: Toast['kind'] = 'info'): void {
+  useToastStore.setState({ toast: { message, kind } });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
