@@ -1,0 +1,33 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { createTabOptions, useTabBarOptions } from '@/components/navigation/tabOptions';
+import { useMyLoads } from '@/hooks/useLoads';
+import { useMember } from '@/hooks/useSession';
+
+export default function TabsLayout(): ReactElement {
+  const { user } = useMember();
+  const dispatchedCount = useMyLoads().data?.filter((load) => load.status === 'dispatched').length;
+  const isAdmin = user.role === 'admin';
+  return (
+    <Tabs screenOptions={useTabBarOptions()}>
+      <Tabs.Protected guard={isAdmin} redirectTo="my-loads">
+        <Tabs.Screen name="index" options={createTabOptions('Loads', 'view-agenda')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={user.hasDriverRole} redirectTo="index">
+        <Tabs.Screen
+          name="my-loads"
+          options={createTabOptions('My Loads', 'local-shipping', dispatchedCount)}
+        />
+      </Tabs.Protected>
+      <Tabs.Protected guard={isAdmin} redirectTo="my-loads">
+        <Tabs.Screen name="map" options={createTabOptions('Map', 'map')} />
+        <Tabs.Screen name="revenue" options={createTabOptions('Revenue', 'payments')} />
+        <Tabs.Screen name="drivers" options={createTabOptions('Drivers', 'groups')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={!isAdmin} redirectTo="index">
+        <Tabs.Screen name="driver-settings" options={createTabOptions('Settings', 'settings')} />
+      </Tabs.Protected>
+    </Tabs>
+  );
+}

@@ -1,0 +1,47 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, radii, spacing } from '@/constants/theme';
+
+import { Text } from './Text';
+
+/** An uppercase title over grouped rows. */
+export function ListSection({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.section}>
+      {title !== undefined && (
+        <Text role="heading" variant="label" color="textMuted" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.group}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <View key={row.key} style={index > 0 && styles.divided}>
+              {row}
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  title: { marginLeft: spacing.xs, marginTop: spacing.xs },
+  group: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: palette.cardBorder,
+    backgroundColor: palette.card,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: palette.cardBorder },
+});

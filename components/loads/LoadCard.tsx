@@ -1,0 +1,57 @@
+import type { Load } from '@dockmile/domain/load';
+import { STOP_KINDS } from '@dockmile/domain/stop';
+import { formatAppointment } from '@dockmile/domain/stopTimeFormat';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
+import { spacing } from '@/constants/theme';
+
+import { LoadStatusBadge } from './LoadStatusBadge';
+import { StopRow } from './StopRow';
+
+interface LoadCardProps {
+  load: Load;
+  onPress: () => void;
+  /** More details below the route. */
+  children?: ReactNode;
+  /** Buttons. */
+  footer?: ReactNode;
+}
+
+export function LoadCard({ load, onPress, children, footer }: LoadCardProps): ReactElement {
+  return (
+    <Card onPress={onPress} footer={footer}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {load.brokerName}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={1}>
+            {load.referenceNumbers[0] ?? 'No load number'}
+          </Text>
+        </View>
+        <LoadStatusBadge load={load} />
+      </View>
+      <View>
+        {STOP_KINDS.map((stopKind) => (
+          <StopRow key={stopKind} stopKind={stopKind}>
+            <Text variant="smallStrong" numberOfLines={2}>
+              {load[stopKind].cityState ?? load[stopKind].address}
+            </Text>
+            <Text variant="small" color="textMuted">
+              {formatAppointment(load[stopKind]) ?? 'No date'}
+            </Text>
+          </StopRow>
+        ))}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1 },
+});
