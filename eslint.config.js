@@ -44,6 +44,10 @@ export default defineConfig([
     },
   },
   {
+    files: ['dev/*/*.config.js', '**/*.cjs'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptConfigs.recommended],
     rules: {

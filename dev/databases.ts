@@ -4,8 +4,6 @@ import pg from 'pg';
 
 import { devSettings } from './settings';
 
-export class DatabaseSetupError extends Error {}
-
 export interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
@@ -31,7 +29,12 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   return {
     url,
     async drop() {
-      await runServerQuery(url, `drop database ${name} with (force)`);
+      // `with (force)` fails when an autovacuum worker, which this user cannot end, is connected.
+      await runServerQuery(
+        url,
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+      );
+      await runServerQuery(url, `drop database ${name}`);
     },
   };
 }
@@ -45,7 +48,7 @@ async function runServerQuery(databaseUrl: string, statement: string): Promise<p
     await client.connect();
     return await client.query(statement);
   } catch (error) {
-    throw new DatabaseSetupError(describeFailure(new URL(databaseUrl), error), { cause: error });
+    throw new Error(describeFailure(new URL(databaseUrl), error), { cause: error });
   } finally {
     await client.end();
   }

@@ -1,0 +1,5 @@
+import type { CreateBilling } from '@/services/billing';
+
+export class FakeBilling {
+  readonly createBilling: CreateBilling = () => ({});
+}

@@ -1,0 +1,1 @@
+export { exportBrowserBuild as setup } from '../../dev/browserBuild';

@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+
+// Screens wait for a real server, which is slow while suites run in parallel.
+configure({ asyncUtilTimeout: 20_000 });
+
+Object.defineProperty(globalThis, 'fetch', { value: globalThis.nodeFetch, writable: true });
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// LegendList renders no rows until it has measured a layout.
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual('react-native').FlatList,
+}));
+
+// Responses from the real server arrive at any time, and so outside act().
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('act(')) logError(message, ...details);
+};
