@@ -1,3 +1,61 @@
-export type NotificationService = object;
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-export const deviceNotifications: NotificationService = {};
+export interface NotificationContent {
+  title: string;
+  body: string;
+}
+
+export interface LocalNotification extends NotificationContent {
+  /** A notification replaces an earlier one that has the same id. */
+  id: string;
+  /** Lists the notification without a sound or a banner. */
+  isSilent: boolean;
+}
+
+export interface NotificationService {
+  hasPermission(): Promise<boolean>;
+  /** Resolves with true when the permission is granted. */
+  requestPermission(): Promise<boolean>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  dismissNotification(id: string): Promise<void>;
+}
+
+const CHANNEL_ID = 'arrivals';
+
+export const deviceNotifications: NotificationService = {
+  hasPermission,
+  async requestPermission() {
+    // Android 13 shows its permission prompt only for an app that has a channel.
+    await createChannel();
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+  async showNotification({ id, title, body, isSilent }) {
+    // iOS rejects a notification from an app that lacks the permission.
+    if (!(await hasPermission())) return;
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {
+        title,
+        body,
+        sound: !isSilent,
+        interruptionLevel: isSilent ? 'passive' : 'active',
+      },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+    });
+  },
+  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+};
+
+async function hasPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Arrival questions',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}

@@ -1,1 +1,33 @@
-export class FakeNotifications {}
+import type { LocalNotification, NotificationService } from '@/services/notifications';
+
+export class FakeNotifications implements NotificationService {
+  isAllowed = false;
+  /** The user's answer at the system's prompt. */
+  promptAnswer = true;
+  /** Every notification that was shown, including the dismissed ones. */
+  readonly history: LocalNotification[] = [];
+  private readonly visibleById = new Map<string, LocalNotification>();
+
+  async hasPermission(): Promise<boolean> {
+    return this.isAllowed;
+  }
+
+  async requestPermission(): Promise<boolean> {
+    this.isAllowed ||= this.promptAnswer;
+    return this.isAllowed;
+  }
+
+  async showNotification(notification: LocalNotification): Promise<void> {
+    if (!this.isAllowed) return;
+    this.history.push(notification);
+    this.visibleById.set(notification.id, notification);
+  }
+
+  async dismissNotification(id: string): Promise<void> {
+    this.visibleById.delete(id);
+  }
+
+  listVisibleTitles(): string[] {
+    return [...this.visibleById.values()].map(({ title }) => title);
+  }
+}
