@@ -1,0 +1,48 @@
+import type { Load } from '@dockmile/domain/load';
+import { formatCents } from '@dockmile/domain/money';
+import { getAmountDueCents } from '@dockmile/domain/payment';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { DetailRow } from '@/components/core/DetailRow';
+import { Row } from '@/components/core/Row';
+import { Text } from '@/components/core/Text';
+import { formatFullDate } from '@/lib/formatDates';
+
+import { BillingStatusBadge } from './BillingStatusBadge';
+import { MarkPaidButton } from './MarkPaidButton';
+import { PaymentDetails } from './PaymentDetails';
+
+/** The invoice and payment of a load. Null until the load is delivered. */
+export function LoadBillingCard({ load }: { load: Load }): ReactElement | null {
+  const { invoice, status } = load;
+  if (status !== 'delivered' && status !== 'paid') return null;
+
+  return (
+    <Card title={invoice ? `Invoice ${invoice.number}` : 'Billing'}>
+      <Row isSpread canWrap>
+        <Text variant="title" color="gold" isTabular>
+          {formatCents(getAmountDueCents(load))}
+        </Text>
+        <BillingStatusBadge load={load} />
+      </Row>
+      {invoice && status === 'delivered' && (
+        <DetailRow label="Due" value={formatFullDate(invoice.dueAt)} />
+      )}
+      <PaymentDetails load={load} />
+      {invoice && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="receipt-long"
+          label="View invoice"
+          onPress={() => router.push(`/loads/${load.id}/invoice`)}
+        />
+      )}
+      {/* Once the invoice is sent, LoadBillingAction shows this button. */}
+      {status === 'delivered' && !invoice?.sentAt && <MarkPaidButton load={load} />}
+    </Card>
+  );
+}
