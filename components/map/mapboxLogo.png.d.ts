@@ -1,0 +1,2 @@
+declare const assetId: number;
+export default assetId;
