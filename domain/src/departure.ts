@@ -59,7 +59,12 @@ function isAfterPositionGap(
   const isUntrackedDelivery =
     departure.source === 'pod' && lastPresence.source === 'manual' && !hasLeftDelivery(load);
   if (isUntrackedDelivery) return false;
-  return calculateElapsedMs(lastPresence.at, departure.at) > MAX_POSITION_GAP_MS;
+  return isPositionGap(lastPresence.at, departure.at);
+}
+
+/** True when the truck could have left unnoticed between the two timestamps. */
+export function isPositionGap(lastInsideAt: string, laterTimestamp: string): boolean {
+  return calculateElapsedMs(lastInsideAt, laterTimestamp) > MAX_POSITION_GAP_MS;
 }
 
 function hasLeftStop(load: LoadProgress, stopKind: StopKind): boolean {
@@ -84,12 +89,17 @@ export const confirmDepartureSchema = z.object({
 });
 export type ConfirmDepartureInput = z.output<typeof confirmDepartureSchema>;
 
+export interface DepartureRange {
+  earliestAt: string;
+  latestAt: string;
+}
+
 /** The times that `confirmDeparture` accepts, or null while the stop has no departure to set. */
 export function getDepartureRange(
   load: LoadProgress,
   stopKind: StopKind,
   now: string,
-): { earliestAt: string; latestAt: string } | null {
+): DepartureRange | null {
   const { arrivedAt } = load[stopKind];
   if (!arrivedAt) return null;
   const loadEndedAt = load.deliveredAt ?? now;

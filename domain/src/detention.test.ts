@@ -103,7 +103,7 @@ describe('amount', () => {
   });
 
   it("is null in a driver's view", () => {
-    const load = buildLoadedLoad({}, { rateCents: null });
+    const load = buildLoadedLoad({}, { rateCents: null, detentionFreeMinutes: 120 });
 
     expect(calculateAtPickup(load)).toMatchObject({ billableMinutes: 90, amountCents: null });
   });
@@ -113,7 +113,13 @@ it('returns null when the company has no rate and the load has no override', () 
   expect(calculateAtPickup(buildLoadedLoad(), COMPANY_WITHOUT_RATE)).toBeNull();
 });
 
-it("runs in a driver's view, which hides both rates, when the load has its own free time", () => {
+it('returns null when the load has its own free time and no rate applies', () => {
+  const load = buildLoadedLoad({}, { detentionFreeMinutes: 60 });
+
+  expect(calculateAtPickup(load, COMPANY_WITHOUT_RATE)).toBeNull();
+});
+
+it("runs in a driver's view, which hides both rates, when the load has free time", () => {
   const load = buildLoadedLoad({}, { rateCents: null, detentionFreeMinutes: 120 });
 
   expect(calculateAtPickup(load, COMPANY_WITHOUT_RATE).billableMinutes).toBe(90);

@@ -21,12 +21,15 @@ export interface Detention {
   freeTimeEndsAt: string;
   elapsedMinutes: number;
   billableMinutes: number;
-  /** The rate and the amount are null in a driver's view, and where no rate is set. */
+  /** The rate and the amount are null in a driver's view. */
   hourlyRateCents: number | null;
   amountCents: number | null;
   /** A position gap hides the departure, and the real time could be after free time ended. */
   needsConfirmation: boolean;
 }
+
+/** Why a stop that the truck has reached starts no clock. */
+export type DetentionExclusion = 'no_appointment_time' | 'late_arrival';
 
 /** Returns the stop's detention clock at `now`, or null where the stop earns no detention. */
 export function calculateDetention(
@@ -36,11 +39,12 @@ export function calculateDetention(
   now: string,
 ): Detention | null {
   const visit = getStopVisit(load, stopKind);
-  if (!visit || !hasDetentionTerms(load, company)) return null;
-  const { arrival, departure, isDepartureUncertain } = visit;
-  const startedAt = getClockStart(load[stopKind], arrival.at);
-  if (!startedAt) return null;
+  const { windowStart } = load[stopKind];
+  if (!visit || !windowStart || !hasDetentionTerms(load, company)) return null;
+  if (findDetentionExclusion(load[stopKind])) return null;
 
+  const { arrival, departure, isDepartureUncertain } = visit;
+  const startedAt = arrival.at > windowStart ? arrival.at : windowStart;
   const freeMinutes = load.detentionFreeMinutes ?? company.detentionFreeMinutes;
   const freeTimeEndsAt = shiftTimestamp(startedAt, freeMinutes * MINUTE_MS);
   const elapsedMinutes = countClockMinutes(startedAt, departure?.at ?? now);
@@ -70,27 +74,27 @@ export function isDetentionNoticeDue(detention: Detention): boolean {
   return detention.departure === null && remainingFreeMinutes <= FREE_TIME_WARNING_MINUTES;
 }
 
-/** A driver's view hides the load's own rate, so its own free time also turns the clock on. */
-function hasDetentionTerms(load: DetentionLoad, company: DetentionDefaults): boolean {
-  return (
-    company.detentionHourlyRateCents !== null ||
-    load.detentionHourlyRateCents !== null ||
-    load.detentionFreeMinutes !== null
-  );
+/** A driver's view has no hourly rate, and has free time exactly when a rate applies. */
+export function hasDetentionTerms(load: DetentionLoad, company: DetentionDefaults): boolean {
+  if (isDriverView(load)) return load.detentionFreeMinutes !== null;
+  return getVisibleHourlyRateCents(load, company) !== null;
+}
+
+/** Returns null before the arrival, and for a stop that can earn detention. */
+export function findDetentionExclusion(stop: Stop): DetentionExclusion | null {
+  if (!stop.arrivedAt) return null;
+  if (stop.localStartTime === null && stop.localEndTime === null) return 'no_appointment_time';
+  const isLate = stop.windowEnd !== null && countClockMinutes(stop.windowEnd, stop.arrivedAt) > 0;
+  return isLate ? 'late_arrival' : null;
+}
+
+function isDriverView(load: DetentionLoad): boolean {
+  return load.rateCents === null;
 }
 
 function getVisibleHourlyRateCents(load: DetentionLoad, company: DetentionDefaults): number | null {
-  const isDriverView = load.rateCents === null;
-  if (isDriverView) return null;
+  if (isDriverView(load)) return null;
   return load.detentionHourlyRateCents ?? company.detentionHourlyRateCents;
-}
-
-function getClockStart(stop: Stop, arrivedAt: string): string | null {
-  const hasAppointmentTime = stop.localStartTime !== null || stop.localEndTime !== null;
-  if (!hasAppointmentTime || !stop.windowStart || !stop.windowEnd) return null;
-  const isLate = countClockMinutes(stop.windowEnd, arrivedAt) > 0;
-  if (isLate) return null;
-  return arrivedAt > stop.windowStart ? arrivedAt : stop.windowStart;
 }
 
 /** Ignores the seconds of both times, so that the count agrees with the times that are printed. */
