@@ -3,6 +3,7 @@ import { LOAD_STATUSES, type LoadStatus } from '@dockmile/domain/status';
 import { type InfiniteData, notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import { mergePendingLoads, type PendingLoad } from '../sync/pendingLoads';
+import { DocumentFileIndex } from './documentFileIndex';
 import { LOAD_DATA_KEY, loadQueryKeys } from './queryKeys';
 import type { QueryPersistence } from './queryPersistence';
 import { adjustStatusCounts } from './statusCounts';
@@ -11,11 +12,15 @@ type LoadPages = InfiniteData<LoadPage>;
 
 /** Reads and updates the server's copy of a load across every query that holds it. */
 export class LoadCache {
+  readonly documentFiles: DocumentFileIndex;
+
   constructor(
     private readonly queryClient: QueryClient,
     private readonly persistence: QueryPersistence,
     private readonly userId: string,
-  ) {}
+  ) {
+    this.documentFiles = new DocumentFileIndex(queryClient);
+  }
 
   /** Returns the newest cached version. */
   findLoad(loadId: string): Load | null {

@@ -57,10 +57,12 @@ export class QueueStorage {
     });
   }
 
+  /** Skips an item that was replaced meanwhile, because its replacement has the same key. */
   removeItems(items: QueueItem[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.storage.removeValues(items.map((item) => this.getKey(item)));
       const removedItems = new Set(items);
+      const storedItems = this.getItems().filter((item) => removedItems.has(item));
+      await this.storage.removeValues(storedItems.map((item) => this.getKey(item)));
       this.store.setState({ items: this.getItems().filter((item) => !removedItems.has(item)) });
     });
   }

@@ -1,20 +1,26 @@
-import { type CreateDocumentInput, FILE_EXTENSION_BY_MIME } from '@dockmile/domain/document';
+import type { CreateDocumentInput, LoadDocument } from '@dockmile/domain/document';
 import { getLoadLabel, type Load } from '@dockmile/domain/load';
 
 import type { LocalFile } from '@/services/picker';
 import type { Services } from '@/services/services';
 
-import type { QueueItem, Write } from './queueItem';
+import { getDurableFileName } from '../documents/documentFiles';
+import type { DocumentItem, DocumentWrite, QueueItem, Write } from './queueItem';
 import type { QueueSender } from './queueSender';
 import type { QueueStorage } from './queueStorage';
 
 export type WriteTarget = Pick<Load, 'id' | 'referenceNumbers' | 'brokerName'>;
 
-/** Files that were captured together, and are the pages of one document. */
-export interface Capture extends Pick<
+/** A file in durable storage, with the id that its document is going to have. */
+export type DurablePage = Pick<LoadDocument, 'id' | 'mime'>;
+
+type CaptureFields = Pick<
   CreateDocumentInput,
-  'type' | 'receiptKind' | 'amountCents' | 'invoiceId'
-> {
+  'type' | 'receiptKind' | 'amountCents' | 'invoiceId' | 'capturedAt'
+>;
+
+/** Files that were captured together, and are the pages of one document. */
+export interface Capture extends CaptureFields {
   files: LocalFile[];
 }
 
@@ -42,21 +48,28 @@ export class WriteQueue {
   }
 
   /** Copies the capture's files to durable storage, and returns the writes that upload them. */
-  async prepareDocumentWrites(
-    load: WriteTarget,
-    { files, ...documentFields }: Capture,
-  ): Promise<Write[]> {
-    const capturedAt = new Date().toISOString();
-    const writes: Write[] = [];
-    for (const [index, { uri, mime }] of files.entries()) {
-      const id = this.services.generateId();
-      const fileName = `${id}.${FILE_EXTENSION_BY_MIME[mime]}`;
-      await this.services.files.saveDurableFile(uri, fileName);
-      const page = { pageNumber: index + 1, pageCount: files.length };
-      const input = { ...documentFields, ...page, id, loadId: load.id, mime, capturedAt };
-      writes.push({ type: 'add_document', input, fileName });
+  async prepareDocumentWrites(load: WriteTarget, { files, ...fields }: Capture): Promise<Write[]> {
+    // Each receipt document becomes an invoice line, so a second page would bill the amount again.
+    if (fields.type === 'receipt' && files.length > 1) {
+      throw new Error(`A receipt must be one file: fileCount=${files.length}`);
     }
-    return writes;
+    return buildDocumentWrites(load.id, await this.saveDurablePages(files), fields);
+  }
+
+  /** Copies all of `localFiles` to durable storage, or none of them. */
+  async saveDurablePages(localFiles: LocalFile[]): Promise<DurablePage[]> {
+    const pages: DurablePage[] = [];
+    try {
+      for (const { uri, mime } of localFiles) {
+        const page = { id: this.services.generateId(), mime };
+        pages.push(page);
+        await this.services.files.saveDurableFile(uri, getDurableFileName(page));
+      }
+    } catch (error) {
+      for (const page of pages) this.services.files.deleteDurableFile(getDurableFileName(page));
+      throw error;
+    }
+    return pages;
   }
 
   async retryRefusedItem(item: QueueItem): Promise<void> {
@@ -64,9 +77,28 @@ export class WriteQueue {
     void this.sender.flushAll();
   }
 
-  async discardRefusedItem(item: QueueItem): Promise<void> {
-    await this.storage.removeItems([item]);
-    if (item.write.type === 'add_document')
-      this.services.files.deleteDurableFile(item.write.fileName);
+  /** Deletes the file, and asks the server to forget the document in case it is registered. */
+  async discardDocument(item: DocumentItem): Promise<void> {
+    if (!this.storage.getItems().includes(item)) return;
+    this.services.files.deleteDurableFile(item.write.fileName);
+    await this.storage.replaceItem(item, {
+      ...item,
+      refusalCode: undefined,
+      write: { type: 'delete_document', documentId: item.write.input.id },
+    });
+    void this.sender.flushLoad(item.loadId);
   }
+}
+
+export function buildDocumentWrites(
+  loadId: string,
+  pages: DurablePage[],
+  { capturedAt = new Date().toISOString(), ...fields }: CaptureFields,
+): DocumentWrite[] {
+  const pageCount = pages.length;
+  return pages.map(({ id, mime }, index) => ({
+    type: 'add_document',
+    input: { ...fields, id, loadId, mime, capturedAt, pageCount, pageNumber: index + 1 },
+    fileName: getDurableFileName({ id, mime }),
+  }));
 }

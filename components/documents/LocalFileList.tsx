@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/core/IconButton';
+import { Row } from '@/components/core/Row';
+import { Text } from '@/components/core/Text';
+import { opacities, spacing } from '@/constants/theme';
+import { useServices } from '@/hooks/useAppRuntime';
+import { showErrorToast } from '@/lib/errorMessages';
+import type { LocalFile } from '@/services/picker';
+
+import { FileThumbnail } from './FileThumbnail';
+
+interface LocalFileListProps {
+  files: readonly LocalFile[];
+  onRemove?: (file: LocalFile, index: number) => void;
+}
+
+/** Picked files that are not saved yet. A tap opens one in the system's viewer. */
+export function LocalFileList({ files, onRemove }: LocalFileListProps): ReactElement {
+  const { sharing } = useServices();
+  return (
+    <View style={styles.list}>
+      {files.map((file, index) => (
+        <View key={file.uri} style={!onRemove && styles.fixedTile}>
+          <Pressable
+            role="button"
+            aria-label={`View page ${index + 1}`}
+            onPress={() => void sharing.previewFile(file.uri, file.mime).catch(showErrorToast)}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <FileThumbnail {...file} style={styles.thumbnail} />
+          </Pressable>
+          <Row isSpread>
+            <Text variant="caption" color="textSecondary">
+              Page {index + 1}
+            </Text>
+            {onRemove && (
+              <IconButton
+                isPlain
+                icon="close"
+                color="textMuted"
+                label={`Remove page ${index + 1}`}
+                onPress={() => onRemove(file, index)}
+              />
+            )}
+          </Row>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  fixedTile: { gap: spacing.sm },
+  thumbnail: { width: 96, height: 120 },
+  pressed: { opacity: opacities.pressed },
+});
