@@ -1,17 +1,8 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 import { devSettings } from './settings';
-
-export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
-
-export const EXPO_ENVIRONMENT = {
-  ...process.env,
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
-};
 
 /** Gets the terminal, because Expo prints its QR code only to an interactive one. */
 export function startPhoneMetro(lanAddress: string): ChildProcess {

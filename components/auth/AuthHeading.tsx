@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/core/Text';
+import { LOGO_STROKES } from '@/constants/logo';
 import { palette, radii, spacing, tones } from '@/constants/theme';
 
 export function AuthHeading({
@@ -16,14 +17,16 @@ export function AuthHeading({
     <View style={styles.heading}>
       <View aria-hidden style={styles.badge}>
         <Svg width={52} height={52} viewBox="0 0 100 100">
-          <Path
-            d="M22 22H52a28 28 0 0 1 0 56H22"
-            fill="none"
-            stroke={palette.onAction}
-            strokeWidth={15}
-            strokeLinecap="round"
-          />
-          <Path d="M20 50h8M43 50h8" stroke={palette.gold} strokeWidth={10} strokeLinecap="round" />
+          {LOGO_STROKES.map(({ path, width, color }) => (
+            <Path
+              key={path}
+              d={path}
+              fill="none"
+              stroke={color}
+              strokeWidth={width}
+              strokeLinecap="round"
+            />
+          ))}
         </Svg>
       </View>
       <Text role="heading" variant="title" isCentered>

@@ -1,1 +1,3 @@
-module.exports = { ...require('../phone/app.config'), platforms: ['web'] };
+const { name, slug, scheme } = require('../../app.json').expo;
+
+module.exports = { name, slug, scheme, platforms: ['web'] };

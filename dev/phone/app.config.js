@@ -1,5 +1,9 @@
-// Icons and plugins belong to the native build of the root project, which loads this entry.
-const { name, slug, scheme, platforms, orientation, userInterfaceStyle } =
-  require('../../app.json').expo;
+const { resolve } = require('node:path');
 
-module.exports = { name, slug, scheme, platforms, orientation, userInterfaceStyle };
+const { getConfig } = require('expo/config');
+
+// Icons and plugins belong to the native build of the root project, which loads this entry.
+const { exp: rootConfig } = getConfig(resolve(__dirname, '../..'), { skipPlugins: true });
+const { name, slug, scheme, platforms, orientation, userInterfaceStyle, extra } = rootConfig;
+
+module.exports = { name, slug, scheme, platforms, orientation, userInterfaceStyle, extra };

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Stop } from './stop';
 import { calculateElapsedMs, DAY_MS, HOUR_MS, MINUTE_MS, shiftDate, shiftTimestamp } from './time';
