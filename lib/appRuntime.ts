@@ -1,3 +1,4 @@
+import type { Position } from '@dockmile/domain/position';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
@@ -5,6 +6,7 @@ import type { Services } from '@/services/services';
 import { setOffline, useConnectionStore } from '@/store/connectionStore';
 
 import { SessionManager } from './session/sessionManager';
+import { stopLocationUpdates } from './tracking/locationSharing';
 
 /** The part of the app that runs without a screen, as in a launch for a background task. */
 export interface AppRuntime {
@@ -23,6 +25,13 @@ export function startAppRuntime(services: Services): AppRuntime {
     await member?.writeQueue.sender.flushAll();
   }
 
+  async function handleReadings(readings: Position[]): Promise<void> {
+    // A failed keychain read rejects here, which leaves the updates running for the next reading.
+    const { member } = await sessionManager.restoreSession();
+    if (member) await member.tracker.handleReadings(readings);
+    else await stopLocationUpdates(services);
+  }
+
   function synchronizeWithServer(): void {
     const { member } = sessionManager.store.getState();
     // Each step that fails is repeated at the next trigger.
@@ -33,12 +42,15 @@ export function startAppRuntime(services: Services): AppRuntime {
     ]);
   }
 
+  services.location.defineTask(handleReadings);
   services.backgroundSync.defineTask(flushWriteQueue);
   services.backgroundSync.scheduleTask().catch(console.warn);
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
-    if (appState === 'active') synchronizeWithServer();
+    if (appState !== 'active') return;
+    synchronizeWithServer();
+    void sessionManager.store.getState().member?.tracker.sharing.refreshUpdates();
   });
   const removeConnectivityListener = services.connectivity.addListener((isConnected) => {
     if (isConnected) synchronizeWithServer();
@@ -57,6 +69,7 @@ export function startAppRuntime(services: Services): AppRuntime {
       removeConnectivityListener();
       removeConnectionListener();
       const { member } = sessionManager.store.getState();
+      member?.tracker.removeListeners();
       member?.writeQueue.sender.stopSending();
       member?.queryClient.clear();
     },

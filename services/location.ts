@@ -1,6 +1,8 @@
 import type { Position } from '@dockmile/domain/position';
+import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { NotificationContent } from './notifications';
 
@@ -13,6 +15,8 @@ export interface LocationService {
   /** Resolves with true when the permission is granted. */
   requestForegroundPermission(): Promise<boolean>;
   requestBackgroundPermission(): Promise<boolean>;
+  /** Opens the phone-wide location switch. iOS lets an app open only its own Settings page. */
+  openServicesSettings(): Promise<void>;
   /** Rejects without the foreground permission, or when no position arrives within 20 s. */
   getCurrentPosition(): Promise<Position>;
   /**
@@ -35,6 +39,10 @@ export const deviceLocation: LocationService = {
     (await Location.requestForegroundPermissionsAsync()).granted,
   requestBackgroundPermission: async () =>
     (await Location.requestBackgroundPermissionsAsync()).granted,
+  openServicesSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
   getCurrentPosition,
   defineTask(handleReadings) {
     TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, ({ data, error }) =>

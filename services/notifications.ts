@@ -23,6 +23,16 @@ export interface NotificationService {
 
 const CHANNEL_ID = 'arrivals';
 
+// In the foreground, the default handler shows a banner for a silent notification too.
+Notifications.setNotificationHandler({
+  handleNotification: async ({ request }) => ({
+    shouldShowBanner: !request.content.data?.isSilent,
+    shouldPlaySound: !request.content.data?.isSilent,
+    shouldShowList: true,
+    shouldSetBadge: false,
+  }),
+});
+
 export const deviceNotifications: NotificationService = {
   hasPermission,
   async requestPermission() {
@@ -39,6 +49,7 @@ export const deviceNotifications: NotificationService = {
       content: {
         title,
         body,
+        data: { isSilent },
         sound: !isSilent,
         interruptionLevel: isSilent ? 'passive' : 'active',
       },

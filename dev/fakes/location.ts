@@ -1,6 +1,7 @@
 import type { Coordinates } from '@dockmile/domain/geometry';
 import type { Position } from '@dockmile/domain/position';
 
+import { canReadLocation } from '@/lib/tracking/locationAccess';
 import type { LocationAccess, LocationService } from '@/services/location';
 import type { NotificationContent } from '@/services/notifications';
 
@@ -22,12 +23,17 @@ export class FakeLocation implements LocationService {
     if (this.access === 'undetermined') {
       this.access = this.promptAnswer === 'always' ? 'foreground' : this.promptAnswer;
     }
-    return this.canReadLocation();
+    return canReadLocation(this.access);
   }
 
   async requestBackgroundPermission(): Promise<boolean> {
     if (this.access === 'foreground' && this.promptAnswer === 'always') this.access = 'always';
     return this.access === 'always';
+  }
+
+  /** The user turns location services on. */
+  async openServicesSettings(): Promise<void> {
+    this.access = this.promptAnswer;
   }
 
   async getCurrentPosition(): Promise<Position> {
@@ -50,17 +56,14 @@ export class FakeLocation implements LocationService {
 
   /** Runs the location task once with `readings`, unless updates are stopped. */
   async emitReadings(readings: Position[]): Promise<void> {
-    if (!this.notice || !this.canReadLocation()) return;
+    if (!this.notice || !canReadLocation(this.access)) return;
     const { lat, lng } = readings.at(-1) ?? this.currentCoordinates;
     this.currentCoordinates = { lat, lng };
     await this.handleReadings?.(readings);
   }
 
-  private canReadLocation(): boolean {
-    return ['approximate', 'foreground', 'always'].includes(this.access);
-  }
-
   private assertAccess(): void {
-    if (!this.canReadLocation()) throw new Error(`Location is unavailable: access=${this.access}`);
+    if (!canReadLocation(this.access))
+      throw new Error(`Location is unavailable: access=${this.access}`);
   }
 }

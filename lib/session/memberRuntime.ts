@@ -9,14 +9,17 @@ import { QueryPersistence } from '../cache/queryPersistence';
 import { QueueSender } from '../sync/queueSender';
 import { QueueStorage } from '../sync/queueStorage';
 import { WriteQueue } from '../sync/writeQueue';
+import { TrackedLoads } from '../tracking/trackedLoads';
+import { Tracker } from '../tracking/tracker';
 
-/** The cache and write queue of one user, bound to that user's token. Needs no mounted screen. */
+/** One user's cache, write queue and tracker, bound to that user's token. Needs no screen. */
 export interface MemberRuntime {
   api: HttpClient;
   queryClient: QueryClient;
   loadCache: LoadCache;
   writeQueue: WriteQueue;
-  /** Deletes the cache. Unsent writes stay stored until the same user signs in again. */
+  tracker: Tracker;
+  /** Stops tracking and deletes the cache. Unsent writes stay until the same user signs in again. */
   close(): Promise<void>;
 }
 
@@ -35,23 +38,28 @@ export async function openMemberRuntime(
 ): Promise<MemberRuntime> {
   const queryClient = createQueryClient();
   const persistence = new QueryPersistence(queryClient, services.storage, user.id);
-  const [queueStorage] = await Promise.all([
+  const [queueStorage, trackedLoads] = await Promise.all([
     QueueStorage.open(services.storage, user.id),
+    TrackedLoads.open(services.storage, user.id),
     persistence.restoreQueries(),
   ]);
   const loadCache = new LoadCache(queryClient, persistence, user.id);
   const sender = new QueueSender(queueStorage, { api, files: services.files, loadCache, user });
+  const writeQueue = new WriteQueue(services, queueStorage, sender);
+  const tracker = new Tracker({ services, user, queryClient, loadCache, writeQueue, trackedLoads });
+  tracker.startTracking();
   void sender.flushAll();
 
   return {
     api,
     queryClient,
     loadCache,
-    writeQueue: new WriteQueue(services, queueStorage, sender),
+    writeQueue,
+    tracker,
     async close() {
       sender.stopSending();
       queryClient.clear();
-      await persistence.deleteStoredQueries();
+      await Promise.all([tracker.stopTracking(), persistence.deleteStoredQueries()]);
     },
   };
 }

@@ -111,8 +111,11 @@ export class SessionManager {
       const previous = this.store.getState();
       if (previous.api !== api) return;
       this.store.setState(this.createSignedOutState());
-      await this.services.storage.removeValues([SESSION_KEY]);
-      await Promise.all([previous.member?.close(), this.services.tokenStorage.deleteToken()]);
+      await Promise.all([
+        this.services.storage.removeValues([SESSION_KEY]),
+        previous.member?.close(),
+        this.services.tokenStorage.deleteToken(),
+      ]);
     });
   }
 

@@ -1,0 +1,16 @@
+import { confirmAction } from '@/store/dialogStore';
+
+const DISCLOSURE_PARAGRAPHS = [
+  'Dockmile collects your location to update the status and ETA of your load, even when the app is closed or not in use. It starts when you accept and stops when you deliver.',
+  "Your company's dispatchers see it. So does a broker who has the load's tracking link, without your name or phone number.",
+  'Your phone asks for permission next. If you refuse, you update the status yourself.',
+];
+
+/** The app stores require this disclosure before the system's location prompts. */
+export function confirmLocationDisclosure(confirmLabel: string): Promise<boolean> {
+  return confirmAction({
+    title: 'Location sharing',
+    message: DISCLOSURE_PARAGRAPHS.join('\n\n'),
+    confirmLabel,
+  });
+}
