@@ -1,0 +1,69 @@
+import { getLoadLabel, type Load } from '@dockmile/domain/load';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/core/IconButton';
+import { Notice } from '@/components/core/Notice';
+import { Screen } from '@/components/core/Screen';
+import { ScreenHeader } from '@/components/core/ScreenHeader';
+import { DetentionCard } from '@/components/detention/DetentionCard';
+import { LoadProgressStepper } from '@/components/loads/LoadProgressStepper';
+import { StopTimeline } from '@/components/loads/StopTimeline';
+import { StatusBanners } from '@/components/sync/StatusBanners';
+import { useMember } from '@/hooks/useSession';
+
+import { ArrivalQuestionCard } from './ArrivalQuestionCard';
+import { CopyAddressButton } from './CopyAddressButton';
+import { DriveFooter } from './DriveFooter';
+import { LoadFactsCard } from './LoadFactsCard';
+import { LocationAccessNotice } from './LocationAccessNotice';
+
+interface DriveScreenProps {
+  load: Load;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement {
+  const { user } = useMember();
+  // An admin can still read a load after it is given to another driver.
+  const isOwnLoad = load.driverId === user.id;
+  const isDriving = isOwnLoad && load.status === 'in_transit';
+  const canAccept = isOwnLoad && load.status === 'dispatched';
+  const header = (
+    <ScreenHeader title={`Load ${getLoadLabel(load)}`} subtitle={load.brokerName}>
+      {user.role === 'admin' && (
+        <IconButton
+          icon="assignment"
+          label="Manage load"
+          onPress={() => router.navigate(`/loads/${load.id}`)}
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={(isDriving || canAccept) && <DriveFooter load={load} />}
+      onRefresh={onRefresh}
+    >
+      <StatusBanners />
+      {!isOwnLoad && <Notice tone="neutral" message="This load isn't assigned to you." />}
+      {isDriving && <LocationAccessNotice />}
+      <ArrivalQuestionCard load={load} />
+      {load.status === 'cancelled' ? (
+        <Notice tone="error" icon="block" message="This load was cancelled." />
+      ) : (
+        <LoadProgressStepper load={load} />
+      )}
+      <StopTimeline
+        load={load}
+        renderStopFooter={(stopKind) => (
+          <CopyAddressButton stopKind={stopKind} address={load[stopKind].address} />
+        )}
+      />
+      <LoadFactsCard load={load} />
+      <DetentionCard load={load} />
+    </Screen>
+  );
+}
