@@ -1,49 +1,70 @@
-import type { Load, LoadPage } from '@dockmile/domain/load';
-import type { LoadStatus } from '@dockmile/domain/status';
+import type { Load } from '@dockmile/domain/load';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { listLoads } from '@/apis/loads';
-import { loadQueryKeys } from '@/lib/cache/queryKeys';
-import { PERSISTED_QUERY_OPTIONS } from '@/lib/cache/queryPersistence';
-import { adjustStatusCounts } from '@/lib/cache/statusCounts';
-import { mergePendingLoads } from '@/lib/sync/pendingLoads';
+import {
+  type BoardFilter,
+  createBoardQueryOptions,
+  findLatestCounts,
+  invalidateLaterPages,
+  listCachedBoardLoads,
+  listPageLoads,
+  prefetchOtherTabs,
+  type StatusCounts,
+} from '@/lib/board/boardQuery';
+import { buildBoardView } from '@/lib/board/boardView';
+import { useConnectionStore } from '@/store/connectionStore';
 
 import type { QueryView } from './queryView';
+import { useDebouncedValue } from './useDebouncedValue';
 import { usePendingLoads } from './useLoads';
 import { usePolling } from './usePolling';
 import { useMember } from './useSession';
 
-interface LoadBoard extends QueryView<Load[]> {
-  countsByStatus: LoadPage['countsByStatus'] | undefined;
+export interface LoadBoard extends QueryView<Load[]> {
+  countsByStatus: StatusCounts | undefined;
+  /** The search could not reach the server, so it covers only the loads on the phone. */
+  isOfflineSearch: boolean;
+  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
   loadNextPage: () => void;
 }
 
-export function useLoadBoard(status: LoadStatus): LoadBoard {
-  const { api } = useMember();
+export function useLoadBoard(filter: BoardFilter): LoadBoard {
+  const { status, searchText } = filter;
+  const { api, queryClient } = useMember();
   const pendingLoads = usePendingLoads();
+  const polling = usePolling();
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  const isTyping = useDebouncedValue(searchText) !== searchText && searchText !== '';
   const query = useInfiniteQuery({
-    queryKey: loadQueryKeys.board(status),
-    queryFn: ({ pageParam }) => listLoads(api, { status, cursor: pageParam }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    ...PERSISTED_QUERY_OPTIONS,
-    ...usePolling(),
+    ...createBoardQueryOptions({ api, queryClient }, filter),
+    ...polling,
+    enabled: !isTyping,
   });
 
-  const confirmedLoads = query.data?.pages.flatMap((page) => page.loads);
-  const confirmedCounts = query.data?.pages[0]?.countsByStatus;
-  const loads = mergePendingLoads(
-    confirmedLoads ?? [],
+  const shouldPrefetch = polling.subscribed && searchText === '' && query.dataUpdatedAt > 0;
+  useEffect(() => {
+    if (shouldPrefetch) void prefetchOtherTabs({ api, queryClient }, status);
+  }, [api, queryClient, status, shouldPrefetch, query.dataUpdatedAt]);
+
+  const { loads, countsByStatus } = buildBoardView(filter, {
+    serverLoads: query.data && listPageLoads(query.data.pages),
+    serverCounts: findLatestCounts(queryClient, searchText),
+    cachedLoads: listCachedBoardLoads(queryClient),
     pendingLoads,
-    (load) => load.status === status,
-  );
+  });
+  const isOfflineSearch = searchText !== '' && !query.data && isOffline;
   return {
-    data: confirmedLoads || loads.length > 0 ? loads : undefined,
-    countsByStatus: confirmedCounts && adjustStatusCounts(confirmedCounts, pendingLoads),
+    data: loads ?? (isOfflineSearch ? [] : undefined),
+    countsByStatus,
+    isOfflineSearch,
     error: query.error,
-    refetch: query.refetch,
-    loadNextPage: () => {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    hasNextPage: query.hasNextPage,
+    isLoadingNextPage: query.isFetchingNextPage,
+    refetch: () => invalidateLaterPages(queryClient).then(() => query.refetch()),
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },
   };
 }

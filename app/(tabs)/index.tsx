@@ -1,36 +1,38 @@
-import { LOAD_STATUSES, type LoadStatus } from '@dockmile/domain/status';
-import { STATUS_LABELS } from '@dockmile/domain/statusLabels';
+import type { LoadStatus } from '@dockmile/domain/status';
 import { type ReactElement, useState } from 'react';
 
-import { BoardLoadCard } from '@/components/board/BoardLoadCard';
-import { ChipTabs } from '@/components/core/ChipTabs';
-import { EmptyState } from '@/components/core/EmptyState';
-import { QueryList } from '@/components/core/QueryList';
+import { BoardHeaderActions } from '@/components/board/BoardHeaderActions';
+import { BoardList } from '@/components/board/BoardList';
+import { StatusTabs } from '@/components/board/StatusTabs';
+import { SearchField } from '@/components/core/SearchField';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { useLoadBoard } from '@/hooks/useLoadBoard';
+import { useTeam } from '@/hooks/useTeam';
 
 export default function LoadBoardRoute(): ReactElement {
   const [status, setStatus] = useState<LoadStatus>('new');
-  const board = useLoadBoard(status);
-  const tabs = LOAD_STATUSES.map((value) => ({
-    value,
-    label: STATUS_LABELS[value],
-    count: board.countsByStatus?.[value],
-  }));
+  const [typedText, setTypedText] = useState('');
+  const filter = { status, searchText: typedText.trim() };
+  const board = useLoadBoard(filter);
+  // Keeps the driver list on the phone, so that a load can be assigned offline.
+  useTeam();
+
   return (
     <TabScreen
       title="Loads"
-      toolbar={<ChipTabs tabs={tabs} selectedValue={status} onSelect={setStatus} />}
+      actions={<BoardHeaderActions />}
+      toolbar={
+        <>
+          <SearchField
+            value={typedText}
+            placeholder="Broker, load number, city or driver"
+            onChangeText={setTypedText}
+          />
+          <StatusTabs countsByStatus={board.countsByStatus} status={status} onSelect={setStatus} />
+        </>
+      }
     >
-      <QueryList
-        key={status}
-        query={board}
-        renderItem={(load) => <BoardLoadCard load={load} />}
-        onEndReached={board.loadNextPage}
-        emptyState={
-          <EmptyState icon="inventory-2" title="No loads yet — scan a rate con or add one" />
-        }
-      />
+      <BoardList key={status} board={board} filter={filter} onSelectStatus={setStatus} />
     </TabScreen>
   );
 }

@@ -1,23 +1,59 @@
 import type { Load } from '@dockmile/domain/load';
 import { formatCents } from '@dockmile/domain/money';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/core/Row';
+import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { LoadCard } from '@/components/loads/LoadCard';
+import { palette, spacing } from '@/constants/theme';
 
-export const BoardLoadCard = memo(function BoardLoadCard({ load }: { load: Load }): ReactElement {
+import { LoadAlertBadges } from './LoadAlertBadges';
+
+interface BoardLoadCardProps {
+  load: Load;
+}
+
+export const BoardLoadCard = memo(function BoardLoadCard({
+  load,
+}: BoardLoadCardProps): ReactElement {
+  const driverColor = load.driver ? 'textSecondary' : 'textMuted';
   return (
     <LoadCard load={load} onPress={() => router.navigate(`/loads/${load.id}`)}>
-      <Row isSpread>
-        <Text variant="section" color="success" isTabular>
+      <LoadAlertBadges showsBillingStatus load={load} />
+      <View style={styles.footer}>
+        <Text
+          variant="section"
+          color={load.status === 'cancelled' ? 'textMuted' : 'success'}
+          isTabular
+          style={styles.rate}
+        >
           {formatCents(load.rateCents ?? 0)}
         </Text>
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Icon name={load.driver ? 'person' : 'person-off'} size={16} color={driverColor} />
+        <Text variant="small" color={driverColor} numberOfLines={1}>
           {load.driver?.name ?? 'No driver'}
         </Text>
-      </Row>
+      </View>
     </LoadCard>
   );
+}, hasEqualLoad);
+
+/** The query cache compares by index, so one added or removed load renews every object after it. */
+function hasEqualLoad(previous: BoardLoadCardProps, next: BoardLoadCardProps): boolean {
+  return replaceEqualDeep(previous.load, next.load) === previous.load;
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.cardBorder,
+  },
+  rate: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
 });
