@@ -23,13 +23,19 @@ export function MapPanel({ controls, centerOverlay, ...mapProps }: MapPanelProps
       <MapView {...mapProps} />
       <View style={[StyleSheet.absoluteFill, styles.centerOverlay]}>{centerOverlay}</View>
       <MapAttribution imagery={mapProps.imagery} />
-      <View style={styles.controls}>{controls}</View>
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, overflow: 'hidden' },
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: palette.cardBorder,
+  },
   centerOverlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   controls: {
     position: 'absolute',

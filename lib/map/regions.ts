@@ -10,8 +10,8 @@ const MIN_FITTED_SPAN_DEGREES = 0.2;
 const MAX_LAT_DEGREES = 85;
 const MAX_LNG_SPAN_DEGREES = 150;
 
+/** `points` must not be empty. */
 export function fitRegion(points: readonly Coordinates[]): MapRegion {
-  if (points.length === 0) return CONTIGUOUS_US_REGION;
   const [lat, latSpan] = measureRange(points.map((point) => point.lat));
   const [lng, lngSpan] = measureRange(points.map((point) => point.lng));
   return scaleRegion({ lat, lng, latSpan, lngSpan }, FIT_MARGIN_FACTOR);
