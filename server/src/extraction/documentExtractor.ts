@@ -1,12 +1,11 @@
-import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
-import { pathToFileURL } from 'node:url';
 
 import type { ExtractionResult } from '@dockmile/domain/extraction';
 import { Piscina } from 'piscina';
 
 import { HttpError } from '../http/errors';
 import type { ExtractionRequest, Extractor } from './extractor';
+import { enforceMemoryLimit, isMemoryLimitError } from './memoryLimit';
 import type { ExtractionOutcome, ExtractionTask } from './worker';
 
 interface ExtractorLimits {
@@ -25,8 +24,8 @@ const DEFAULT_LIMITS: ExtractorLimits = {
   timeoutMs: 20_000,
 };
 const IDLE_TIMEOUT_MS = 5 * 60_000;
-// On Linux, this gives request handling priority over OCR when the cores are busy.
-const NICE_INCREMENT = 5;
+/** The JavaScript heap and buffers, without the OCR thread and the native libraries. */
+const MAX_WORKER_HEAP_BYTES = 500e6;
 
 export function createDocumentExtractor(limits: Partial<ExtractorLimits> = {}): Extractor {
   const { workerCount, queueLength, timeoutMs } = { ...DEFAULT_LIMITS, ...limits };
@@ -42,9 +41,11 @@ export function createDocumentExtractor(limits: Partial<ExtractorLimits> = {}): 
         );
       }
       pendingCount += 1;
+      const stopMemoryChecks = enforceMemoryLimit(pool, MAX_WORKER_HEAP_BYTES);
       try {
         return await runTask(pool, request, timeoutMs);
       } finally {
+        stopMemoryChecks();
         pendingCount -= 1;
       }
     },
@@ -53,14 +54,13 @@ export function createDocumentExtractor(limits: Partial<ExtractorLimits> = {}): 
 }
 
 function createPool(workerCount: number): ExtractionPool {
-  const typeScriptLoader = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
   return new Piscina({
-    filename: new URL('worker.ts', import.meta.url).href,
-    execArgv: ['--import', typeScriptLoader.href],
+    filename: new URL('workerEntry.ts', import.meta.url).href,
+    // The worker must not inherit `--import tsx`: see workerEntry.ts.
+    execArgv: [],
     minThreads: 0,
     maxThreads: workerCount,
     idleTimeout: IDLE_TIMEOUT_MS,
-    niceIncrement: NICE_INCREMENT,
     // A worker that blocks on Atomics.wait between tasks would not collect its garbage.
     atomics: 'disabled',
   });
@@ -75,6 +75,13 @@ async function runTask(
   const signal = AbortSignal.timeout(timeoutMs);
   const task = { request, deadlineMs: Date.now() + timeoutMs };
   const outcome = await pool.run(task, { signal }).catch((error: unknown) => {
+    if (isMemoryLimitError(error)) {
+      throw new HttpError(
+        413,
+        'file_too_large',
+        `Decoded file exceeds the memory limit: maxBytes=${MAX_WORKER_HEAP_BYTES}`,
+      );
+    }
     if (!signal.aborted) throw error;
     throw new HttpError(504, 'extraction_timeout', `Extraction timed out: timeoutMs=${timeoutMs}`);
   });

@@ -3,15 +3,19 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 
 import { validateFile } from '../documents/validateFile';
 import type { ExtractionRequest } from './extractor';
+import { CONFIDENCE } from './fields/field';
 import { parseFields } from './fields/parseFields';
+import { getHorizontalGap, isSameRow } from './layout/geometry';
 import type { Page } from './page';
-import { recognizePage } from './words/ocr';
+import { recognizeLetterhead, recognizePage } from './words/ocr';
 import { openPdf, renderPage } from './words/pdfDocument';
 import { hasUsableText, readTextLayer } from './words/pdfText';
 
 const MAX_READ_PAGE_COUNT = 6;
 /** A further page is recognized only if this multiple of the slowest page's duration remains. */
 const OCR_DURATION_MARGIN = 1.5;
+const LOGO_DURATION_MS = 5000;
+const MIN_LOGO_WORD_CONFIDENCE = 0.6;
 
 export async function readDocument(
   request: ExtractionRequest,
@@ -46,7 +50,31 @@ async function readPdfPages(
     result = parseFields(pages, request);
     slowestPageMs = Math.max(slowestPageMs, Date.now() - startMs);
   }
-  return result;
+  const [firstPdfPage] = pdfPages;
+  const [firstPage] = pages;
+  const isBrokerNamed = result.confidence.brokerName > CONFIDENCE.doubtful;
+  if (isBrokerNamed || result.documentType !== 'rate_con') return result;
+  if (!firstPdfPage || firstPage?.source !== 'text') return result;
+  if (Date.now() + LOGO_DURATION_MS > deadlineMs) return result;
+  const { brokerName, confidence } = parseFields(
+    pages.with(0, await addLogoWords(firstPage, firstPdfPage)),
+    request,
+  );
+  return {
+    ...result,
+    brokerName,
+    confidence: { ...result.confidence, brokerName: confidence.brokerName },
+  };
+}
+
+/** Some brokers print their name only in a logo, which is an image. */
+async function addLogoWords(page: Page, pdfPage: PDFPageProxy): Promise<Page> {
+  const logoWords = (await recognizeLetterhead(await renderPage(pdfPage))).filter(
+    (word) =>
+      word.confidence >= MIN_LOGO_WORD_CONFIDENCE &&
+      !page.words.some((other) => isSameRow(word, other) && getHorizontalGap(word, other) === 0),
+  );
+  return { ...page, words: [...logoWords, ...page.words] };
 }
 
 function hasCoreFields(result: ExtractionResult): boolean {

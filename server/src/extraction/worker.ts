@@ -14,7 +14,7 @@ export interface ExtractionTask {
 export type ExtractionOutcome =
   { result: ExtractionResult } | { error: Pick<HttpError, 'status' | 'code' | 'message'> };
 
-export default async function runExtraction(task: ExtractionTask): Promise<ExtractionOutcome> {
+export async function runExtraction(task: ExtractionTask): Promise<ExtractionOutcome> {
   try {
     return { result: await readDocument(task.request, task.deadlineMs) };
   } catch (error) {

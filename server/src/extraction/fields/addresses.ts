@@ -3,10 +3,10 @@ import { getHeight, getVerticalOffset } from '../layout/geometry';
 import { listNeighbors, type Segment } from '../layout/segments';
 import { createSpan, type Span } from '../layout/spans';
 import type { Box } from '../page';
-import { STATE_LABELS, ZIP_LABELS } from '../vocabulary/addresses';
+import { FACILITY_LABELS, STATE_LABELS, ZIP_LABELS } from '../vocabulary/addresses';
 import { matchCity } from './city';
 import { CONFIDENCE } from './field';
-import { removeStopHeading } from './headings';
+import { startsWithStopHeading } from './headings';
 import { parseStreetBlock, type StreetBlock } from './street';
 
 /** The box is that of the line from the city to the state. */
@@ -27,8 +27,9 @@ interface StateMention {
 }
 
 const MAX_LINES_ABOVE_CITY = 4;
-/** In font heights, which allows one blank line inside an address. */
-const MAX_LINE_PITCH_RATIO = 2.9;
+/** In font heights. An unused second street line leaves a blank line above the city. */
+const MAX_PITCH_RATIO = { nearCity: 3.2, elsewhere: 1.9 };
+const MIN_STREET_WORD_CONFIDENCE = 0.7;
 const ZIP_AFTER_STATE = new RegExp(
   String.raw`^[\s,.-]*(?:/[A-Z]{0,4}|USA?\b)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
   'i',
@@ -42,7 +43,7 @@ export function findAddresses(segments: Segment[]): Address[] {
     const address = readAddress(mention, usedSegments);
     if (!address) continue;
     addresses.push(address);
-    usedSegments.add(address.lines.at(-1) ?? address.segment);
+    usedSegments.add(address.segment).add(address.lines.at(-1) ?? address.segment);
   }
   return addresses;
 }
@@ -52,7 +53,7 @@ export function formatAddress({ street, city, stateCode, zipCode }: Address): st
 }
 
 function findStateMentions(segment: Segment): StateMention[] {
-  const pattern = /\b(?:(?:new|north|south|west|rhode) )?(?:[a-z]{2,}|\w\w(?= \d{5}))/gi;
+  const pattern = /\b(?:(?:new|north|south|west|rhode) )?(?:[a-z]{2,}|\w\w(?= \d{5}|$))/gi;
   return [...segment.text.matchAll(pattern)].flatMap(({ 0: text, index }) => {
     const textAfter = segment.text.slice(index + text.length);
     const stateCode = findStateCode(text) ?? inferMisreadState(segment, text, textAfter);
@@ -62,7 +63,8 @@ function findStateMentions(segment: Segment): StateMention[] {
 
 /** OCR often confuses the letters of a state code, as in `1D` for `ID`. */
 function inferMisreadState(segment: Segment, text: string, textAfter: string): string | undefined {
-  const zipCode = segment.isOcr && text.length <= 3 && ZIP_AFTER_STATE.exec(textAfter)?.[1];
+  const nextText = text === segment.text ? (segment.neighbors.right?.text ?? '') : textAfter;
+  const zipCode = segment.isOcr && text.length <= 2 && ZIP_AFTER_STATE.exec(nextText)?.[1];
   return zipCode ? findZipCode(zipCode)?.stateCode : undefined;
 }
 
@@ -78,11 +80,13 @@ function readAddress(
     const linesAbove = listLinesAbove(cityLine.segment, usedSegments);
     const text = [...linesAbove.map((line) => line.text), cityLine.text].join('\n');
     const match = matchCity({ text, stateCode, zipCode, isOcr: segment.isOcr });
-    if (!match) continue;
+    // A state that was inferred from the ZIP code needs the city to confirm it.
+    if (!match || (!findStateCode(span.text) && !match.isListed)) continue;
     const block = readStreetBlock(match.textBefore, cityLine.segment);
     const cityStart = Math.max(0, cityLine.text.lastIndexOf(match.city));
     const isZipUnread = !zipCode && segment.isOcr && (!!block.street || /\d/.test(span.textAfter));
-    const legibility = isZipUnread ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
+    const isUnread = isZipUnread || hasIllegibleStreet(block, [...linesAbove, cityLine.segment]);
+    const legibility = isUnread ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
     return {
       ...block,
       left: createSpan(cityLine.segment, cityStart, cityStart + 1).left,
@@ -100,6 +104,16 @@ function readAddress(
   return null;
 }
 
+/** No table can confirm a street, so only the OCR confidence of its words vouches for it. */
+function hasIllegibleStreet({ street }: StreetBlock, lines: Segment[]): boolean {
+  const streetWords = street?.split(/,? /) ?? [];
+  return lines
+    .flatMap((line) => line.words)
+    .some(
+      (word) => word.confidence < MIN_STREET_WORD_CONFIDENCE && streetWords.includes(word.text),
+    );
+}
+
 /** The ZIP code follows the state, or is in the next cell, or on the next line. */
 function findZipSpan({ segment, textAfter }: Span, stateCode: string): Span | null {
   const { below } = segment.neighbors;
@@ -107,7 +121,7 @@ function findZipSpan({ segment, textAfter }: Span, stateCode: string): Span | nu
   if (adjacentZipCode) return locateText([segment], adjacentZipCode);
   if (/\w/.test(textAfter)) return null;
   const rowBelow = below ? [below, ...listNeighbors(below, 'right', 1)] : [];
-  for (const cells of [listNeighbors(segment, 'right', 2), rowBelow]) {
+  for (const cells of [listNeighbors(segment, 'right', 2), rowBelow, rowBelow.slice(1)]) {
     const zipCode = ZIP_AFTER_STATE.exec(cells.map((cell) => cell.text).join(' '))?.[1];
     if (zipCode && findZipCode(zipCode)?.stateCode === stateCode) return locateText(cells, zipCode);
   }
@@ -146,15 +160,22 @@ function listCityLines({ segment, textBefore }: Span): { segment: Segment; text:
 
 function listLinesAbove(cityLine: Segment, usedSegments: Set<Segment>): Segment[] {
   const lines: Segment[] = [];
+  if (startsWithStopHeading(cityLine.text)) return lines;
   for (const line of listNeighbors(cityLine, 'above', MAX_LINES_ABOVE_CITY)) {
-    const lowerLine = lines[0] ?? cityLine;
-    const pitchRatio = getVerticalOffset(line, lowerLine) / getHeight(cityLine);
-    const isHeadingReached = removeStopHeading(lowerLine.text) !== lowerLine.text;
-    if (isHeadingReached || pitchRatio > MAX_LINE_PITCH_RATIO) break;
-    if (line.isProse || usedSegments.has(line)) break;
+    const pitchRatio = getVerticalOffset(line, lines[0] ?? cityLine) / getHeight(cityLine);
+    const maxPitchRatio = lines.length < 2 ? MAX_PITCH_RATIO.nearCity : MAX_PITCH_RATIO.elsewhere;
+    if (pitchRatio > maxPitchRatio || line.isProse || usedSegments.has(line)) break;
     lines.unshift(line);
+    if (isFirstAddressLine(line)) break;
   }
   return lines;
+}
+
+function isFirstAddressLine({ text, neighbors }: Segment): boolean {
+  const labels = /^\d/.test(text) ? [text] : [text, neighbors.left?.text ?? ''];
+  return labels.some(
+    (label) => startsWithStopHeading(label) || FACILITY_LABELS.atStart.test(label),
+  );
 }
 
 /** The street is above the city, or in the table cell to its left. */

@@ -15,7 +15,7 @@ import {
 } from '../vocabulary/charges';
 
 export type AmountRole =
-  'carrierTotal' | 'total' | 'netTotal' | 'base' | 'rate' | 'extra' | 'other';
+  'carrierTotal' | 'total' | 'netTotal' | 'base' | 'rate' | 'extra' | 'deduction' | 'other';
 
 export interface Amount extends Span {
   cents: number;
@@ -27,17 +27,20 @@ export interface Amount extends Span {
 const AMOUNT_PATTERN =
   /(?:(?:USD ?)?\$ ?|USD ?|(?<![\w.,/#-]))\d[\d,]*(?:\.\d+)*(?![\d/:%]|-\d)(?: ?USD\b|(?![a-z]))/gi;
 const MAX_LABEL_WORD_COUNT = 5;
+const MAX_TABLE_ROW_COUNT = 12;
 
 /** Finds the sums of money outside the fine print, and a total that a sentence states. */
 export function findAmounts(segments: Segment[]): Amount[] {
-  return findSpans(segments, AMOUNT_PATTERN).flatMap((span) => {
+  return findSpans(segments, AMOUNT_PATTERN).flatMap((span): Amount[] => {
     const cents = parseCents(span);
     if (!cents || isMeasurement(span)) return [];
     const hasCurrency = /\$|USD/i.test(span.text) || /(?:\$|USD)\W*$/.test(getAdjacentText(span));
     const role = span.segment.isProse ? classifySentence(span) : classifyAmount(span);
     if (span.segment.isProse && !(role && hasCurrency)) return [];
     const isMoney = hasCurrency || /\.\d\d$/.test(span.text) || isBareTotal(span);
-    return isMoney ? [{ ...span, cents, role, hasCurrency }] : [];
+    if (!isMoney || (!hasCurrency && isInQuantityColumn(span))) return [];
+    if (isDeduction(span)) return [{ ...span, cents: -cents, role: 'deduction', hasCurrency }];
+    return [{ ...span, cents, role, hasCurrency }];
   });
 }
 
@@ -51,6 +54,18 @@ function parseCents({ text, segment }: Span): number | undefined {
 
 function isMeasurement({ textAfter }: Span): boolean {
   return MEASUREMENT_UNITS.atStart.test(textAfter) && !/^ per (?:load|truck|trip)/i.test(textAfter);
+}
+
+function isInQuantityColumn({ segment, textBefore }: Span): boolean {
+  const heading = listNeighbors(segment, 'above', MAX_TABLE_ROW_COUNT).find(
+    ({ text }) => !/\d/.test(text),
+  );
+  return textBefore === '' && OTHER_AMOUNT_LABELS.anywhere.test(heading?.text ?? '');
+}
+
+/** A cell that reads `-$45.00` or `($45.00)`. */
+function isDeduction({ textBefore, textAfter }: Span): boolean {
+  return /(?:^| )-$/.test(textBefore) || (textBefore === '(' && textAfter === ')');
 }
 
 function getAdjacentText({ textBefore, segment }: Span): string {

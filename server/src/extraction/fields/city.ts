@@ -1,9 +1,10 @@
 import { calculateDistanceMeters } from '@dockmile/domain/geometry';
+import { distance } from 'fastest-levenshtein';
 
 import { findCity, findZipCode, type Locality } from '../../stops/zipTable';
 import { STREET_TYPES } from '../vocabulary/addresses';
 import { CONFIDENCE } from './field';
-import { isSimilarText } from './similarity';
+import { compactText, isSimilarText } from './similarity';
 
 export interface CityQuery {
   /** The address's lines up to the state, joined by newlines. */
@@ -17,10 +18,12 @@ export interface CityMatch {
   city: string;
   /** The part of the query's text that precedes the city. */
   textBefore: string;
+  /** Whether the ZIP table has the city. */
+  isListed: boolean;
   confidence: number;
 }
 
-type Suffix = Omit<CityMatch, 'confidence'>;
+type Suffix = Pick<CityMatch, 'city' | 'textBefore'>;
 
 const MAX_CITY_WORD_COUNT = 4;
 /** A ZIP code has one name in the table, and also serves the towns around it. */
@@ -45,7 +48,12 @@ export function matchCity({ text, stateCode, zipCode, isOcr }: CityQuery): CityM
     const confidence = zipCode
       ? rateZipCode(known.locality, zipLocality, isOcr)
       : CONFIDENCE.likely;
-    return { city: known.city.replaceAll('\n', ' '), textBefore: known.textBefore, confidence };
+    return {
+      city: known.city.replaceAll('\n', ' '),
+      textBefore: known.textBefore,
+      isListed: true,
+      confidence,
+    };
   }
   return zipLocality && matchUnlistedCity(suffixes, zipLocality, isOcr);
 }
@@ -55,8 +63,9 @@ function matchUnlistedCity(
   zipLocality: Locality,
   isOcr: boolean,
 ): CityMatch | null {
+  const listedCity = { city: zipLocality.city, isListed: true };
   const misspelled = suffixes.findLast(({ city }) => isSimilarText(city, zipLocality.city));
-  if (misspelled) return { ...misspelled, city: zipLocality.city, confidence: CONFIDENCE.likely };
+  if (misspelled) return { ...misspelled, ...listedCity, confidence: CONFIDENCE.likely };
   const printed = suffixes.findLast(
     (suffix) =>
       isDelimited(suffix) ||
@@ -64,7 +73,15 @@ function matchUnlistedCity(
       /\d\s$/.test(suffix.textBefore),
   );
   if (!printed) return null;
-  return { ...printed, confidence: isOcr ? CONFIDENCE.uncertain : CONFIDENCE.likely };
+  const editCount = distance(compactText(printed.city), compactText(zipLocality.city));
+  if (isOcr && editCount <= zipLocality.city.length / 2) {
+    return { ...printed, ...listedCity, confidence: CONFIDENCE.uncertain };
+  }
+  return {
+    ...printed,
+    isListed: false,
+    confidence: isOcr ? CONFIDENCE.uncertain : CONFIDENCE.likely,
+  };
 }
 
 function rateZipCode(city: Locality, zipLocality: Locality | null, isOcr: boolean): number {

@@ -1,3 +1,4 @@
+import { getHeight } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
 import { createSpan, type Span } from '../layout/spans';
 import {
@@ -6,6 +7,7 @@ import {
   INDUSTRY_WORDS,
   LEADING_NAME_WORDS,
   LEGAL_SUFFIXES,
+  TAGLINES,
 } from '../vocabulary/companies';
 import { FUNCTION_WORDS } from '../vocabulary/general';
 
@@ -24,7 +26,7 @@ export function findCompanyNames(segments: Segment[]): Span[] {
     splitIntoRuns(segment)
       .map(trimRun)
       .filter((run) => run.length <= MAX_NAME_WORD_COUNT && run.some(isDistinctive))
-      .map((run) => createNameSpan(segment, run))
+      .map((run) => appendWrappedEnding(createNameSpan(segment, run)))
       .filter(({ text }) => text.length >= 3 && text.length <= MAX_NAME_LENGTH),
   );
 }
@@ -79,4 +81,14 @@ function createNameSpan(segment: Segment, run: Token[]): Span {
   const text = run.map((token) => token.text).join(' ');
   const name = text.replace(/(?:'s|,|(?<!\b(?:inc|co|corp|ltd|\w))\.)+$/i, '');
   return createSpan(segment, start, start + name.length);
+}
+
+/** A logo or a narrow cell puts `Logistics LLC` on a line of its own. */
+function appendWrappedEnding(name: Span): Span {
+  const { below } = name.segment.neighbors;
+  if (!below || /\w/.test(name.textAfter) || LEGAL_SUFFIXES.atEnd.test(name.text)) return name;
+  const isEnding =
+    below.words.every(({ text }) => hasCompanyEnding(text)) && !TAGLINES.whole.test(below.text);
+  const isAdjacent = below.top - name.bottom < getHeight(name) * 0.7;
+  return isEnding && isAdjacent ? { ...name, text: `${name.text} ${below.text}` } : name;
 }

@@ -4,9 +4,14 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { findMinimum } from '../collections';
 import { listNeighbors, type Segment } from '../layout/segments';
-import { findSpans, getLeftLabel, getUpperLabel, type Span } from '../layout/spans';
-import { NOTE_LABELS } from '../vocabulary/general';
-import { APPOINTMENT_LABELS, OTHER_DATE_LABELS, STOP_DATE_LABELS } from '../vocabulary/stops';
+import { findSpans, getLeftLabel, getUpperLabel, isInLetterhead, type Span } from '../layout/spans';
+import { FUNCTION_WORDS, NOTE_LABELS } from '../vocabulary/general';
+import {
+  APPOINTMENT_LABELS,
+  OTHER_DATE_LABELS,
+  STOP_DATE_LABELS,
+  WEEKDAYS,
+} from '../vocabulary/stops';
 
 export interface DateMention extends Span {
   /** `YYYY-MM-DD`. */
@@ -40,7 +45,6 @@ export const DATE_PATTERN = new RegExp(
   String.raw`(?<![\w/#$])(?:${DATE_FORMATS.join('|')})(?![\d/])`,
   'gi',
 );
-const WEEKDAY_AT_END = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W*$/i;
 const MAX_LABEL_WORD_COUNT = 4;
 
 /** Omits the dates that a label ties to something other than a stop, such as printing or signing. */
@@ -51,14 +55,15 @@ export function findDates(segments: Segment[], currentDate: string): DateMention
   return spans.flatMap((span) => {
     const date = parseDate(span.text, referenceDate);
     const label = getDateLabel(span);
-    if (!date || OTHER_DATE_LABELS.anywhere.test(label) || isOnSignatureRow(span)) return [];
+    if (!date || OTHER_DATE_LABELS.anywhere.test(label) || isInMargin(span)) return [];
     const kinds = STOP_KINDS.filter((kind) => STOP_DATE_LABELS[kind].anywhere.test(label));
-    const isLabeled = isDateLabel(label) || WEEKDAY_AT_END.test(span.textBefore);
-    // Without a label, `1/2` is more often a fraction or a page number.
-    if (/^\d\/\d$/.test(span.text) && !isLabeled) return [];
-    const isInNote = span.segment.isProse || NOTE_LABELS.anywhere.test(getLeftLabel(span));
+    const isLabeled = isDateLabel(label) || WEEKDAYS.atEnd.test(span.textBefore);
+    // Among other words, an unlabeled `1/2` is more often a fraction or a count.
+    const isAmongWords = /[a-z]/i.test(span.textBefore) || /^ ?[a-z"']/i.test(span.textAfter);
+    if (/^\d+\/\d+$/.test(span.text) && !isLabeled && isAmongWords) return [];
+
     const kind = kinds.length === 1 ? (kinds[0] ?? null) : null;
-    return [{ ...span, date, kind, isLabeled, isInNote }];
+    return [{ ...span, date, kind, isLabeled, isInNote: isInNote(span) }];
   });
 }
 
@@ -88,25 +93,36 @@ function parseDate(text: string, referenceDate: string): string | undefined {
 }
 
 function getDateLabel(span: Span): string {
-  const bareSpan = { ...span, textBefore: span.textBefore.replace(WEEKDAY_AT_END, '') };
+  const bareSpan = { ...span, textBefore: span.textBefore.replace(WEEKDAYS.atEnd, '') };
   const leftWords = getLeftLabel(bareSpan).trim().split(' ');
   const leftLabel = leftWords.slice(-MAX_LABEL_WORD_COUNT).join(' ');
   if (isDateLabel(leftLabel)) return leftLabel;
   const upperLabel = getUpperLabel(bareSpan);
-  // A line that holds its own value is not this date's caption.
-  return /\d{2}/.test(upperLabel) ? '' : upperLabel;
+  return isDateLabel(upperLabel) ? upperLabel : '';
 }
 
+/** Only the last words count, since a facility's name can hold any word: Del Monte, Acme Print Co. */
 function isDateLabel(text: string): boolean {
+  const label = text.replace(/\(.*\)/, '').replace(FUNCTION_WORDS.atEnd, '');
   const vocabularies = [APPOINTMENT_LABELS, OTHER_DATE_LABELS, ...Object.values(STOP_DATE_LABELS)];
-  return vocabularies.some((terms) => terms.anywhere.test(text));
+  return vocabularies.some((terms) => terms.atEnd.test(label));
 }
 
-function isOnSignatureRow({ segment }: Span): boolean {
+/** A date beside a signature or a running page number is that of signing or printing. */
+function isInMargin({ segment }: Span): boolean {
   const row = [
     segment,
     ...listNeighbors(segment, 'left', 4),
     ...listNeighbors(segment, 'right', 2),
   ];
-  return row.some((cell) => !cell.isProse && /\bsignature\b|\bpage \d/i.test(cell.text));
+  const pattern = isInLetterhead(segment) ? /\bsignature\W*$/i : /\bsignature\W*$|\bpage \d/i;
+  return row.some((cell) => !cell.isProse && pattern.test(cell.text));
+}
+
+function isInNote(span: Span): boolean {
+  const { isProse, neighbors } = span.segment;
+  if (isProse || NOTE_LABELS.anywhere.test(getLeftLabel(span))) return true;
+  const continuesSentence =
+    !span.textBefore.includes(':') && FUNCTION_WORDS.atEnd.test(span.textBefore);
+  return continuesSentence && (neighbors.above?.words.length ?? 0) > MAX_LABEL_WORD_COUNT;
 }

@@ -4,7 +4,12 @@ import { findMaximum } from '../collections';
 import { getHeight } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
 import { isInLetterhead } from '../layout/spans';
-import { BILL_OF_LADING_TITLES, RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
+import {
+  BILL_OF_LADING_FIELDS,
+  BILL_OF_LADING_TITLES,
+  RATE_CONFIRMATION_TITLES,
+} from '../vocabulary/general';
+import { BILL_OF_LADING_LABELS } from '../vocabulary/references';
 import { CONFIDENCE, type Field } from './field';
 
 type DocumentType = NonNullable<ExtractedFields['documentType']>;
@@ -29,9 +34,21 @@ export function findDocumentType(
   if (hasRate) {
     return { value: 'rate_con', confidence: billTitle ? CONFIDENCE.uncertain : CONFIDENCE.likely };
   }
-  if (!billTitle) return null;
+  if (!billTitle)
+    return hasBillOfLadingFields(segments)
+      ? { value: 'bol', confidence: CONFIDENCE.uncertain }
+      : null;
   return {
     value: 'bol',
     confidence: isInLetterhead(billTitle) ? CONFIDENCE.confirmed : CONFIDENCE.uncertain,
   };
+}
+
+/** Recognizes a bill of lading whose title is illegible. */
+function hasBillOfLadingFields(segments: Segment[]): boolean {
+  return (
+    segments.some(
+      (segment) => isInLetterhead(segment) && BILL_OF_LADING_LABELS.atStart.test(segment.text),
+    ) && segments.some(({ text }) => BILL_OF_LADING_FIELDS.atStart.test(text))
+  );
 }

@@ -3,6 +3,7 @@ import { STOP_KINDS, type StopKind } from '@dockmile/domain/stop';
 import type { Segment } from '../layout/segments';
 import { createSpan, type Span } from '../layout/spans';
 import { CONTACT_LABELS } from '../vocabulary/addresses';
+import { FUNCTION_WORDS } from '../vocabulary/general';
 import {
   HEADING_PREFIXES,
   HEADING_SUFFIXES,
@@ -42,13 +43,17 @@ const OTHER_HEADING = new RegExp(
 export function findHeadings(segments: Segment[]): Heading[] {
   return segments.flatMap((segment): Heading[] => {
     const match = matchStopHeading(segment.text);
-    if (match && !isContactName(segment)) {
+    if (match && !isContactName(segment) && !isInstruction(segment, match.length)) {
       return [{ ...createSpan(segment, 0, match.length), role: match.role, kind: match.kind }];
     }
     const otherLength = OTHER_HEADING.exec(segment.text)?.[0].length;
     if (!otherLength) return [];
     return [{ ...createSpan(segment, 0, otherLength), role: 'other', kind: null }];
   });
+}
+
+export function startsWithStopHeading(text: string): boolean {
+  return matchStopHeading(text) !== null;
 }
 
 export function removeStopHeading(text: string): string {
@@ -67,7 +72,7 @@ function defineHeadingType(
 
 function matchStopHeading(text: string): (HeadingType & { length: number }) | null {
   // A wrapped sentence can start with a stop word, but not with a capital as well.
-  if (/^[a-z]/.test(text)) return null;
+  if (/^[a-z].*(?: \S+){2}/.test(text)) return null;
   for (const { role, kind, pattern } of STOP_HEADING_TYPES) {
     const headingText = pattern.exec(text)?.[0];
     if (!headingText) continue;
@@ -101,4 +106,14 @@ function namesOtherKind(kind: StopKind | null, textAfter: string): boolean {
 function isContactName({ neighbors }: Segment): boolean {
   const label = neighbors.left?.text ?? '';
   return label.endsWith(':') && CONTACT_LABELS.whole.test(label);
+}
+
+/** `Unload only at the address shown` is not a heading, but `Deliver to Acme, Tulsa, OK` is. */
+function isInstruction({ text, isProse, neighbors }: Segment, headingLength: number): boolean {
+  const textAfter = text.slice(headingLength);
+  if (/, ?[A-Z]{2}\b|\d{5}/.test(textAfter)) return false;
+  const isListItem = /^[-•]/.test(text) && /[a-z]/i.test(textAfter);
+  const isClause = /^[;,]? [a-z]\D*$/i.test(textAfter) && FUNCTION_WORDS.anywhere.test(textAfter);
+  const endsSentence = /^[a-z]/.test(text) && neighbors.above?.isProse === true;
+  return isProse || isListItem || isClause || endsSentence;
 }

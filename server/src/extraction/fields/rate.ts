@@ -1,16 +1,13 @@
 import { amountCentsSchema } from '@dockmile/domain/money';
 
 import { findMaximum, sumValues } from '../collections';
-import { getHorizontalGap, getVerticalOffset, isSameRow } from '../layout/geometry';
+import { getHeight, getHorizontalGap, getVerticalOffset, isSameRow } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
+import { FOREIGN_CURRENCIES } from '../vocabulary/charges';
 import { type Amount, type AmountRole, findAmounts } from './amounts';
 import { CONFIDENCE, type Field, limitConfidence } from './field';
 
-const TOTAL_SCORES: Partial<Record<AmountRole, number>> = {
-  carrierTotal: 5,
-  total: 4,
-  netTotal: 1,
-};
+const TOTAL_SCORES: Partial<Record<AmountRole, number>> = { carrierTotal: 5, total: 4 };
 const CHARGE_ROLES: (AmountRole | null)[] = ['base', 'rate', 'extra'];
 const PLAUSIBLE_RATE_CENTS = { min: 100_00, max: 20_000_00 };
 const MAX_CHARGE_PITCH_POINTS = 45;
@@ -19,13 +16,20 @@ const MAX_COLUMN_GAP_POINTS = 20;
 /** Returns the carrier's total pay, checked against the sum of the charges. */
 export function findRate(segments: Segment[]): Field<number> | null {
   const amounts = findAmounts(segments);
-  const rate = findLabeledTotal(amounts) ?? inferTotal(amounts);
+  const rate = findLabeledTotal(amounts) ?? inferTotal(amounts) ?? findNetTotal(amounts);
   if (!rate || !amountCentsSchema.safeParse(rate.value).success) return null;
-  return isPlausible(rate.value) ? rate : limitConfidence(rate, CONFIDENCE.doubtful);
+  return isPlausible(rate.value) && !amounts.some(isForeignCurrency)
+    ? rate
+    : limitConfidence(rate, CONFIDENCE.doubtful);
 }
 
 function isPlausible(cents: number): boolean {
   return cents >= PLAUSIBLE_RATE_CENTS.min && cents <= PLAUSIBLE_RATE_CENTS.max;
+}
+
+function isForeignCurrency({ segment }: Amount): boolean {
+  const cells = [segment, segment.neighbors.left, segment.neighbors.right];
+  return cells.some((cell) => FOREIGN_CURRENCIES.anywhere.test(cell?.text ?? ''));
 }
 
 function getLabelScore({ role }: Amount): number {
@@ -33,11 +37,14 @@ function getLabelScore({ role }: Amount): number {
 }
 
 function findLabeledTotal(amounts: Amount[]): Field<number> | null {
+  const hasCharges = listCharges(amounts).length > 0;
   // `Total` also heads weights and counts, so without a currency it must equal the charges.
   const totals = amounts
     .filter((amount) => getLabelScore(amount) > 0)
     .map((amount) => ({ ...amount, isSum: isSumOfCharges(amount, amounts) }))
-    .filter((total) => total.hasCurrency || total.isSum || total.role === 'carrierTotal');
+    .filter(
+      (total) => total.hasCurrency || total.role === 'carrierTotal' || (total.isSum && hasCharges),
+    );
   const total = findMaximum(
     totals.toSorted((a, b) => b.cents - a.cents),
     (candidate) =>
@@ -51,14 +58,22 @@ function findLabeledTotal(amounts: Amount[]): Field<number> | null {
     (other) =>
       other.cents !== total.cents &&
       isPlausible(other.cents) &&
-      (other.cents > total.cents || (!total.isSum && other.role !== 'netTotal')),
+      !other.segment.isProse &&
+      (other.cents > total.cents || other.role === 'carrierTotal' || !total.isSum),
   );
-  if (hasRival) return { value: total.cents, confidence: CONFIDENCE.uncertain };
+  // A charge under the total means that the label heads a column, or that more is added to it.
+  const [nextAmount] = listColumn(
+    total,
+    amounts.filter(({ top }) => top > total.top),
+  );
+  const isFollowedByCharge =
+    nextAmount?.role === 'extra' && getVerticalOffset(total, nextAmount) < getHeight(total) * 2.5;
+  if (hasRival || isFollowedByCharge)
+    return { value: total.cents, confidence: CONFIDENCE.uncertain };
   if (total.isSum) return { value: total.cents, confidence: CONFIDENCE.confirmed };
-  const isContradicted = listCharges(amounts).length > 0;
   return {
     value: total.cents,
-    confidence: isContradicted ? CONFIDENCE.uncertain : rateUnconfirmedAmount(total),
+    confidence: hasCharges ? CONFIDENCE.uncertain : rateUnconfirmedAmount(total),
   };
 }
 
@@ -83,13 +98,22 @@ function inferTotal(amounts: Amount[]): Field<number> | null {
   if (lastCharge.role !== 'extra' && sumCents(charges.slice(0, -1)) === lastCharge.cents) {
     return { value: lastCharge.cents, confidence: CONFIDENCE.likely };
   }
+  const value = sumCents(charges);
+  if (amounts.some(({ role, cents }) => role === 'netTotal' && cents === value)) {
+    return { value, confidence: CONFIDENCE.likely };
+  }
   const isOnlyPrice =
     lastCharge.role === 'rate' &&
     amounts.every((amount) => amount.role === 'other' || amount.cents === lastCharge.cents);
   return {
-    value: sumCents(charges),
+    value,
     confidence: isOnlyPrice ? rateUnconfirmedAmount(lastCharge) : CONFIDENCE.uncertain,
   };
+}
+
+function findNetTotal(amounts: Amount[]): Field<number> | null {
+  const netTotal = amounts.findLast(({ role, hasCurrency }) => role === 'netTotal' && hasCurrency);
+  return netTotal ? { value: netTotal.cents, confidence: CONFIDENCE.uncertain } : null;
 }
 
 /** The base charge and the charges listed with it, taking each row's extended amount. */
@@ -108,7 +132,8 @@ function listCharges(amounts: Amount[]): Amount[] {
   if (!baseCharge) return [];
   const index = extendedAmounts.indexOf(baseCharge);
   const totalTop = amounts.find(
-    (amount) => getLabelScore(amount) > 1 && amount.top > baseCharge.bottom,
+    (amount) =>
+      (getLabelScore(amount) > 0 || amount.role === 'netTotal') && amount.top > baseCharge.bottom,
   )?.top;
   const laterAmounts = extendedAmounts
     .slice(index + 1)

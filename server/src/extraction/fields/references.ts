@@ -1,6 +1,14 @@
 import { findMaximum } from '../collections';
+import { getHorizontalGap } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
-import { findSpans, getLeftLabel, getUpperLabel, isInLetterhead, type Span } from '../layout/spans';
+import {
+  findSpans,
+  getLeftLabel,
+  getUpperLabel,
+  isInLetterhead,
+  type Span,
+  startsSegment,
+} from '../layout/spans';
 import { STREET_TYPES } from '../vocabulary/addresses';
 import { MEASUREMENT_UNITS } from '../vocabulary/charges';
 import { RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
@@ -22,9 +30,10 @@ const IDENTIFIER_PATTERN =
 const PHONE_NUMBER = /^(?:1-)?\d{3}-\d{3}-\d{4}$/;
 const EARLIER_LIST_ITEMS = /(?:\S*\d\S*[,;] ?)+$/;
 const MAX_REFERENCE_COUNT = 20;
+const MAX_LABEL_GAP_POINTS = 100;
 const QUALIFIED_LABEL_SCORE = 1;
 const UNLABELED_SCORE = 2;
-const OWN_BILL_OF_LADING_SCORE = 8;
+const OWN_BILL_OF_LADING_SCORE = 9;
 const MIN_LOAD_NUMBER_SCORE = 7;
 const MIN_SCORE_MARGIN = 2;
 
@@ -48,10 +57,14 @@ export function findReferences(
   });
   const loadNumber = findMaximum(references, ({ score, legibility }) => score + legibility);
   if (!loadNumber) return null;
-  const texts = new Set([loadNumber, ...references].map(({ text }) => text));
+  // A prefix of the load number is the same number, wrapped at a hyphen.
+  const others = references.filter(({ text }) => !loadNumber.text.startsWith(text));
+  const texts = new Set(
+    [loadNumber, ...others.filter(isShipmentReference)].map(({ text }) => text),
+  );
   return {
     value: [...texts].slice(0, MAX_REFERENCE_COUNT),
-    confidence: rateLoadNumber(loadNumber, references),
+    confidence: rateLoadNumber(loadNumber, others),
   };
 }
 
@@ -67,11 +80,26 @@ function isIdentifier({ text, textAfter }: Span): boolean {
   );
 }
 
+/** An e-signature page gives the document an id of its own, which no broker would recognize. */
+function isShipmentReference(reference: Reference): boolean {
+  return (
+    reference.segment.pageIndex === 0 ||
+    !RATE_CONFIRMATION_TITLES.anywhere.test(reference.textBefore)
+  );
+}
+
 function scoreLabels(span: Span, isBillOfLading: boolean): number {
   const leftLabel = getLeftLabel({
     ...span,
     textBefore: span.textBefore.replace(EARLIER_LIST_ITEMS, ''),
   });
+  const { left } = span.segment.neighbors;
+  const isLabelDistant =
+    startsSegment(span) &&
+    left &&
+    getHorizontalGap(left, span) > MAX_LABEL_GAP_POINTS &&
+    /^ [a-z]/i.test(span.textAfter);
+  if (isLabelDistant) return 0;
   const leftScore = scoreLabel(leftLabel, isBillOfLading);
   // A label that ends in a colon or a number sign owns the value, even if it is not a reference.
   if (leftScore > 0 || (/[a-z] ?[:#]\W*$/i.test(leftLabel) && !span.textBefore.startsWith('#')))
@@ -103,11 +131,11 @@ function scorePosition(span: Span): number {
   return RATE_CONFIRMATION_TITLES.anywhere.test(titleText) ? 4 : 2.5;
 }
 
-function rateLoadNumber(loadNumber: Reference, references: Reference[]): number {
-  const hasRival = references.some(
-    ({ text, score }) => text !== loadNumber.text && loadNumber.score - score < MIN_SCORE_MARGIN,
-  );
+function rateLoadNumber(loadNumber: Reference, others: Reference[]): number {
+  const hasRival = others.some(({ score }) => loadNumber.score - score < MIN_SCORE_MARGIN);
   if (hasRival || loadNumber.score < MIN_LOAD_NUMBER_SCORE) return CONFIDENCE.uncertain;
+  const mayBePartial = loadNumber.text.length < 4 || /^(?:-| \d+$)/.test(loadNumber.textAfter);
+  if (mayBePartial) return CONFIDENCE.uncertain;
   if (loadNumber.occurrenceCount > 1) return CONFIDENCE.confirmed;
   return Math.min(CONFIDENCE.likely, loadNumber.legibility);
 }

@@ -8,8 +8,9 @@ import { CONFIDENCE, type ParseContext } from './field';
 import { findHeadings, type Heading } from './headings';
 import { isSimilarText } from './similarity';
 import { type ScheduledStop, scheduleStops } from './stopDates';
-import { findStopBlocks, isSameCity, type StopEvidence } from './stops';
+import { findStopBlocks, isSameCity } from './stops';
 import type { TimeMention } from './times';
+import { hasUnreadStop } from './unreadStops';
 
 export interface RouteEnd extends ScheduledStop {
   /** How certain it is that this stop is the first or the last one. */
@@ -23,7 +24,6 @@ export interface Route {
 }
 
 const MAX_CAPTION_OFFSET_POINTS = 80;
-const MAX_HEADING_TO_DATE_POINTS = 40;
 const LETTERHEAD_TOLERANCE_POINTS = 3;
 
 /** Finds the stops, and among them the first pickup and the last delivery. */
@@ -112,21 +112,4 @@ function isDuplicateStop(earlier: ScheduledStop, later: ScheduledStop): boolean 
   if (!earlierStreet !== !laterStreet) return true;
   const isSameDay = !earlier.date || !later.date || earlier.date.date === later.date.date;
   return isSameDay && (!earlierStreet || isSimilarText(earlierStreet, laterStreet ?? ''));
-}
-
-/** True when a dated heading in the stops' column, beyond their end, has no readable address. */
-function hasUnreadStop(kind: StopKind, stops: ScheduledStop[], evidence: StopEvidence): boolean {
-  const endStop = kind === 'pickup' ? stops[0] : stops.at(-1);
-  if (!endStop) return false;
-  const isBeyondEnd = (heading: Heading): boolean =>
-    kind === 'pickup' ? heading.bottom < endStop.heading.top : heading.top > endStop.address.bottom;
-  const removeDigits = (text: string): string => text.replace(/\d/g, '');
-  return evidence.headings
-    .filter((heading) => isBeyondEnd(heading) && !heading.segment.isProse)
-    .filter(({ text }) => isSimilarText(removeDigits(text), removeDigits(endStop.heading.text)))
-    .some((heading) =>
-      evidence.dates.some(
-        (date) => Math.abs(getVerticalOffset(heading, date)) < MAX_HEADING_TO_DATE_POINTS,
-      ),
-    );
 }

@@ -1,5 +1,11 @@
 import { findMinimum } from '../collections';
-import { getCenterX, getHeight, getHorizontalGap, getVerticalOffset } from '../layout/geometry';
+import {
+  getCenterX,
+  getHeight,
+  getHorizontalGap,
+  getVerticalOffset,
+  isSameRow,
+} from '../layout/geometry';
 import type { Box } from '../page';
 import type { Heading } from './headings';
 
@@ -19,7 +25,7 @@ const MAX_OTHER_SECTION_HEIGHT_POINTS = 90;
 const MAX_OTHER_SECTION_GAP_POINTS = 130;
 // Values are usually under or to the right of their heading, so distance to the left costs more.
 const RIGHTWARD_COST = 0.04;
-const LEFTWARD_COST = 0.3;
+const LEFTWARD_COST = 0.5;
 
 export function createSections(headings: Heading[]): Section[] {
   return headings.map((heading) => {
@@ -45,10 +51,18 @@ export function findHeadingOf(
   const headings = sections
     .filter((section) => containsBox(section, box, tolerance))
     .map((section) => section.heading);
-  return findMinimum(headings, (heading) => {
-    const horizontalCost = heading.left > box.right ? LEFTWARD_COST : RIGHTWARD_COST;
-    return getVerticalOffset(heading, box) + getHorizontalGap(heading, box) * horizontalCost;
-  });
+  return findMinimum(
+    headings,
+    (heading) =>
+      getVerticalOffset(heading, box) + getHorizontalGap(heading, box) * getGapCost(heading, box),
+  );
+}
+
+/** A heading that is alone on its row spans the page, wherever its text is placed. */
+function getGapCost(heading: Heading, box: Box): number {
+  const { left, right } = heading.segment.neighbors;
+  const isInOtherColumn = heading.left > box.right && (left ?? right) && !isSameRow(heading, box);
+  return isInOtherColumn ? LEFTWARD_COST : RIGHTWARD_COST;
 }
 
 function containsBox({ heading, left, right }: Section, box: Box, tolerance: number): boolean {

@@ -39,7 +39,9 @@ export function findRouteFields(
     // The unlabeled dates of a bill of lading are those of its issue and its signatures.
     delivery: createStopFields(
       route.delivery,
-      isBillOfLading && !deliveryDate?.value.kind ? null : deliveryDate,
+      isBillOfLading && (!deliveryDate?.value.kind || deliveryDate.value.isInNote)
+        ? null
+        : deliveryDate,
       times,
     ),
   };

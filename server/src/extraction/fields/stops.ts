@@ -1,6 +1,6 @@
 import type { StopKind } from '@dockmile/domain/stop';
 
-import { getHeight, getVerticalOffset } from '../layout/geometry';
+import { getHeight, getHorizontalGap, getVerticalOffset } from '../layout/geometry';
 import { compareReadingOrder } from '../layout/segments';
 import { createSpan, isInLetterhead } from '../layout/spans';
 import { NOTE_LABELS } from '../vocabulary/general';
@@ -30,7 +30,7 @@ const MAX_ROW_PITCH_POINTS = 150;
 const MAX_SUBHEADING_OFFSET_POINTS = 50;
 const ALIGNMENT_TOLERANCE_POINTS = 15;
 /** In font heights: how far a table row's date can be from its city. */
-const MAX_DATE_TO_CITY_RATIO = 4.5;
+const MAX_DATE_TO_CITY_RATIO = 7;
 
 /** Returns every printed stop in reading order. A stop that is printed twice appears twice. */
 export function findStopBlocks(
@@ -57,7 +57,7 @@ export function findStopBlocks(
     .filter((address) => findHeadingOf(address, sections)?.role !== 'other')
     .filter((address) => !headedBlocks.some((block) => isSameCity(block.address, address)))
     .filter((address) => !isInLetterhead(address) && !isInNote(address))
-    .flatMap((address) => inferStop(address, undefined, evidence.dates) ?? []);
+    .flatMap((address) => inferStop(address, evidence.dates) ?? []);
   return sortBlocks([...headedBlocks, ...inferredBlocks]);
 }
 
@@ -132,7 +132,8 @@ function listSectionStops(
       block.address = { ...address, facilityName: address.facilityName ?? previous.facilityName };
       continue;
     }
-    const nextBlock = areAligned(previous, address) && inferStop(address, previous, dates);
+    const nextBlock =
+      areAligned(previous, address) && inferStop(address, listLaterColumnDates(block, dates));
     if (!nextBlock) continue;
     block = { ...nextBlock, kind: heading.kind, hasHeading: !/\d/.test(heading.text) };
     blocks.push(block);
@@ -145,19 +146,33 @@ function areAligned(a: Address, b: Address): boolean {
   return offset < ALIGNMENT_TOLERANCE_POINTS;
 }
 
+/** The dates below `block` that are in the same table column as one of its own. */
+function listLaterColumnDates(
+  { heading, address }: StopBlock,
+  dates: DateMention[],
+): DateMention[] {
+  const sectionDates = dates.filter((date) => date.bottom > heading.top);
+  const [ownDate] = sectionDates;
+  if (!ownDate) return [];
+  const rowBottom = Math.max(address.bottom, ownDate.bottom) - 1;
+  return sectionDates.filter(
+    (date) =>
+      date.top > rowBottom && Math.abs(date.left - ownDate.left) < ALIGNMENT_TOLERANCE_POINTS,
+  );
+}
+
 /** Makes a stop of an address with a date beside it. The upper of the two acts as its heading. */
 function inferStop(
   address: Address,
-  previous: Address | undefined,
+
   dates: DateMention[],
 ): StopBlock | null {
   const maxOffset = getHeight(address) * MAX_DATE_TO_CITY_RATIO;
-  const date = dates.find(
-    (mention) =>
-      !mention.isInNote &&
-      Math.abs(getVerticalOffset(address, mention)) < maxOffset &&
-      (!previous || mention.top > previous.bottom - 1),
+  const nearbyDates = dates.filter(
+    (mention) => !mention.isInNote && Math.abs(getVerticalOffset(address, mention)) < maxOffset,
   );
+  const date =
+    nearbyDates.find((mention) => getHorizontalGap(address, mention) === 0) ?? nearbyDates[0];
   if (!date) return null;
   const { top, bottom } = date.top < address.top ? date : address;
   const span = createSpan(address.segment, 0, 1);

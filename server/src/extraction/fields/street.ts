@@ -2,11 +2,13 @@ import {
   ADDRESS_LABELS,
   COMPASS_POINTS,
   CONTACT_LABELS,
+  FACILITY_LABELS,
   PLACEHOLDER_VALUES,
   STREET_TYPES,
   UNIT_TYPES,
 } from '../vocabulary/addresses';
 import { LEGAL_SUFFIXES } from '../vocabulary/companies';
+import { WEEKDAYS } from '../vocabulary/stops';
 import { DATE_PATTERN } from './dates';
 import { removeStopHeading } from './headings';
 
@@ -17,7 +19,8 @@ export interface StreetBlock {
 
 const MAX_PART_LENGTH = 58;
 const PART_DELIMITER = new RegExp(`[\n|•·;]|,(?! ?${LEGAL_SUFFIXES.source})| - (?=\\d)`, 'i');
-const STREET_START = /^(?:(?:[NSEW]?\d{1,6}){1,2}(?:-?[A-Z]|-\d+)? .*[a-z]{2}|p\.? ?o\.? box \d)/i;
+export const STREET_START =
+  /^(?:(?:[NSEW]?\d{1,6}){1,2}(?:-?[A-Z]|-\d+)? (?:.*[a-z]{2}|[NSEW]\.? \d)|p\.? ?o\.? box \d)/i;
 const EMBEDDED_STREET = new RegExp(
   `(?<=^\\D+) (?=\\d{2,6} (?:\\S+ ){1,4}${STREET_TYPES.source})`,
   'i',
@@ -45,6 +48,7 @@ function removeLabel(part: string): string {
     .replace(DATE_PATTERN, '')
     .replace(/^\D*(?:#? ?\d)?:(?!\d\d)/, '')
     .replace(ADDRESS_LABELS.atStart, '')
+    .replace(FACILITY_LABELS.atStart, '')
     .replace(/^[^\w#]+/, '')
     .trim();
 }
@@ -70,7 +74,8 @@ function appendStreetPart(street: string, part: string): string {
 
 function selectFacilityName(parts: string[]): string | null {
   const [name, nextPart] = parts.filter(
-    (part) => /[a-z]{2}/i.test(part) && !PLACEHOLDER_VALUES.whole.test(part),
+    (part) =>
+      /[a-z]{2}/i.test(part) && !PLACEHOLDER_VALUES.whole.test(part) && !WEEKDAYS.whole.test(part),
   );
   if (!name || !nextPart) return name ?? null;
   const isWrapped = /[&-]$/.test(name) || !nextPart.includes(' ');

@@ -71,6 +71,7 @@ function isMilitaryTime(span: Span): boolean {
     /^ ?(?:-|to) ?\d{4}\b/i.test(textAfter) ||
     /(?<![\d-])\d{4} ?(?:-|to) ?$/i.test(textBefore) ||
     DATE_AT_END.test(leftLabel) ||
+    (/^\d{4}$/.test(leftLabel) && /[03]0$/.test(span.segment.text)) ||
     APPOINTMENT_LABELS.atEnd.test(leftLabel.replace('#', 'number')) ||
     (textAfter === '' && APPOINTMENT_LABELS.whole.test(getUpperLabel(span)))
   );
@@ -87,7 +88,10 @@ function isRange(start: TimeMention, end: TimeMention): boolean {
   if (!isNext) return false;
   return (
     RANGE_CONNECTOR.test(`${start.textAfter} ${end.textBefore}`) ||
-    WINDOW_END_LABELS.whole.test(getLeftLabel(end))
+    WINDOW_END_LABELS.whole.test(getLeftLabel(end)) ||
+    (start.segment.neighbors.right === end.segment &&
+      start.textAfter === '' &&
+      end.text === end.segment.text)
   );
 }
 

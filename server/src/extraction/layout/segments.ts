@@ -28,8 +28,10 @@ export function buildSegments(pages: Page[]): Segment[] {
   let pageTop = 0;
   for (const [pageIndex, page] of pages.entries()) {
     const words = cleanWords(page);
+    // The surface around a photographed page yields stray marks, which are not its content.
+    const legibleWords = words.filter((word) => word.confidence > 0.7 && /\w{3}/.test(word.text));
     if (words.length === 0) continue;
-    const content = mergeBoxes(words);
+    const content = mergeBoxes(legibleWords.length > 0 ? legibleWords : words);
     const offset = pageTop - content.top;
     const movedWords = words.map((word) => ({
       ...word,

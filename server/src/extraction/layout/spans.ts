@@ -1,5 +1,5 @@
 import type { Box } from '../page';
-import { mergeBoxes } from './geometry';
+import { getHeight, mergeBoxes } from './geometry';
 import { listNeighbors, type Segment } from './segments';
 
 /** A part of a segment's text, with the box of the words that it touches. */
@@ -14,6 +14,7 @@ export interface Span extends Box {
 
 /** Below this OCR confidence, a misread character is likely enough to ask for a check. */
 const MIN_TRUSTED_OCR_CONFIDENCE = 0.8;
+const MAX_CAPTION_GAP_RATIO = 2.2;
 const LETTERHEAD_HEIGHT_POINTS = 110;
 
 export function createSpan(segment: Segment, start: number, end: number): Span {
@@ -61,7 +62,8 @@ export function getLeftLabel(span: Span): string {
 /** The caption or column heading of a value that starts its segment. */
 export function getUpperLabel(span: Span): string {
   const { above } = span.segment.neighbors;
-  return above && !above.isProse && startsSegment(span) ? above.text : '';
+  if (!above || above.isProse || !startsSegment(span)) return '';
+  return span.top - above.bottom < getHeight(span) * MAX_CAPTION_GAP_RATIO ? above.text : '';
 }
 
 export function isInLetterhead(box: Box): boolean {

@@ -11,8 +11,10 @@ export const UNIT_TYPES = compileTerms(`
 export const COMPASS_POINTS = compileTerms('n, s, e, w, ne, nw, se, sw, north, south, east, west');
 
 export const ADDRESS_LABELS = compileTerms(`
-  address, addr, street address, city, city state, city state zip, city st zip, location, facility,
-  facility name, name, company, company name, customer, name & address, name and address`);
+  address, addr, street address, city, city state, city state zip, city st zip, location`);
+
+export const FACILITY_LABELS = compileTerms(`
+  facility, facility name, name, company, company name, customer, name & address, name and address`);
 
 export const STATE_LABELS = compileTerms('state, state zip, state prov');
 

@@ -4,7 +4,7 @@ import { compileTerms } from './terms';
 export const CARRIER_TOTAL_LABELS = compileTerms(`
   total carrier, carrier total, total pay, total payment, total payable, total to pay, total rate,
   total to carrier, total due, total charges, total cost, total amount, total compensation,
-  total price, total agreed, total load, rate total, grand total, all in, all inclusive,
+  total price, total agreed, rate total, all in, all inclusive,
   agreed upon price, agreed amount, agreed rate, agreed price, amount due, amount to invoice,
   amount payable, gross pay, payout`);
 
@@ -36,3 +36,5 @@ export const UNIT_PRICE_LABELS = compileTerms(`
 
 export const MEASUREMENT_UNITS = compileTerms(`
   lb, lbs, kg, pounds, ton, tons, cwt, mi, mile, miles, ft, hr, hour, day, per, each, ea, f`);
+
+export const FOREIGN_CURRENCIES = compileTerms('cad, cdn, mxn');

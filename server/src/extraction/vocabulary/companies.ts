@@ -13,6 +13,9 @@ export const COMPANY_WORDS = compileTerms(`
   group, services, service, solutions, systems, system, partners, company, companies, worldwide,
   global, international, america, usa, enterprises, network, management, associates, exchange`);
 
+/** Describes the trade under a logo, and is not part of the name. */
+export const TAGLINES = compileTerms('freight brokerage, freight brokers, truck brokerage');
+
 /** Capitalized words of a form that stand next to a name without belonging to it. */
 export const FORM_WORDS = compileTerms(`
   rate, confirmation, carrier, carriers, broker, shipper, consignee, receiver, driver, drivers,
@@ -32,7 +35,7 @@ export const BROKER_LABELS = compileTerms(`
 
 export const BILL_TO_LABELS = compileTerms(`
   bill to, bills to, billed to, invoice to, invoices to, remit to, copy to, paperwork to,
-  prepaid to, third party, 3rd party, third party billing, third party billing information`);
+  prepaid, prepaid to, charges to, third party, 3rd party, third party billing, third party billing information`);
 
 /** Follows the broker's name in the terms: `Acme LLC ("Broker")`. */
 export const BROKER_DEFINITIONS = compileTerms(`
@@ -57,7 +60,7 @@ export const PAPERWORK_MAILBOX = /pod|docs|document|paper|files|imaging/;
 export const OTHER_MAILBOX = /quick|fast|^qp|status|inquir|track|claim|legal|fraud|reply/;
 
 export const INVOICE_WORDS = compileTerms(`
-  invoice, invoices, invoicing, billing, freight bill, accounts payable, bill to, remit`);
+  invoice, invoices, invoicing, billing, freight bill, freight bills, accounts payable, bill to, remit`);
 
 export const PAPERWORK_WORDS = compileTerms('pod, pods, paperwork, documents, receipts, payment');
 

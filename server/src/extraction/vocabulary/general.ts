@@ -1,4 +1,4 @@
-import { compileTerms } from './terms';
+import { compileTerms, splitTerms } from './terms';
 
 /** Frequent in sentences, and rare in labels and values. */
 export const FUNCTION_WORDS = compileTerms(`
@@ -16,6 +16,15 @@ export const RATE_CONFIRMATION_TITLES = compileTerms(`
 
 export const BILL_OF_LADING_TITLES = compileTerms('bill of lading, delivery receipt');
 
+export const BILL_OF_LADING_FIELDS = compileTerms(`
+  consignee signature, shipper signature, shipper certification, not negotiable, cod amount`);
+
 /** Introduces free text, whose dates, amounts and cities describe no stop or charge. */
 export const NOTE_LABELS = compileTerms(`
   note, notes, instruction, instructions, comment, comments, remarks, directions, requirements`);
+
+/** The words whose OCR misreadings are corrected, because a whole field depends on each. */
+export const LABEL_KEYWORDS = splitTerms(`
+  load, order, number, reference, confirmation, shipment, pickup, shipper, origin, delivery,
+  deliver, dropoff, consignee, receiver, destination, appointment, date, total, amount, charges,
+  linehaul, carrier, broker, invoice, prepaid, lading, logistics, freight, transport`);

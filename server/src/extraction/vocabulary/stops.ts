@@ -45,7 +45,7 @@ export const OTHER_PARTY_HEADINGS = compileTerms(`
   remittance, accounts payable, headquarters`);
 
 export const OTHER_ADDRESS_PHRASES = compileTerms(`
-  bill to, bills to, billed to, remit to, remit payment, invoice to, invoices to, mail to, prepaid to,
+  bill to, bills to, billed to, remit to, remit payment, invoice to, invoices to, mail to, prepaid to, charges to,
   paperwork to, copy to, third party billing, billing address, mailing address`);
 
 export const STOP_DATE_LABELS = {
@@ -57,7 +57,7 @@ export const STOP_DATE_LABELS = {
 };
 
 export const APPOINTMENT_LABELS = compileTerms(`
-  date, time, appt, appointment, scheduled, sched, planned, earliest, early, latest, late, arrive,
+  date, dates, dt, day, time, appt, appointment, scheduled, sched, planned, earliest, early, latest, late, arrive,
   arrival, starts, window, between, hours, fcfs, open, close, target, ready, eta`);
 
 export const OTHER_DATE_LABELS = compileTerms(`
@@ -66,3 +66,7 @@ export const OTHER_DATE_LABELS = compileTerms(`
   revision, rev, updated, today, page, respond, dated`);
 
 export const WINDOW_END_LABELS = compileTerms('to, and, until, latest, late, close, closes, end');
+
+export const WEEKDAYS = compileTerms(`
+  mon, monday, tue, tues, tuesday, wed, wednesday, thu, thur, thurs, thursday, fri, friday, sat,
+  saturday, sun, sunday`);

@@ -15,9 +15,7 @@ const NUMBER_SIGN = String.raw`(?:#|no|nbr|num|numbers?|id)`;
  * `Pickup` and `PICK-UP`. `#` also matches `No`, `Number` and `ID`.
  */
 export function compileTerms(termList: string): TermPatterns {
-  const alternatives = termList
-    .split(',')
-    .map((term) => term.trim())
+  const alternatives = splitTerms(termList)
     .sort((a, b) => b.length - a.length)
     .map((term) => term.split(' ').join(WORD_SEPARATOR).replaceAll('#', NUMBER_SIGN));
   const source = `(?<![a-z])(?:${alternatives.join('|')})(?:(?<=#)|(?![a-z]))`;
@@ -28,4 +26,8 @@ export function compileTerms(termList: string): TermPatterns {
     atEnd: new RegExp(`${source}\\W*$`, 'i'),
     whole: new RegExp(`^\\W*${source}\\W*$`, 'i'),
   };
+}
+
+export function splitTerms(termList: string): string[] {
+  return termList.split(',').map((term) => term.trim());
 }

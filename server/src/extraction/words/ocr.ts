@@ -1,25 +1,45 @@
-import { type Page, PAGE_SHORT_EDGE_POINTS } from '../page';
-import { decodeImage, transformImage } from './grayImage';
+import { type Page, PAGE_SHORT_EDGE_POINTS, type Word } from '../page';
+import { decodeImage, type GrayImage, transformImage } from './grayImage';
 import { orientPage } from './orientation';
 import { removeShadows } from './shadows';
 import { recognizeWords } from './tesseract';
 
 const MIN_SHORT_EDGE_PIXELS = 100;
+const LETTERHEAD_HEIGHT_RATIO = 0.16;
+/** An unsharp mask about as wide as a pen stroke, which separates the letters of small print. */
+const SHARPEN_OPTIONS = { sigma: 2.2, m1: 1, m2: 2, y2: 50, y3: 50 };
 
 /** Reads a JPEG or PNG of one page, in any orientation. */
 export async function recognizePage(bytes: Uint8Array): Promise<Page> {
   const image = await decodeImage(bytes);
-  const shortEdgePixels = Math.min(image.width, image.height);
-  if (shortEdgePixels < MIN_SHORT_EDGE_PIXELS) return { source: 'ocr', words: [] };
+  if (getShortEdge(image) < MIN_SHORT_EDGE_PIXELS) return { source: 'ocr', words: [] };
   const uprightImage = await orientPage(await removeShadows(image));
-  const sharpImage = await transformImage(uprightImage, (pipeline) => pipeline.sharpen());
-  const scale = PAGE_SHORT_EDGE_POINTS / shortEdgePixels;
-  const words = (await recognizeWords(sharpImage)).map((word) => ({
+  const sharpImage = await transformImage(uprightImage, (pipeline) =>
+    pipeline.sharpen(SHARPEN_OPTIONS),
+  );
+  return { source: 'ocr', words: convertToPoints(await recognizeWords(sharpImage), image) };
+}
+
+/** Reads only the top of an upright, evenly lit page. */
+export async function recognizeLetterhead(bytes: Uint8Array): Promise<Word[]> {
+  const image = await decodeImage(bytes);
+  if (getShortEdge(image) < MIN_SHORT_EDGE_PIXELS) return [];
+  const height = Math.round(image.height * LETTERHEAD_HEIGHT_RATIO);
+  const strip = { ...image, height, pixels: image.pixels.subarray(0, image.width * height) };
+  return convertToPoints(await recognizeWords(strip), image);
+}
+
+function getShortEdge({ width, height }: GrayImage): number {
+  return Math.min(width, height);
+}
+
+function convertToPoints(words: Word[], pageImage: GrayImage): Word[] {
+  const scale = PAGE_SHORT_EDGE_POINTS / getShortEdge(pageImage);
+  return words.map((word) => ({
     ...word,
     left: word.left * scale,
     top: word.top * scale,
     right: word.right * scale,
     bottom: word.bottom * scale,
   }));
-  return { source: 'ocr', words };
 }
