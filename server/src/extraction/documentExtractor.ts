@@ -1,11 +1,12 @@
 import { availableParallelism } from 'node:os';
 
 import type { ExtractionResult } from '@dockmile/domain/extraction';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 import { HttpError } from '../http/errors';
 import type { ExtractionRequest, Extractor } from './extractor';
-import { enforceMemoryLimit, isMemoryLimitError } from './memoryLimit';
+import { enforceMemoryLimit } from './memoryLimit';
 import type { ExtractionOutcome, ExtractionTask } from './worker';
 
 interface ExtractorLimits {
@@ -24,30 +25,31 @@ const DEFAULT_LIMITS: ExtractorLimits = {
   timeoutMs: 20_000,
 };
 const IDLE_TIMEOUT_MS = 5 * 60_000;
-/** The JavaScript heap and buffers, without the OCR thread and the native libraries. */
-const MAX_WORKER_HEAP_BYTES = 500e6;
 
 export function createDocumentExtractor(limits: Partial<ExtractorLimits> = {}): Extractor {
   const { workerCount, queueLength, timeoutMs } = { ...DEFAULT_LIMITS, ...limits };
   const pool = createPool(workerCount);
-  let pendingCount = 0;
+  // Tasks in Piscina's own queue would stall after a worker is terminated, since minThreads is 0.
+  const queue = pLimit(workerCount);
   return {
     async extractFields(request) {
-      if (pendingCount >= workerCount + queueLength) {
+      if (queue.activeCount + queue.pendingCount >= workerCount + queueLength) {
         throw new HttpError(
           503,
           'extraction_busy',
           `Extraction queue is full: workerCount=${workerCount}, queueLength=${queueLength}`,
         );
       }
-      pendingCount += 1;
-      const stopMemoryChecks = enforceMemoryLimit(pool, MAX_WORKER_HEAP_BYTES);
-      try {
-        return await runTask(pool, request, timeoutMs);
-      } finally {
-        stopMemoryChecks();
-        pendingCount -= 1;
-      }
+      const signal = AbortSignal.timeout(timeoutMs);
+      const task = { request, deadlineMs: Date.now() + timeoutMs };
+      return queue(() => runTask(pool, task, signal)).catch((error: unknown) => {
+        if (!signal.aborted) throw error;
+        throw new HttpError(
+          504,
+          'extraction_timeout',
+          `Extraction timed out: timeoutMs=${timeoutMs}`,
+        );
+      });
     },
     close: () => pool.destroy(),
   };
@@ -68,23 +70,11 @@ function createPool(workerCount: number): ExtractionPool {
 
 async function runTask(
   pool: ExtractionPool,
-  request: ExtractionRequest,
-  timeoutMs: number,
+  task: ExtractionTask,
+  signal: AbortSignal,
 ): Promise<ExtractionResult> {
   // Piscina terminates the worker of an aborted task, and Node terminates its OCR thread with it.
-  const signal = AbortSignal.timeout(timeoutMs);
-  const task = { request, deadlineMs: Date.now() + timeoutMs };
-  const outcome = await pool.run(task, { signal }).catch((error: unknown) => {
-    if (isMemoryLimitError(error)) {
-      throw new HttpError(
-        413,
-        'file_too_large',
-        `Decoded file exceeds the memory limit: maxBytes=${MAX_WORKER_HEAP_BYTES}`,
-      );
-    }
-    if (!signal.aborted) throw error;
-    throw new HttpError(504, 'extraction_timeout', `Extraction timed out: timeoutMs=${timeoutMs}`);
-  });
+  const outcome = await enforceMemoryLimit(pool, pool.run(task, { signal }));
   if ('result' in outcome) return outcome.result;
   throw new HttpError(outcome.error.status, outcome.error.code, outcome.error.message);
 }

@@ -78,7 +78,9 @@ export function isLabeledBroker(name: Span): boolean {
 }
 
 export function isLabeledOtherParty(name: Span): boolean {
-  return !name.segment.isProse && hasLabel(name, OTHER_COMPANY_LABELS);
+  // A signature block prints its captions under the values.
+  const isSignatory = /^carrier name$/i.test(name.segment.neighbors.below?.text ?? '');
+  return isSignatory || (!name.segment.isProse && hasLabel(name, OTHER_COMPANY_LABELS));
 }
 
 function hasLabel(name: Span, terms: TermPatterns): boolean {

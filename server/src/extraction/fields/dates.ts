@@ -98,7 +98,14 @@ function getDateLabel(span: Span): string {
   const leftLabel = leftWords.slice(-MAX_LABEL_WORD_COUNT).join(' ');
   if (isDateLabel(leftLabel)) return leftLabel;
   const upperLabel = getUpperLabel(bareSpan);
-  return isDateLabel(upperLabel) ? upperLabel : '';
+  return isDateLabel(upperLabel) && !isNearerToLineBelow(span.segment) ? upperLabel : '';
+}
+
+/** A date above its own heading is not captioned by the previous stop's heading. */
+function isNearerToLineBelow({ top, bottom, neighbors: { above, below } }: Segment): boolean {
+  return (
+    !!above && !!below && isDateLabel(below.text) && (below.top - bottom) * 2 < top - above.bottom
+  );
 }
 
 /** Only the last words count, since a facility's name can hold any word: Del Monte, Acme Print Co. */

@@ -26,7 +26,7 @@ const MAX_DATE_TO_TIME_POINTS = 50;
 
 export function findTimes(segments: Segment[]): TimeMention[] {
   return findSpans(segments, TIME_PATTERN).flatMap((span) => {
-    const time = parseTime(span.text);
+    const time = parseTime(span.text + getSharedMeridiem(span));
     if (!time || NOTE_LABELS.anywhere.test(span.textBefore)) return [];
     return /^\d{4}$/.test(span.text) && !isMilitaryTime(span) ? [] : [{ ...span, time }];
   });
@@ -51,6 +51,12 @@ export function selectTimeWindow(
   const end =
     laterTimes.find((time) => isRange(start, time)) ?? findDatedEnd(date, start, dates, laterTimes);
   return { start, end };
+}
+
+/** In `1:00 - 3:00 PM`, the meridiem applies to both times. */
+function getSharedMeridiem({ text, textAfter }: Span): string {
+  const endHour = /^ ?(?:-|to) ?(\d\d?)(?::\d\d)? ?p/i.exec(textAfter)?.[1];
+  return Number.parseInt(text, 10) <= Number(endHour) % 12 ? 'pm' : '';
 }
 
 function parseTime(text: string): string | undefined {

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { LABEL_KEYWORDS } from '../vocabulary/general';
 
-const CONFUSABLE_PAIRS = ['cd', 'ce', 'co', 'il', 'ft', 'lt', 'it', 'nr', 'bd', '0o', '1l', '1i'];
+const CONFUSABLE_PAIRS = ['cd', 'ce', 'co', 'il', 'ft', 'lt', 'it', 'bd', '0o', '1l', '1i'];
 /** A shorter word is often one edit away from a different real word: Road and Load. */
 const MIN_FREELY_CORRECTED_LENGTH = 8;
 

@@ -26,5 +26,5 @@ export const NOTE_LABELS = compileTerms(`
 /** The words whose OCR misreadings are corrected, because a whole field depends on each. */
 export const LABEL_KEYWORDS = splitTerms(`
   load, order, number, reference, confirmation, shipment, pickup, shipper, origin, delivery,
-  deliver, dropoff, consignee, receiver, destination, appointment, date, total, amount, charges,
+  deliver, dropoff, consignee, receiver, destination, appointment, total, amount, charges,
   linehaul, carrier, broker, invoice, prepaid, lading, logistics, freight, transport`);
