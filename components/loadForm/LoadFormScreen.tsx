@@ -1,0 +1,53 @@
+import { getLoadLabel, type Load } from '@dockmile/domain/load';
+import { STOP_KINDS } from '@dockmile/domain/stop';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { AMOUNT_INPUT } from '@/components/core/inputPresets';
+import { Screen } from '@/components/core/Screen';
+import { ScreenHeader } from '@/components/core/ScreenHeader';
+import type { LoadEditor } from '@/hooks/useLoadForm';
+import { hasLockedBillingTerms } from '@/lib/loadForm/loadUpdate';
+
+import { BrokerCard } from './BrokerCard';
+import { DetentionTerms } from './DetentionTerms';
+import { DuplicateLoadNotice } from './DuplicateLoadNotice';
+import { LoadFormFooter } from './LoadFormFooter';
+import { LoadTextField } from './LoadTextField';
+import { LockedBillingTerms } from './LockedBillingTerms';
+import { StopCard } from './StopCard';
+
+interface LoadFormScreenProps {
+  title: string;
+  editor: LoadEditor;
+  /** The latest version of the load that is being edited. */
+  savedLoad?: Load;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function LoadFormScreen({ title, editor, savedLoad, children }: LoadFormScreenProps): ReactElement {
+  const isBillingLocked = savedLoad !== undefined && hasLockedBillingTerms(savedLoad);
+  return (
+    <FormProvider {...editor.form}>
+      <Screen
+        header={<ScreenHeader title={title} subtitle={savedLoad && getLoadLabel(savedLoad)} />}
+        footer={<LoadFormFooter onSave={editor.saveLoad} />}
+      >
+        {children}
+        <BrokerCard>
+          <DuplicateLoadNotice loadId={editor.loadId} />
+          {isBillingLocked ? (
+            <LockedBillingTerms load={savedLoad} />
+          ) : (
+            <LoadTextField {...AMOUNT_INPUT} name="rateCents" label="Rate" />
+          )}
+        </BrokerCard>
+        {STOP_KINDS.map((stopKind) => (
+          <StopCard key={stopKind} stopKind={stopKind} savedStop={savedLoad?.[stopKind]} />
+        ))}
+        {!isBillingLocked && <DetentionTerms />}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,55 @@
+import type { BrokerSuggestion, Load, LoadPage } from '@dockmile/domain/load';
+import { LOAD_STATUSES } from '@dockmile/domain/status';
+import { type InfiniteData, keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { listBrokers } from '@/apis/brokers';
+import { listLoadsByReference } from '@/apis/referenceNumbers';
+import { LOAD_DATA_KEY, loadQueryKeys } from '@/lib/cache/queryKeys';
+import { selectBrokerSuggestions } from '@/lib/loadForm/brokerSuggestions';
+import { mergePendingLoads } from '@/lib/sync/pendingLoads';
+
+import { useDebouncedValue } from './useDebouncedValue';
+import { usePendingLoads } from './useLoads';
+import { useMember } from './useSession';
+
+/** Answers at once from the loads on the phone, and adds the server's brokers when they arrive. */
+export function useBrokerSuggestions(typed: BrokerSuggestion): BrokerSuggestion[] {
+  const { api } = useMember();
+  const localLoads = useLocalLoads();
+  const searchText = useDebouncedValue(typed.name.trim());
+  const { data } = useQuery({
+    queryKey: [LOAD_DATA_KEY, 'brokers', searchText],
+    queryFn: () => listBrokers(api, searchText),
+    enabled: searchText !== '',
+    placeholderData: keepPreviousData,
+  });
+  const localBrokers = localLoads.map((load) => ({ name: load.brokerName, email: load.brokerEmail }));
+  return selectBrokerSuggestions([...(data?.brokers ?? []), ...localBrokers], typed);
+}
+
+/** Finds a load other than `loadId` that has `loadNumber` among its references. */
+export function useDuplicateLoad(loadId: string, loadNumber: string): Load | undefined {
+  const { api } = useMember();
+  const localLoads = useLocalLoads();
+  const referenceNumber = useDebouncedValue(loadNumber.toLowerCase());
+  const { data } = useQuery({
+    queryKey: [LOAD_DATA_KEY, 'byReference', referenceNumber],
+    queryFn: () => listLoadsByReference(api, referenceNumber),
+    enabled: referenceNumber !== '',
+  });
+  return [...(data?.loads ?? []), ...localLoads].find(
+    (load) =>
+      load.id !== loadId &&
+      load.referenceNumbers.some((reference) => reference.toLowerCase() === referenceNumber),
+  );
+}
+
+/** The board's cached loads with queued writes applied. Makes no request. */
+function useLocalLoads(): Load[] {
+  const { queryClient } = useMember();
+  const cachedLoads = LOAD_STATUSES.flatMap(
+    (status) =>
+      queryClient.getQueryData<InfiniteData<LoadPage>>(loadQueryKeys.board(status))?.pages ?? [],
+  ).flatMap((page) => page.loads);
+  return mergePendingLoads(cachedLoads, usePendingLoads(), () => true);
+}
