@@ -2,7 +2,10 @@ import type { StopLocationPreview } from '@dockmile/domain/stop';
 
 import type { HttpClient } from './client';
 
-export function previewStopLocation(api: HttpClient, address: string): Promise<StopLocationPreview> {
+export function previewStopLocation(
+  api: HttpClient,
+  address: string,
+): Promise<StopLocationPreview> {
   return api.sendRequest((routes) => routes['stop-locations'].$get({ query: { address } }));
 }
 

@@ -4,7 +4,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
 
-import { type LoadFormOutput, loadFormSchema, type LoadFormValues } from '@/lib/loadForm/formSchema';
+import {
+  type LoadFormOutput,
+  loadFormSchema,
+  type LoadFormValues,
+} from '@/lib/loadForm/formSchema';
 import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/loadForm/formValues';
 import { buildLoadUpdate } from '@/lib/loadForm/loadUpdate';
 import { goBack } from '@/lib/navigation';

@@ -23,7 +23,10 @@ export function useBrokerSuggestions(typed: BrokerSuggestion): BrokerSuggestion[
     enabled: searchText !== '',
     placeholderData: keepPreviousData,
   });
-  const localBrokers = localLoads.map((load) => ({ name: load.brokerName, email: load.brokerEmail }));
+  const localBrokers = localLoads.map((load) => ({
+    name: load.brokerName,
+    email: load.brokerEmail,
+  }));
   return selectBrokerSuggestions([...(data?.brokers ?? []), ...localBrokers], typed);
 }
 

@@ -12,7 +12,11 @@ export default function ScanRoute(): ReactElement {
   const editor = useNewLoadEditor(form, { type: scan.documentType, files: scan.files });
   return (
     <AdminOnly>
-      {scan.isReviewing ? <ScanReviewScreen scan={scan} editor={editor} /> : <ScanStartScreen scan={scan} />}
+      {scan.isReviewing ? (
+        <ScanReviewScreen scan={scan} editor={editor} />
+      ) : (
+        <ScanStartScreen scan={scan} />
+      )}
     </AdminOnly>
   );
 }

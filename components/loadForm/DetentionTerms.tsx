@@ -36,7 +36,7 @@ export function DetentionTerms(): ReactElement {
     <Card title="Detention terms">
       <LoadTextField
         name="detentionFreeMinutes"
-        label="Free time in hours"
+        label="Free time (hours)"
         keyboardType="decimal-pad"
         placeholder={formatOptionalHours(company.detentionFreeMinutes)}
       />

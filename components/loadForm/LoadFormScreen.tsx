@@ -26,7 +26,12 @@ interface LoadFormScreenProps {
   children?: ReactNode;
 }
 
-export function LoadFormScreen({ title, editor, savedLoad, children }: LoadFormScreenProps): ReactElement {
+export function LoadFormScreen({
+  title,
+  editor,
+  savedLoad,
+  children,
+}: LoadFormScreenProps): ReactElement {
   const isBillingLocked = savedLoad !== undefined && hasLockedBillingTerms(savedLoad);
   return (
     <FormProvider {...editor.form}>

@@ -22,17 +22,28 @@ const OPTIONS = [
   { value: 'paste', label: 'Paste a link or coordinates', icon: 'content-paste' },
   { value: 'position', label: 'Use my current position', icon: 'my-location' },
   { value: 'removePin', label: 'Remove the pin', icon: 'location-off', isDestructive: true },
-  { value: 'clearFacility', label: 'Clear the saved facility', icon: 'delete-outline', isDestructive: true },
+  {
+    value: 'clearFacility',
+    label: 'Clear the saved facility',
+    icon: 'delete-outline',
+    isDestructive: true,
+  },
 ] as const;
 
-export function LocationButton({ location, stopKind, savedStop }: LocationButtonProps): ReactElement {
+export function LocationButton({
+  location,
+  stopKind,
+  savedStop,
+}: LocationButtonProps): ReactElement {
   const { MapView } = useServices();
   const [openPicker, setOpenPicker] = useState<'map' | 'paste' | null>(null);
   const { source, pin, preview } = location;
   const isPrecise = source === 'pin' || source === 'facility';
   // The server lets a new pin replace the location of a driver's arrival, but never removes it.
   const isConfirmedByDriver =
-    savedStop?.arrivalSource === 'manual' && savedStop.lat === pin?.lat && savedStop.lng === pin.lng;
+    savedStop?.arrivalSource === 'manual' &&
+    savedStop.lat === pin?.lat &&
+    savedStop.lng === pin.lng;
 
   async function chooseLocationAction(): Promise<void> {
     const isAvailable = {
@@ -70,7 +81,9 @@ export function LocationButton({ location, stopKind, savedStop }: LocationButton
         accessibilityLabel={`${isPrecise ? 'Change' : 'Set exact'} location of the ${stopKind}`}
         onPress={chooseLocationAction}
       />
-      {openPicker === 'paste' && <PasteLocationSheet onConfirm={confirmPin} onClose={closePicker} />}
+      {openPicker === 'paste' && (
+        <PasteLocationSheet onConfirm={confirmPin} onClose={closePicker} />
+      )}
       {openPicker === 'map' && (
         <PinPicker
           initialCoordinates={pin ?? getCoordinates(preview ?? {})}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { DetailRow } from '@/components/core/DetailRow';
 import { Notice } from '@/components/core/Notice';
-import { formatOptionalCents, formatOptionalHours } from '@/lib/loadForm/formValues';
+import { formatMinutes } from '@/lib/detention/detentionText';
+import { formatOptionalCents } from '@/lib/loadForm/formValues';
 
 export function LockedBillingTerms({ load }: { load: Load }): ReactElement {
   const { rateCents, detentionFreeMinutes, detentionHourlyRateCents } = load;
@@ -15,10 +16,13 @@ export function LockedBillingTerms({ load }: { load: Load }): ReactElement {
     <>
       <DetailRow label="Rate" value={formatOptionalCents(rateCents)} />
       {detentionFreeMinutes !== null && (
-        <DetailRow label="Free time" value={`${formatOptionalHours(detentionFreeMinutes)} hr`} />
+        <DetailRow label="Free time" value={formatMinutes(detentionFreeMinutes)} />
       )}
       {detentionHourlyRateCents !== null && (
-        <DetailRow label="Detention per hour" value={formatOptionalCents(detentionHourlyRateCents)} />
+        <DetailRow
+          label="Detention per hour"
+          value={formatOptionalCents(detentionHourlyRateCents)}
+        />
       )}
       <Notice
         tone="neutral"

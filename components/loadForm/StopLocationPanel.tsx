@@ -22,7 +22,12 @@ const SUMMARIES: Record<
     icon: 'verified',
     color: 'success',
   },
-  pin: { title: 'Pinned location', effect: AUTOMATIC_ARRIVAL_TEXT, icon: 'place', color: 'success' },
+  pin: {
+    title: 'Pinned location',
+    effect: AUTOMATIC_ARRIVAL_TEXT,
+    icon: 'place',
+    color: 'success',
+  },
   centroid: {
     title: 'Approximate location',
     effect: 'The ETA works, and the driver is asked to confirm the arrival.',

@@ -12,9 +12,21 @@ export function DocumentIllustration(): ReactElement {
         stroke={palette.action}
         strokeWidth={4}
       />
-      <Rect x={22} y={18} width={104} height={132} rx={10} fill={palette.raised} stroke={palette.controlBorder} />
+      <Rect
+        x={22}
+        y={18}
+        width={104}
+        height={132}
+        rx={10}
+        fill={palette.raised}
+        stroke={palette.controlBorder}
+      />
       <Path d="M39 38H82" stroke={palette.actionTint} strokeWidth={7} />
-      <Path d="M38 53H110M54 77H110M54 103H98M38 131H60" stroke={palette.controlBorder} strokeWidth={5} />
+      <Path
+        d="M38 53H110M54 77H110M54 103H98M38 131H60"
+        stroke={palette.controlBorder}
+        strokeWidth={5}
+      />
       <Path d="M41 86V94" stroke={palette.controlBorder} strokeWidth={2} />
       <Circle cx={41} cy={77} r={5} fill={palette.goldTint} />
       <Circle cx={41} cy={103} r={5} fill={palette.success} />

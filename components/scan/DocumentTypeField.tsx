@@ -12,7 +12,12 @@ const OPTION_BY_TYPE = {
     description: "Drivers can't open it.",
     icon: 'request-quote',
   },
-  bol: { value: 'bol', label: 'Bill of lading', description: 'The driver can open it.', icon: 'description' },
+  bol: {
+    value: 'bol',
+    label: 'Bill of lading',
+    description: 'The driver can open it.',
+    icon: 'description',
+  },
 } as const;
 
 export function DocumentTypeField({ scan }: { scan: Scan }): ReactElement {

@@ -17,7 +17,8 @@ export function PageNotices({ scan }: { scan: Scan }): ReactElement {
       {pages.map(({ file, failure }, index) => {
         if (!failure || failure.kind === 'temporary') return null;
         const message = hasSeveralPages ? `Page ${index + 1}: ${failure.message}` : failure.message;
-        if (failure.kind === 'empty') return <Notice key={file.uri} tone="neutral" message={message} />;
+        if (failure.kind === 'empty')
+          return <Notice key={file.uri} tone="neutral" message={message} />;
         return (
           <Notice
             key={file.uri}

@@ -25,7 +25,13 @@ export function ScanDocumentCard({ scan }: { scan: Scan }): ReactElement {
       ) : (
         <>
           <PageNotices scan={scan} />
-          <Button isCompact variant="secondary" icon="add-a-photo" label="Add page" onPress={() => scan.addPages()} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon="add-a-photo"
+            label="Add page"
+            onPress={() => scan.addPages()}
+          />
         </>
       )}
       {hasFiles && <DocumentTypeField scan={scan} />}

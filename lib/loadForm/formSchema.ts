@@ -39,6 +39,7 @@ const referenceTextSchema = z.string().transform((text, context) => {
 const freeHoursTextSchema = z
   .string()
   .transform((hours) => Math.round(Number(hours) * 60))
+  .pipe(z.number('Enter the hours, like 2 or 1.5'))
   .pipe(detentionFreeMinutesSchema);
 
 /** Converts the text of each field to the domain value of the same name. */

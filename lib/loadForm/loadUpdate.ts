@@ -38,10 +38,14 @@ function buildStopUpdate(initial: StopInput, edited: StopInput, latest: Stop): S
   return { ...update, address: edited.address, lat: edited.lat, lng: edited.lng };
 }
 
-function pickChangedFields<Fields extends object>(initial: Fields, edited: Fields): Partial<Fields> {
+function pickChangedFields<Fields extends object>(
+  initial: Fields,
+  edited: Fields,
+): Partial<Fields> {
   const changes: Partial<Fields> = {};
   for (const name in edited) {
-    if (JSON.stringify(edited[name]) !== JSON.stringify(initial[name])) changes[name] = edited[name];
+    if (JSON.stringify(edited[name]) !== JSON.stringify(initial[name]))
+      changes[name] = edited[name];
   }
   return changes;
 }

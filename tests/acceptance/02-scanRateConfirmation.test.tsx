@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderAdminRoute, saveNewLoad } from '../support/loadForm';
+import { pressButton } from '../support/renderApp';
+
+// Longer than the phone's own timeout, so that a slow reading fails on the form's values.
+const READING_TIMEOUT_MS = 40_000;
+
+it('acceptance check 2: scanning a rate confirmation image prefills the form, and saving shows the load under New', async () => {
+  const { admin, device } = await renderAdminRoute('/loads/scan');
+  device.pickedPaths = ['tests/fixtures/documents/rate-confirmation.jpg'];
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText('Reading document')).toBeOnTheScreen();
+  const brokerField = await screen.findByLabelText('Broker', {}, { timeout: READING_TIMEOUT_MS });
+  expect(screen.queryByText('Reading took too long.')).toBeNull();
+  expect(brokerField).toHaveDisplayValue(/^Orwick Transportation Group/i);
+  expect(screen.getByLabelText('Reference numbers')).toHaveDisplayValue(/^7430918/);
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('$1,350.00');
+  expect(screen.getByLabelText('Pickup address')).toHaveDisplayValue(/Cullman, AL 35055$/);
+  expect(screen.getByLabelText('Delivery address')).toHaveDisplayValue(/Jeffersonville, IN 47130$/);
+
+  await saveNewLoad(admin, 1);
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'New, 1', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Orwick Transportation Group/i)).toBeOnTheScreen();
+});
