@@ -32,6 +32,7 @@ export interface Scan {
   /** True once the first reading has ended or was skipped. */
   isReviewing: boolean;
   setDocumentType: (documentType: ScanDocumentType) => void;
+  /** Resolves once the files are picked, without waiting for them to be read. */
   addPages: (source?: FileSource) => Promise<void>;
   removePage: (file: LocalFile) => void;
   readFiles: (files: LocalFile[]) => Promise<void>;
@@ -58,7 +59,7 @@ export function useScan(form: LoadFormMethods): Scan {
       return;
     }
     setPages((currentPages) => [...currentPages, ...files.map((file) => ({ file }))]);
-    await readFiles(files);
+    void readFiles(files);
   }
 
   async function readFiles(files: LocalFile[]): Promise<void> {

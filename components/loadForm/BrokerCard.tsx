@@ -23,7 +23,7 @@ export function BrokerCard({ children }: { children: ReactNode }): ReactElement 
         multiline
         name="referenceNumbers"
         label="Reference numbers"
-        hint="Load number first, with commas between numbers."
+        hint="Load number first. Use commas."
       />
       {children}
     </Card>

@@ -22,7 +22,10 @@ interface LoadFormScreenProps {
   editor: LoadEditor;
   /** The latest version of the load that is being edited. */
   savedLoad?: Load;
+  headerAction?: ReactNode;
   /** Shown above the fields. */
+  summary?: ReactNode;
+  /** Shown below the stops. */
   children?: ReactNode;
 }
 
@@ -30,16 +33,22 @@ export function LoadFormScreen({
   title,
   editor,
   savedLoad,
+  headerAction,
+  summary,
   children,
 }: LoadFormScreenProps): ReactElement {
   const isBillingLocked = savedLoad !== undefined && hasLockedBillingTerms(savedLoad);
   return (
     <FormProvider {...editor.form}>
       <Screen
-        header={<ScreenHeader title={title} subtitle={savedLoad && getLoadLabel(savedLoad)} />}
+        header={
+          <ScreenHeader title={title} subtitle={savedLoad && getLoadLabel(savedLoad)}>
+            {headerAction}
+          </ScreenHeader>
+        }
         footer={<LoadFormFooter onSave={editor.saveLoad} />}
       >
-        {children}
+        {summary}
         <BrokerCard>
           <DuplicateLoadNotice loadId={editor.loadId} />
           {isBillingLocked ? (
@@ -51,6 +60,7 @@ export function LoadFormScreen({
         {STOP_KINDS.map((stopKind) => (
           <StopCard key={stopKind} stopKind={stopKind} savedStop={savedLoad?.[stopKind]} />
         ))}
+        {children}
         {!isBillingLocked && <DetentionTerms />}
       </Screen>
     </FormProvider>

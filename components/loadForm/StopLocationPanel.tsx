@@ -42,7 +42,7 @@ const SUMMARIES: Record<
   },
   unchecked: {
     title: 'Not located yet',
-    effect: "You can save now. It's located when you're back online.",
+    effect: "You can save now. It's located when the load is sent.",
     icon: 'cloud-off',
     color: 'textSecondary',
   },

@@ -1,8 +1,10 @@
 import { createContext, use } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
 import type { FieldProps } from '@/components/core/FieldFrame';
+import { spacing } from '@/constants/theme';
 import { useLoadFormContext } from '@/hooks/useLoadForm';
 import type { FieldReadings } from '@/hooks/useScan';
 import type { FieldName } from '@/lib/loadForm/fieldReadings';
@@ -15,10 +17,21 @@ export function useReviewProps(name: FieldName): Partial<FieldProps> {
   const text = useWatch({ control, name });
   const reading = use(FieldReadingsContext)[name];
   if (!reading || reading.text !== text) return {};
-  if (!reading.isUncertain) return { badge: <Badge tone="gold" label="check" /> };
+
+  const badge = (
+    <View style={styles.badge}>
+      <Badge tone="gold" icon={reading.isUncertain ? 'warning-amber' : undefined} label="check" />
+    </View>
+  );
+  if (!reading.isUncertain) return { badge };
   return {
-    badge: <Badge tone="gold" icon="warning-amber" label="check" />,
+    badge,
     hint: 'Not sure about this one. Compare it with the document.',
     isHighlighted: true,
   };
 }
+
+const styles = StyleSheet.create({
+  // Cancels the badge's padding and border, so that the field does not move when the badge goes.
+  badge: { marginVertical: -(spacing.xs + 1) },
+});

@@ -7,7 +7,10 @@ import type { LoadEditor } from '@/hooks/useLoadForm';
 import type { Scan } from '@/hooks/useScan';
 import { getStopCount } from '@/lib/loadForm/scanPages';
 
+import { AttachmentBar } from './AttachmentBar';
+import { PageNotices } from './PageNotices';
 import { ScanDocumentCard } from './ScanDocumentCard';
+import { ViewDocumentButton } from './ViewDocumentButton';
 
 interface ScanReviewScreenProps {
   scan: Scan;
@@ -15,19 +18,34 @@ interface ScanReviewScreenProps {
 }
 
 export function ScanReviewScreen({ scan, editor }: ScanReviewScreenProps): ReactElement {
-  const stopCount = getStopCount(scan.pages);
+  const hasFiles = scan.files.length > 0;
   return (
     <FieldReadingsContext value={scan.readings}>
-      <LoadFormScreen title="Check the load" editor={editor}>
-        {stopCount > 2 && (
-          <Notice
-            tone="gold"
-            icon="alt-route"
-            message={`This document has ${stopCount} stops. The first and the last were used.`}
-          />
-        )}
-        <ScanDocumentCard scan={scan} />
+      <LoadFormScreen
+        title="Check the load"
+        editor={editor}
+        headerAction={hasFiles && <ViewDocumentButton files={scan.files} />}
+        summary={<ScanSummary scan={scan} />}
+      >
+        {hasFiles && <ScanDocumentCard scan={scan} />}
       </LoadFormScreen>
     </FieldReadingsContext>
+  );
+}
+
+function ScanSummary({ scan }: { scan: Scan }): ReactElement {
+  const stopCount = getStopCount(scan.pages);
+  return (
+    <>
+      <AttachmentBar scan={scan} />
+      {!scan.isReading && <PageNotices scan={scan} />}
+      {stopCount > 2 && (
+        <Notice
+          tone="gold"
+          icon="alt-route"
+          message={`This document has ${stopCount} stops. The first and the last were used.`}
+        />
+      )}
+    </>
   );
 }

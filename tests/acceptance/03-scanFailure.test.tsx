@@ -17,6 +17,7 @@ it('acceptance check 3: scanning while extraction is unreachable shows an empty 
   expect(await screen.findByText("Couldn't read document")).toBeOnTheScreen();
   expect(await screen.findByLabelText('Broker')).toHaveDisplayValue('');
   expect(screen.queryAllByDisplayValue(/./)).toEqual([]);
+  expect(screen.getByRole('button', { name: 'View page 1' })).toBeOnTheScreen();
 
   await fillRequiredFields();
   const load = await saveNewLoad(admin, 1);

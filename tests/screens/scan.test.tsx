@@ -66,6 +66,15 @@ describe('review', () => {
     expect(screen.getByText(/3 stops. The first and the last were used/)).toBeOnTheScreen();
   });
 
+  it('opens the document with one tap', async () => {
+    const { device } = await scanPhoto(FIRST_PAGE);
+    const previewFile = jest.spyOn(device.services.sharing, 'previewFile');
+
+    await pressButton('View document');
+
+    expect(previewFile).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/), 'image/jpeg');
+  });
+
   it('saves nothing before Save is pressed', async () => {
     const { admin } = await scanPhoto(FIRST_PAGE);
 
@@ -128,6 +137,18 @@ describe('failure', () => {
     await act(() => pendingResult.resolve(FIRST_PAGE));
 
     expect(screen.getByLabelText('Broker')).toHaveDisplayValue('');
+  });
+
+  it('keeps an added page attached when its reading is skipped', async () => {
+    const pendingResult = Promise.withResolvers();
+    await scanPhoto(FIRST_PAGE, pendingResult.promise);
+    await pressButton('Add page');
+    await pressButton('Take a photo');
+
+    await pressButton('Skip');
+
+    expect(await screen.findByText('Rate con attached, 2 pages')).toBeOnTheScreen();
+    pendingResult.resolve(SECOND_PAGE);
   });
 
   it('reads the document again after the connection returns', async () => {
