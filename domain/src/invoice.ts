@@ -30,6 +30,8 @@ export const createInvoiceSchema = z.object({
   allowPartialPod: z.boolean().optional(),
   /** False bills the broker directly although the company has a factor. */
   useFactoring: z.boolean().optional(),
+  /** The total that the user approved. Any other total refuses the request. */
+  expectedTotalCents: z.int().optional(),
 });
 export type CreateInvoiceInput = z.output<typeof createInvoiceSchema>;
 
@@ -76,10 +78,14 @@ export interface Invoice extends InvoicePreview {
   /** The invoice's most recently uploaded PDF. */
   documentId: string | null;
   sentAt: string | null;
+  /** Days from `dueAt` to the company's current date. Zero unless the invoice is overdue. */
+  daysOverdue: number;
   paidAt: string | null;
   voidedAt: string | null;
   createdAt: string;
 }
+
+export const NONPOSITIVE_TOTAL_MESSAGE = 'The invoice total must be above $0';
 
 export function buildLineItems(
   rateCents: number,

@@ -55,5 +55,5 @@ async function changeInvoice(
   const changedFields = getChangedFields(invoice);
   await transaction.update(invoices).set(changedFields).where(eq(invoices.id, invoiceId));
   await touchLoad(transaction, lockedLoad, actor.now);
-  return { ...invoice, ...changedFields };
+  return getInvoice(transaction, actor, invoiceId);
 }

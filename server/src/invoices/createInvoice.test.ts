@@ -270,3 +270,22 @@ describe('recipient', () => {
     );
   });
 });
+
+describe('expectedTotalCents', () => {
+  it('refuses the invoice when the rate has changed', async () => {
+    const load = await createDeliveredLoad(carrier, { rateCents: 200_000 });
+    await admin.patch(`/loads/${load.id}`, { rateCents: 180_000 });
+
+    const error = await getCreationError(load, { expectedTotalCents: 200_000 });
+
+    expect(error.code).toBe('total_changed');
+  });
+
+  it('refuses a repeated id whose invoice has another total', async () => {
+    const load = await createInvoicedLoad(carrier, { rateCents: 200_000 });
+
+    const error = await getCreationError(load, { id: load.invoiceId, expectedTotalCents: 180_000 });
+
+    expect(error.code).toBe('total_changed');
+  });
+});

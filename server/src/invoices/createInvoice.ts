@@ -4,6 +4,7 @@ import {
   calculateTotalCents,
   type CreateInvoiceInput,
   type Invoice,
+  NONPOSITIVE_TOTAL_MESSAGE,
 } from '@dockmile/domain/invoice';
 import { listInvoiceBlockers } from '@dockmile/domain/invoiceDraft';
 import type { Load } from '@dockmile/domain/load';
@@ -31,7 +32,10 @@ export async function createInvoice(
   const company = await lockCompany(transaction, actor.company.id);
   const lockedLoad = await lockLoad(transaction, actor, loadId);
   const [existingInvoice] = await findInvoices(transaction, actor, eq(invoices.id, id));
-  if (existingInvoice?.loadId === loadId) return existingInvoice;
+  if (existingInvoice?.loadId === loadId) {
+    assertExpectedTotal(existingInvoice.totalCents, input);
+    return existingInvoice;
+  }
 
   const load = await getLoad(transaction, actor, loadId);
   assertInvoiceable(load, input);
@@ -39,8 +43,9 @@ export async function createInvoice(
   validateLineItemReferences(extraLineItems, load.documents, snapshot.detentions);
   const lineItems = buildLineItems(lockedLoad.rateCents, extraLineItems);
   const totalCents = calculateTotalCents(lineItems);
+  assertExpectedTotal(totalCents, input);
   if (totalCents <= 0) {
-    throw createValidationError({ extraLineItems: 'The invoice total must be above $0' });
+    throw createValidationError({ extraLineItems: NONPOSITIVE_TOTAL_MESSAGE });
   }
 
   const insertion = await transaction
@@ -71,4 +76,12 @@ function assertInvoiceable(load: Load, { allowPartialPod }: CreateInvoiceInput):
       `Load cannot be invoiced: loadId=${load.id}, status=${load.status}, blocker=${blocker}`,
     );
   }
+}
+
+function assertExpectedTotal(totalCents: number, { expectedTotalCents }: CreateInvoiceInput): void {
+  if (expectedTotalCents === undefined || expectedTotalCents === totalCents) return;
+  throw new RuleViolationError(
+    'total_changed',
+    `Unexpected invoice total: totalCents=${totalCents}, expectedTotalCents=${expectedTotalCents}`,
+  );
 }

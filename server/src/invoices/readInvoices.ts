@@ -1,4 +1,5 @@
 import { getInvoiceRecipient, type Invoice } from '@dockmile/domain/invoice';
+import { countDaysBetween } from '@dockmile/domain/time';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../db/database';
@@ -7,6 +8,7 @@ import { invoices } from '../db/schema/invoices';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
+import { getLocalDate } from '../timeZones';
 
 /** The condition that joins a load to its one invoice that is not void. */
 export const IS_CURRENT_INVOICE = sql`${invoices.loadId} = ${loads.id} and ${invoices.voidedAt} is null`;
@@ -20,7 +22,7 @@ export const INVOICE_DOCUMENT_ID = sql<string | null>`(
 /** Returns the company's invoices that match `condition`: current ones, then the last voided. */
 export async function findInvoices(
   executor: QueryExecutor,
-  { company }: Actor,
+  { company, now }: Actor,
   condition: SQL,
 ): Promise<Invoice[]> {
   const rows = await executor
@@ -34,10 +36,13 @@ export async function findInvoices(
     .innerJoin(loads, eq(loads.id, invoices.loadId))
     .where(and(eq(invoices.companyId, company.id), condition))
     .orderBy(desc(invoices.voidedAt));
+  const today = getLocalDate(now, company.timeZone);
   return rows.map(({ invoice: { companyId, ...invoice }, documentId, paidAt, brokerEmail }) => ({
     ...invoice,
     documentId,
     paidAt: invoice.voidedAt ? null : paidAt,
+    daysOverdue:
+      paidAt || invoice.voidedAt ? 0 : Math.max(0, countDaysBetween(invoice.dueAt, today)),
     recipientEmail: getInvoiceRecipient(invoice.snapshot.factoring, { brokerEmail }, company),
   }));
 }

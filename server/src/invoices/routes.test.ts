@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@dockmile/domain/time';
+import { HOUR_MS, shiftDate } from '@dockmile/domain/time';
 import { describe, expect, it } from 'vitest';
 
 import { createDeliveredLoad, createTestAdmin, createTestCarrier } from '@/tests/support/factories';
@@ -108,4 +108,21 @@ describe.each([
   it("answers 404 to another company's admin", async () => {
     expect((await otherAdmin.sendRequest(method, path, body)).status).toBe(404);
   });
+});
+
+describe('daysOverdue', () => {
+  it.each([
+    { daysAfterIssue: 30, expectedDaysOverdue: 0 },
+    { daysAfterIssue: 31, expectedDaysOverdue: 1 },
+  ])(
+    'is $expectedDaysOverdue on the evening of day $daysAfterIssue of net 30',
+    async ({ daysAfterIssue, expectedDaysOverdue }) => {
+      const path = `/invoices/${invoicedLoad.invoiceId}`;
+      const { issuedAt } = await admin.get(path);
+
+      server.setCurrentTime(`${shiftDate(issuedAt, daysAfterIssue)}T22:00-07:00`);
+
+      expect((await admin.get(path)).daysOverdue).toBe(expectedDaysOverdue);
+    },
+  );
 });

@@ -1,6 +1,5 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { suggestLineItems } from '@dockmile/domain/invoiceDraft';
-import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -15,6 +14,7 @@ import {
   createTestInvoice,
   uploadTestReceipt,
 } from '@/tests/support/invoiceFactories';
+import { readPageTexts } from '@/tests/support/pdfText';
 import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
@@ -26,18 +26,6 @@ async function buildPdf(pageTexts: string[], modifyPdf = (pdf: PDFDocument): unk
   for (const text of pageTexts) pdf.addPage().drawText(text, { x: 72, y: 720 });
   modifyPdf(pdf);
   return Buffer.from(await pdf.save({ useObjectStreams: false, updateFieldAppearances: false }));
-}
-
-async function readPageTexts(bytes: Uint8Array) {
-  const loadingTask = getDocument({ data: bytes, verbosity: VerbosityLevel.ERRORS });
-  const pdf = await loadingTask.promise;
-  const pageTexts = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
-    const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
-    pageTexts.push(items.map((item) => item.str).join(''));
-  }
-  await loadingTask.destroy();
-  return pageTexts;
 }
 
 async function createLoadWithPod(podOverrides = {}) {
