@@ -1,3 +1,5 @@
+import { RuleViolationError } from '@dockmile/domain/errors';
+
 import { ApiError, NetworkError } from '@/apis/errors';
 import { showToast } from '@/store/toastStore';
 
@@ -5,6 +7,10 @@ const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 const NO_CONNECTION_MESSAGE = 'This needs a connection. Check your signal and try again.';
 
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
+  // Any request
+  invalid_input: "Something you entered isn't valid. Check it and try again.",
+  body_too_large: "That's too much to send at once.",
+
   // Accounts
   invalid_code: 'Invalid code',
   rate_limited: 'Too many tries. Wait 15 minutes and try again.',
@@ -50,9 +56,25 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   extraction_busy: 'Too many documents are being read right now.',
 
   // Invoices
+  load_not_delivered: 'A load can be invoiced once it is delivered.',
+  load_already_paid: 'This load is already marked paid. Undo the payment to invoice it.',
+  already_invoiced: 'This load already has an invoice. Check it before you send it.',
+  reference_required: 'Add a reference number, so the broker can match this invoice to the load.',
+  pod_required: "The invoice needs a signed POD, and it hasn't been uploaded yet.",
+  pod_incomplete: "Some POD pages haven't been uploaded yet.",
+  total_changed: "The load's rate just changed. Check the new total and try again.",
+  invoice_pdf_required: "The invoice's PDF is missing. Try again to create it.",
+  attachments_pending: 'Some documents are still uploading. Try again in a moment.',
+  document_not_mergeable:
+    "One of this load's PDFs is damaged and can't be merged. Share the documents one by one.",
+  merged_pdf_too_large: 'Together the documents are larger than 100 MB. Share them one by one.',
   invoice_not_current: 'This invoice was voided.',
   invoice_voided: 'This invoice was voided.',
   invoice_paid: 'This invoice is paid. Undo the payment before you void it.',
+
+  // Payments. The form checks both rules, so a refusal means that the amount due has changed.
+  payment_exceeds_amount_due: 'The payment is more than the amount now due. Record it again.',
+  short_pay_reason_required: 'The payment is less than the amount now due. Record it again.',
 };
 
 export function getErrorCodeMessage(code: string): string {
@@ -62,6 +84,7 @@ export function getErrorCodeMessage(code: string): string {
 /** Describes any error in the user's words. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return NO_CONNECTION_MESSAGE;
+  if (error instanceof RuleViolationError) return getErrorCodeMessage(error.code);
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
   return Object.values(error.fields)[0] ?? getErrorCodeMessage(error.code);
 }
