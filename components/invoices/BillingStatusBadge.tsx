@@ -3,9 +3,18 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
 
-export function BillingStatusBadge({ load }: { load: Load }): ReactElement {
+interface BillingStatusBadgeProps {
+  load: Load;
+  daysOverdue?: number;
+}
+
+export function BillingStatusBadge({
+  load,
+  daysOverdue = 0,
+}: BillingStatusBadgeProps): ReactElement {
   if (load.status === 'paid') return <Badge label="Paid" tone="success" icon="check-circle" />;
   if (!load.invoice) return <Badge label="Not invoiced" />;
   if (!load.invoice.sentAt) return <Badge label="Not sent yet" tone="gold" icon="schedule" />;
+  if (daysOverdue > 0) return <Badge label="Overdue" tone="error" icon="error-outline" />;
   return <Badge label="Sent" tone="action" icon="send" />;
 }

@@ -9,6 +9,7 @@ import { Card } from '@/components/core/Card';
 import { DetailRow } from '@/components/core/DetailRow';
 import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';
+import { useLoadInvoices } from '@/hooks/useInvoices';
 import { formatFullDate } from '@/lib/formatDates';
 
 import { BillingStatusBadge } from './BillingStatusBadge';
@@ -17,8 +18,14 @@ import { PaymentDetails } from './PaymentDetails';
 
 /** The invoice and payment of a load. Null until the load is delivered. */
 export function LoadBillingCard({ load }: { load: Load }): ReactElement | null {
+  const isDelivered = load.status === 'delivered' || load.status === 'paid';
+  return isDelivered ? <DeliveredLoadBilling load={load} /> : null;
+}
+
+function DeliveredLoadBilling({ load }: { load: Load }): ReactElement {
   const { invoice, status } = load;
-  if (status !== 'delivered' && status !== 'paid') return null;
+  // This query also lets the invoice screen open without waiting for the network.
+  const { data: invoices } = useLoadInvoices(load);
 
   return (
     <Card title={invoice ? `Invoice ${invoice.number}` : 'Billing'}>
@@ -26,7 +33,7 @@ export function LoadBillingCard({ load }: { load: Load }): ReactElement | null {
         <Text variant="title" color="gold" isTabular>
           {formatCents(getAmountDueCents(load))}
         </Text>
-        <BillingStatusBadge load={load} />
+        <BillingStatusBadge load={load} daysOverdue={invoices?.[0]?.daysOverdue} />
       </Row>
       {invoice && status === 'delivered' && (
         <DetailRow label="Due" value={formatFullDate(invoice.dueAt)} />

@@ -1,0 +1,46 @@
+import type { FactoringSettings } from '@dockmile/domain/company';
+import { getInvoiceRecipient, type InvoiceSnapshot } from '@dockmile/domain/invoice';
+import type { Load } from '@dockmile/domain/load';
+import { type ReactElement, useState } from 'react';
+
+import { ListRow } from '@/components/core/ListRow';
+import { ListSection } from '@/components/core/ListSection';
+import { useMember } from '@/hooks/useSession';
+
+import { type LoadField, LoadFieldSheet } from './LoadFieldSheet';
+
+interface BillToSectionProps {
+  load: Load;
+  factoring: FactoringSettings | null;
+  /** Given for an issued invoice, whose broker and references are fixed. */
+  snapshot?: InvoiceSnapshot;
+}
+
+export function BillToSection({ load, factoring, snapshot }: BillToSectionProps): ReactElement {
+  const { company } = useMember();
+  const [editedField, setEditedField] = useState<LoadField | null>(null);
+  const { referenceNumbers } = snapshot ?? load;
+
+  return (
+    <>
+      <ListSection title="Bill to">
+        <ListRow icon="business" label={snapshot?.broker.name ?? load.brokerName} />
+        <ListRow
+          icon="tag"
+          label="Reference numbers"
+          description={referenceNumbers.join('\n') || 'None yet'}
+          onPress={snapshot ? undefined : () => setEditedField('reference')}
+        />
+        <ListRow
+          icon="mail-outline"
+          label={`Email to ${factoring?.factorName ?? 'the broker'}`}
+          description={getInvoiceRecipient(factoring, load, company) ?? 'No email yet'}
+          onPress={factoring ? undefined : () => setEditedField('email')}
+        />
+      </ListSection>
+      {editedField && (
+        <LoadFieldSheet load={load} field={editedField} onClose={() => setEditedField(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { NONPOSITIVE_TOTAL_MESSAGE } from '@dockmile/domain/invoice';
+import type { Load } from '@dockmile/domain/load';
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/core/Badge';
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { Notice } from '@/components/core/Notice';
+import { Screen } from '@/components/core/Screen';
+import { ScreenHeader } from '@/components/core/ScreenHeader';
+import { SwitchRow } from '@/components/core/SwitchRow';
+import { DetentionCard } from '@/components/detention/DetentionCard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useInvoiceDraft } from '@/hooks/useInvoiceDraft';
+import {
+  useHasPendingInvoiceAction,
+  useInvoiceAction,
+  useInvoicePreview,
+  useLoadInvoices,
+} from '@/hooks/useInvoices';
+import { useMember } from '@/hooks/useSession';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { issueAndSendInvoice } from '@/lib/invoices/invoiceActions';
+
+import { BillToSection } from './BillToSection';
+import { BlockerNotice } from './BlockerNotice';
+import { DraftChargesCard } from './DraftChargesCard';
+import { InvoiceSummaryCard } from './InvoiceSummaryCard';
+import { MissingEmailNotice } from './MissingEmailNotice';
+import { SuggestedCharges } from './SuggestedCharges';
+import { VoidInvoiceList } from './VoidInvoiceList';
+
+interface InvoiceDraftScreenProps {
+  load: Load;
+  refetchLoad: () => Promise<unknown>;
+}
+
+export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProps): ReactElement {
+  const { company } = useMember();
+  const preview = useInvoicePreview(load.id);
+  const invoices = useLoadInvoices(load);
+  const draft = useInvoiceDraft(
+    load,
+    invoices.data?.find((invoice) => invoice.voidedAt),
+  );
+  const { startAction: issueInvoice } = useInvoiceAction(load.id, issueAndSendInvoice);
+  const isBusy = useHasPendingInvoiceAction(load.id);
+  useDiscardGuard(draft.hasEditedCharges, "The charges you changed aren't on an invoice yet.");
+  const queryError = preview.error ?? invoices.error;
+  const hasPositiveTotal = draft.totalCents > 0;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([refetchLoad(), preview.refetch(), invoices.refetch()]);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="New invoice" subtitle={load.brokerName} />}
+      onRefresh={refetchQueries}
+      footer={
+        <>
+          {!hasPositiveTotal && (
+            <Notice tone="error" icon="error-outline" message={NONPOSITIVE_TOTAL_MESSAGE} />
+          )}
+          <Button
+            label="Create PDF"
+            icon="picture-as-pdf"
+            isBusy={isBusy}
+            isDisabled={draft.blockers.length > 0 || !hasPositiveTotal}
+            onPress={() => issueInvoice(draft.input)}
+          />
+        </>
+      }
+    >
+      {queryError && (
+        <Notice
+          tone="neutral"
+          icon="cloud-off"
+          message={getErrorMessage(queryError)}
+          action={{ label: 'Try again', onPress: refetchQueries }}
+        />
+      )}
+      {draft.blockers.map((blocker) => (
+        <BlockerNotice
+          key={blocker}
+          load={load}
+          blocker={blocker}
+          onAllowPartialPod={() => draft.editDraft({ allowPartialPod: true })}
+        />
+      ))}
+      {!draft.factoring && !load.brokerEmail && <MissingEmailNotice load={load} />}
+      {draft.hasUnconfirmedDeparture && (
+        <Notice
+          tone="gold"
+          icon="timer"
+          message="You may be owed detention. Confirm below when the truck left."
+        />
+      )}
+      <InvoiceSummaryCard
+        details={preview.data}
+        totalCents={draft.totalCents}
+        paymentTermsDays={company.paymentTermsDays}
+        badge={<Badge label="Draft" icon="edit" />}
+      />
+      <SuggestedCharges draft={draft} />
+      <DraftChargesCard draft={draft} />
+      <DetentionCard load={load} />
+      <BillToSection load={load} factoring={draft.factoring} />
+      {company.factoring && (
+        <Card>
+          <SwitchRow
+            label="Factor this invoice"
+            description={`The broker pays ${draft.factoring?.factorName ?? 'you directly'}.`}
+            value={draft.factoring !== null}
+            onValueChange={(isFactored) => draft.editDraft({ isFactored })}
+          />
+        </Card>
+      )}
+      <VoidInvoiceList invoices={invoices.data ?? []} />
+    </Screen>
+  );
+}

@@ -1,0 +1,290 @@
+import { shiftDate } from '@dockmile/domain/time';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildDocumentInput,
+  createDeliveredLoad,
+  createDispatchedLoad,
+  createInTransitLoad,
+  createTestCarrier,
+  uploadTestDocument,
+} from '../support/factories';
+import {
+  createInvoicedLoad,
+  createTestInvoice,
+  FACTORING_SETTINGS,
+  uploadTestReceipt,
+} from '../support/invoiceFactories';
+import {
+  listAttachmentNames,
+  openInvoiceScreen,
+  readPdfPages,
+  waitForExternalRequest,
+} from '../support/invoiceScreen';
+import { offsetNorth } from '../support/locations';
+import { fillField, pressButton, pressDialogButton, setOnline } from '../support/renderApp';
+import { createTestDevice, server, signInDevice } from '../support/testDevice';
+
+// Phoenix is at UTC-7 all year.
+const PHOENIX_STOP = { address: 'Phoenix, AZ 85043', lat: 33.44, lng: -112.19 };
+
+let carrier;
+let admin;
+
+beforeEach(async () => {
+  carrier = await createTestCarrier(server);
+  admin = carrier.admin;
+});
+
+async function createPdf(device) {
+  await pressButton('Create PDF');
+  return waitForExternalRequest(device, 'compose_mail');
+}
+
+async function createPdfText(device) {
+  return readPdfPages((await createPdf(device)).attachments[0]).join(' ');
+}
+
+async function addCharge(description, amountText) {
+  await pressButton('Add a charge');
+  await fillField('Description', description);
+  await fillField('Amount', amountText);
+  await pressButton('Save charge');
+}
+
+/** Runs `changeLoad` after the user's tap, and before the server receives POST /invoices. */
+function interceptCreation(device, changeLoad) {
+  device.network.interceptor = async ({ method, url }, forwardRequest) => {
+    if (method === 'POST' && url.endsWith('/invoices')) await changeLoad();
+    return forwardRequest();
+  };
+}
+
+/** The pickup appointment is at 08:00. `trace` maps local times to meters from the pickup. */
+async function createDetainedLoad(trace) {
+  await admin.patch('/company', { detentionHourlyRateCents: 6000 });
+  const localDate = shiftDate(new Date().toISOString().slice(0, 10), -2);
+  const { id } = await createDispatchedLoad(carrier, {
+    pickup: { ...PHOENIX_STOP, localDate, localStartTime: '08:00' },
+  });
+  await carrier.driver.post(`/loads/${id}/accept`, { occurredAt: `${localDate}T06:00:00-07:00` });
+  const positions = Object.entries(trace).map(([time, meters]) => ({
+    ...offsetNorth(PHOENIX_STOP, meters),
+    loadId: id,
+    recordedAt: `${localDate}T${time}:00-07:00`,
+  }));
+  await carrier.driver.post('/positions', { positions });
+  await uploadTestDocument(carrier.driver, { id });
+  return { id };
+}
+
+describe('charges', () => {
+  it('adds a typed charge to the total', async () => {
+    const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+
+    await addCharge('Layover', ' $1,019.99 ');
+
+    expect(await createPdfText(device)).toContain('Layover $1,019.99 Total (USD) $3,019.99');
+  });
+
+  it('disables Create PDF when a credit cancels the total', async () => {
+    await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+
+    await addCharge('Advance', '-2000');
+
+    await screen.findByText('The invoice total must be above $0');
+    expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  });
+
+  it('does not bill a suggestion that was not added', async () => {
+    const load = await createDeliveredLoad(carrier);
+    await uploadTestReceipt(carrier.driver, load);
+    const device = await openInvoiceScreen(admin, load);
+
+    expect(await createPdfText(device)).toContain('Total (USD) $2,000.00');
+  });
+
+  it('suggests a receipt again after its charge is removed', async () => {
+    const load = await createDeliveredLoad(carrier);
+    await uploadTestReceipt(carrier.driver, load);
+    await openInvoiceScreen(admin, load);
+    await pressButton('Add Lumper fee, $185.00');
+    await pressButton('Edit Lumper fee, $185.00');
+
+    await pressButton('Remove charge');
+
+    expect(await screen.findByLabelText('Add Lumper fee, $185.00')).toBeOnTheScreen();
+  });
+
+  it('puts a $185 lumper receipt taken offline on the invoice and in the merged PDF', async () => {
+    const load = await createDeliveredLoad(carrier);
+    const driverDevice = createTestDevice();
+    const { writeQueue } = await signInDevice(driverDevice, carrier.driver);
+    driverDevice.network.setOnline(false);
+    const files = [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }];
+    const receipt = { type: 'receipt', receiptKind: 'lumper', amountCents: 18_500, files };
+    await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, receipt));
+    await writeQueue.sender.flushAll();
+    driverDevice.network.setOnline(true);
+    await writeQueue.sender.flushAll();
+    await admin.patch('/company', { factoring: FACTORING_SETTINGS });
+    const device = await openInvoiceScreen(admin, load);
+
+    await pressButton('Add Lumper fee, $185.00');
+
+    const [invoicePage, ...photoPages] = readPdfPages((await createPdf(device)).attachments[0]);
+    expect(invoicePage).toContain('Lumper fee $185.00 Total (USD) $2,185.00');
+    expect(photoPages).toHaveLength(2);
+  });
+
+  it('carries the extras of a voided invoice over to the next number', async () => {
+    const extraLineItems = [{ label: 'Tarp', amountCents: 7500 }];
+    const device = await openInvoiceScreen(
+      admin,
+      await createInvoicedLoad(carrier, {}, { extraLineItems }),
+    );
+
+    await pressButton('Void and reissue');
+    await pressDialogButton('Void invoice 1001?', 'Void invoice');
+
+    expect(await createPdfText(device)).toMatch(/Invoice number 1002.*Tarp \$75\.00/);
+  });
+});
+
+describe('detention', () => {
+  it('suggests $90.00 for 07:40 to 11:30 and prints both times', async () => {
+    const load = await createDetainedLoad({ '07:40': 50, '07:42': 50, '11:29': 400, '11:30': 700 });
+    const device = await openInvoiceScreen(admin, load);
+
+    await pressButton('Add Detention at pickup, $90.00');
+
+    expect(await createPdfText(device)).toMatch(
+      /7:40 AM MST Recorded by GPS .* 11:30 AM MST Recorded by GPS/,
+    );
+  });
+
+  it('suggests nothing when positions stop at 08:30 and resume 300 km away at 14:00', async () => {
+    const load = await createDetainedLoad({
+      '07:40': 50,
+      '07:42': 50,
+      '08:30': 50,
+      '14:00': 300_000,
+    });
+
+    await openInvoiceScreen(admin, load);
+
+    await screen.findByText('You may be owed detention. Confirm below when the truck left.');
+    expect(screen.queryByText('Detention at pickup')).not.toBeOnTheScreen();
+  });
+});
+
+describe('factoring', () => {
+  beforeEach(() => admin.patch('/company', { factoring: FACTORING_SETTINGS }));
+
+  it('addresses the merged PDF to the factor', async () => {
+    const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+
+    const mailDraft = await createPdf(device);
+
+    expect(mailDraft.recipients).toEqual([FACTORING_SETTINGS.submissionEmail]);
+    expect(listAttachmentNames(mailDraft)).toEqual(['Invoice-1001-with-documents.pdf']);
+  });
+
+  it('addresses the broker when factoring is switched off', async () => {
+    const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+
+    await fireEvent(await screen.findByLabelText('Factor this invoice'), 'valueChange', false);
+
+    expect((await createPdf(device)).recipients).toEqual(['ap@summitfreight.test']);
+  });
+});
+
+describe('missing details', () => {
+  it('prints a reference whose write was still queued', async () => {
+    const device = await openInvoiceScreen(
+      admin,
+      await createDeliveredLoad(carrier, { referenceNumbers: [] }),
+    );
+    await pressButton('Add reference');
+    device.network.interceptor = () => Promise.reject(new TypeError('Network request failed'));
+    await fillField('Load, PO or BOL number', 'PO-7731');
+    await pressButton('Save');
+    await screen.findByText('PO-7731');
+    device.network.interceptor = null;
+
+    expect(await createPdfText(device)).toContain('PO-7731');
+  });
+
+  it('sends to a broker email that was added on the preview', async () => {
+    const device = await openInvoiceScreen(
+      admin,
+      await createDeliveredLoad(carrier, { brokerEmail: null }),
+    );
+    await pressButton('Add email');
+    await fillField("Broker's billing email", ' AP@Summit.test ');
+
+    await pressButton('Save');
+
+    await screen.findByText('ap@summit.test');
+    expect((await createPdf(device)).recipients).toEqual(['ap@summit.test']);
+  });
+
+  it('disables Create PDF until a POD page is uploaded', async () => {
+    const load = await createInTransitLoad(carrier);
+    await carrier.driver.post('/documents', buildDocumentInput(load));
+
+    await openInvoiceScreen(admin, load);
+
+    await screen.findByRole('button', { name: 'Add POD' });
+    expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  });
+
+  it('goes ahead with 1 of 3 POD pages on request', async () => {
+    const load = await createInTransitLoad(carrier);
+    await uploadTestDocument(carrier.driver, load, { pageCount: 3 });
+    const device = await openInvoiceScreen(admin, load);
+    await screen.findByText(/1 of 3 uploaded/);
+
+    await pressButton('Go ahead without them');
+
+    expect(listAttachmentNames(await createPdf(device))).toEqual([
+      'Invoice-1001.pdf',
+      'Invoice-1001-POD-1.jpg',
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  it('issues nothing when another admin has just changed the rate', async () => {
+    const load = await createDeliveredLoad(carrier);
+    const device = await openInvoiceScreen(admin, load);
+    interceptCreation(device, () => admin.patch(`/loads/${load.id}`, { rateCents: 180_000 }));
+
+    await pressButton('Create PDF');
+
+    await screen.findByText(/rate just changed/);
+    expect((await admin.get(`/loads/${load.id}`)).invoice).toBeNull();
+  });
+
+  it('shows the invoice that another admin issued first, and emails nothing', async () => {
+    const load = await createDeliveredLoad(carrier);
+    const device = await openInvoiceScreen(admin, load);
+    interceptCreation(device, () => createTestInvoice(admin, load));
+
+    await pressButton('Create PDF');
+
+    await screen.findByRole('button', { name: 'Email invoice', disabled: false });
+    expect(device.externalApps.requests).toEqual([]);
+  });
+
+  it('keeps the typed charges when there is no connection', async () => {
+    const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+    await addCharge('Layover', '250');
+    await setOnline(device, false);
+
+    await pressButton('Create PDF');
+
+    await screen.findAllByText(/needs a connection/);
+    expect(screen.getByLabelText('Edit Layover, $250.00')).toBeOnTheScreen();
+  });
+});
