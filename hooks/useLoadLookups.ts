@@ -1,14 +1,17 @@
 import type { BrokerSuggestion, Load, LoadPage } from '@dockmile/domain/load';
 import { LOAD_STATUSES } from '@dockmile/domain/status';
 import { type InfiniteData, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
 
 import { listBrokers } from '@/apis/brokers';
 import { listLoadsByReference } from '@/apis/referenceNumbers';
 import { LOAD_DATA_KEY, loadQueryKeys } from '@/lib/cache/queryKeys';
 import { selectBrokerSuggestions } from '@/lib/loadForm/brokerSuggestions';
+import { splitReferenceNumbers } from '@/lib/loadForm/formSchema';
 import { mergePendingLoads } from '@/lib/sync/pendingLoads';
 
 import { useDebouncedValue } from './useDebouncedValue';
+import { useLoadFormContext } from './useLoadForm';
 import { usePendingLoads } from './useLoads';
 import { useMember } from './useSession';
 
@@ -30,9 +33,11 @@ export function useBrokerSuggestions(typed: BrokerSuggestion): BrokerSuggestion[
   return selectBrokerSuggestions([...(data?.brokers ?? []), ...localBrokers], typed);
 }
 
-/** Finds a load other than `loadId` that has `loadNumber` among its references. */
-export function useDuplicateLoad(loadId: string, loadNumber: string): Load | undefined {
+/** Finds a load other than `loadId` whose references include the form's load number. */
+export function useDuplicateLoad(loadId: string): Load | undefined {
   const { api } = useMember();
+  const { control } = useLoadFormContext();
+  const [loadNumber = ''] = splitReferenceNumbers(useWatch({ control, name: 'referenceNumbers' }));
   const localLoads = useLocalLoads();
   const referenceNumber = useDebouncedValue(loadNumber.toLowerCase());
   const { data } = useQuery({

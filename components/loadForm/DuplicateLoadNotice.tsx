@@ -1,17 +1,12 @@
 import { STATUS_LABELS } from '@dockmile/domain/statusLabels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/core/Notice';
-import { useLoadFormContext } from '@/hooks/useLoadForm';
 import { useDuplicateLoad } from '@/hooks/useLoadLookups';
-import { splitReferenceNumbers } from '@/lib/loadForm/formSchema';
 
 export function DuplicateLoadNotice({ loadId }: { loadId: string }): ReactElement | null {
-  const { control } = useLoadFormContext();
-  const [loadNumber = ''] = splitReferenceNumbers(useWatch({ control, name: 'referenceNumbers' }));
-  const load = useDuplicateLoad(loadId, loadNumber);
+  const load = useDuplicateLoad(loadId);
   if (!load) return null;
   return (
     <Notice

@@ -3,7 +3,8 @@ import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
-import { useLoadFormContext } from '@/hooks/useLoadForm';
+import type { LoadEditor } from '@/hooks/useLoadForm';
+import { useDuplicateLoad } from '@/hooks/useLoadLookups';
 import type { FieldName } from '@/lib/loadForm/fieldReadings';
 
 /** The fields that can be invalid, in screen order. */
@@ -22,9 +23,13 @@ const FIELD_LABELS: [FieldName, string][] = [
   ['detentionHourlyRateCents', 'Detention per hour'],
 ];
 
-/** Repeats the first error, because only a text field can take the focus and scroll into view. */
-export function LoadFormFooter({ onSave }: { onSave: () => Promise<unknown> }): ReactElement {
-  const { control, getFieldState } = useLoadFormContext();
+/**
+ * Repeats the first error or the duplicate warning beside Save, because its field can be off
+ * screen: a failed submit scrolls only to a text field, by focusing it.
+ */
+export function LoadFormFooter({ editor }: { editor: LoadEditor }): ReactElement {
+  const { control, getFieldState } = editor.form;
+  const duplicateLoad = useDuplicateLoad(editor.loadId);
   const formState = useFormState({ control });
   const [firstError] = FIELD_LABELS.flatMap(([name, fieldLabel]) => {
     const { error } = getFieldState(name, formState);
@@ -37,7 +42,12 @@ export function LoadFormFooter({ onSave }: { onSave: () => Promise<unknown> }): 
           {firstError}
         </Text>
       )}
-      <Button label="Save" onPress={onSave} />
+      {firstError === undefined && duplicateLoad && (
+        <Text variant="small" color="goldTint" isCentered>
+          Another load has this load number.
+        </Text>
+      )}
+      <Button label="Save" onPress={editor.saveLoad} />
     </>
   );
 }

@@ -46,7 +46,7 @@ export function LoadFormScreen({
             {headerAction}
           </ScreenHeader>
         }
-        footer={<LoadFormFooter onSave={editor.saveLoad} />}
+        footer={<LoadFormFooter editor={editor} />}
       >
         {summary}
         <BrokerCard>

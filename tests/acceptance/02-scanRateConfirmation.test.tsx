@@ -7,9 +7,10 @@ import { pressButton } from '../support/renderApp';
 const READING_TIMEOUT_MS = 40_000;
 
 it('acceptance check 2: scanning a rate confirmation image prefills the form, and saving shows the load under New', async () => {
-  const { admin, device } = await renderAdminRoute('/loads/scan');
+  const { admin, device } = await renderAdminRoute('/');
   device.pickedPaths = ['tests/fixtures/documents/rate-confirmation.jpg'];
 
+  await pressButton('Scan');
   await pressButton('Take a photo');
 
   expect(await screen.findByText('Reading document')).toBeOnTheScreen();

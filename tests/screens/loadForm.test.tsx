@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   createDeliveredLoad,
@@ -87,6 +88,17 @@ describe('new load', () => {
     await setOnline(device, true);
 
     expect((await waitForNewLoad(admin)).pickup.locationPrecision).toBe('approximate');
+  });
+
+  it('focuses the first invalid field after a failed submit', async () => {
+    await renderAdminRoute('/loads/new');
+    await fillField('Broker', 'Summit Freight');
+    const focusInput = jest.spyOn(TextInput.prototype, 'focus');
+
+    await pressButton('Save');
+
+    await screen.findByText('Enter an amount');
+    expect(focusInput.mock.contexts.at(-1).props['aria-label']).toBe('Rate');
   });
 
   it('shows the first error beside the Save button', async () => {

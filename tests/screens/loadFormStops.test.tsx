@@ -210,6 +210,15 @@ describe('an 08:00 appointment in Denver, entered on a phone in Chicago', () => 
     ]);
   });
 
+  it('shows as 8:00 AM MST to the driver', async () => {
+    const { admin, driver, load } = await createLoadOnMarch13();
+    await admin.post(`/loads/${load.id}/assign`, { driverId: driver.user.id });
+
+    await renderApp({ client: driver });
+
+    expect(await screen.findByText('Mar 13, 8:00 AM MST')).toBeOnTheScreen();
+  });
+
   it('shows as 8:00 AM MST to the broker', async () => {
     const { admin, load } = await createLoadOnMarch13();
 

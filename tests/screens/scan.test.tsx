@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildExtractionResult } from '../support/buildExtractionResult';
+import { createTestCarrier, createTestLoad } from '../support/factories';
 import {
   fillRequiredFields,
   getSelectedText,
@@ -8,9 +9,11 @@ import {
   saveNewLoad,
   stubExtraction,
 } from '../support/loadForm';
-import { fillField, pressButton, setOnline } from '../support/renderApp';
+import { fillField, pressButton, renderApp, setOnline } from '../support/renderApp';
+import { server } from '../support/testDevice';
 
 const PHOTO_PATH = 'tests/fixtures/photo.jpg';
+const PDF_PATH = 'tests/fixtures/documents/rate-confirmation.pdf';
 const FIRST_PAGE = buildExtractionResult({ brokerName: 'Summit Freight' });
 const SECOND_PAGE = buildExtractionResult({ rateCents: 185_000, referenceNumbers: ['SF-48213'] });
 
@@ -36,6 +39,22 @@ async function scanDamagedPdf() {
   await pressButton('Choose a file');
   return context;
 }
+
+it('dispatches a PDF from the board in five taps', async () => {
+  const { admin, driver } = await createTestCarrier(server);
+  const device = await renderApp({ client: admin });
+  device.pickedPaths = [PDF_PATH];
+
+  for (const buttonName of ['Scan', 'Choose a file', 'Save', 'Assign driver', driver.user.name]) {
+    await pressButton(buttonName);
+  }
+
+  await waitFor(async () =>
+    expect((await admin.get('/loads')).loads).toMatchObject([
+      { status: 'dispatched', rateCents: 135_000 },
+    ]),
+  );
+});
 
 describe('review', () => {
   it('gives each field that was read a check badge', async () => {
@@ -64,6 +83,15 @@ describe('review', () => {
     await scanPhoto({ ...FIRST_PAGE, stopCount: 3 });
 
     expect(screen.getByText(/3 stops. The first and the last were used/)).toBeOnTheScreen();
+  });
+
+  it('warns beside Save that the scanned load number already exists', async () => {
+    const { admin } = await renderScan(SECOND_PAGE);
+    await createTestLoad(admin, { referenceNumbers: SECOND_PAGE.referenceNumbers });
+
+    await pressButton('Take a photo');
+
+    expect(await screen.findByText('Another load has this load number.')).toBeOnTheScreen();
   });
 
   it('opens the document with one tap', async () => {
@@ -172,7 +200,7 @@ describe('failure', () => {
   it('saves only the replacement of a refused file that was removed', async () => {
     const { admin, device } = await scanDamagedPdf();
     await pressButton('Remove file');
-    device.pickedPaths = ['tests/fixtures/documents/rate-confirmation.pdf'];
+    device.pickedPaths = [PDF_PATH];
     await pressButton('Add page');
     await pressButton('Choose a file');
     await screen.findByDisplayValue('$1,350.00');
