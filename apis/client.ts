@@ -6,7 +6,7 @@ import type { FileService } from '@/services/files';
 import type { LocalFile } from '@/services/picker';
 import { setOffline } from '@/store/connectionStore';
 
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, TransferError } from './errors';
 
 type Routes = ReturnType<typeof hc<ApiRoutes>>;
 
@@ -50,8 +50,8 @@ export class HttpClient {
     const { status, body } = await runWithTimeout(REQUEST_TIMEOUT_MS, async (signal) => {
       const response = await callRoute(hc<ApiRoutes>(apiUrl, { fetch, headers, init: { signal } }));
       return { status: response.status, body: await response.text() };
-    });
-    return this.parseResponse(status, body);
+    }).catch(throwOfflineError);
+    return this.parseResponse(status, body, throwOfflineError);
   }
 
   async uploadFile<Body>({
@@ -61,6 +61,9 @@ export class HttpClient {
     idleTimeoutMs = UPLOAD_IDLE_TIMEOUT_MS,
   }: FileRequest): Promise<Body> {
     const { apiUrl, files } = this.services;
+    if (!files.hasFile(file.uri)) {
+      throw new ApiError(410, 'file_missing', `File to upload does not exist: uri=${file.uri}`);
+    }
     const headers = this.createHeaders({ 'Content-Type': file.mime });
     const { status, body } = await runWithTimeout(idleTimeoutMs, (signal, restartTimer) =>
       files.uploadFile({
@@ -71,8 +74,8 @@ export class HttpClient {
         signal,
         onProgress: restartTimer,
       }),
-    );
-    return this.parseResponse(status, body);
+    ).catch(throwTransferError);
+    return this.parseResponse(status, body, throwTransferError);
   }
 
   /** Saves the response as `fileName` in the cache directory, and resolves with its URI. */
@@ -80,11 +83,13 @@ export class HttpClient {
     const { apiUrl, fetch, files } = this.services;
     const { status, body } = await runWithTimeout(DOWNLOAD_TIMEOUT_MS, async (signal) => {
       const response = await fetch(apiUrl + path, { headers: this.createHeaders({}), signal });
-      const content = response.ok ? await response.arrayBuffer() : await response.text();
+      // A Wi-Fi portal answers 200 with its own page.
+      const isFile = response.ok && !response.headers.get('Content-Type')?.includes('text/html');
+      const content = isFile ? await response.arrayBuffer() : await response.text();
       return { status: response.status, body: content };
-    });
-    if (typeof body === 'string') return this.parseResponse<never>(status, body);
-    return files.writeCacheFile(fileName, new Uint8Array(body));
+    }).catch(throwTransferError);
+    if (typeof body !== 'string') return files.writeCacheFile(fileName, new Uint8Array(body));
+    return this.parseResponse<never>(status, body, throwTransferError);
   }
 
   private createHeaders(headers: Record<string, string>): Record<string, string> {
@@ -92,16 +97,37 @@ export class HttpClient {
     return { ...headers, Authorization: `Bearer ${this.credentials.token}` };
   }
 
-  private parseResponse<Body>(status: number, text: string): Body {
+  private parseResponse<Body>(
+    status: number,
+    text: string,
+    throwNetworkError: (cause: unknown) => never,
+  ): Body {
     const body = status === 204 ? null : parseJson(text);
-    if (status < 300 && body !== undefined) return body as Body;
+    if (status < 300 && body !== undefined) {
+      setOffline(false);
+      return body as Body;
+    }
 
     const error = (body as Partial<ErrorResponseBody> | null | undefined)?.error;
-    // A proxy or a Wi-Fi portal answered, so the status says nothing about the request itself.
-    if (!error?.code) throw new NetworkError(`Response is not from the API: status=${status}`);
+    if (!error?.code) {
+      // A proxy or a Wi-Fi portal answered. Only its size limit says anything about the request.
+      const message = `Response is not from the API: status=${status}`;
+      if (status === 413) throw new ApiError(status, 'body_too_large', message);
+      throwNetworkError(new Error(message));
+    }
+    setOffline(false);
     if (status === 401) this.credentials?.onUnauthenticated?.();
     throw new ApiError(status, error.code, error.message, error.fields);
   }
+}
+
+function throwOfflineError(cause: unknown): never {
+  setOffline(true);
+  throw new NetworkError('Request failed', { cause });
+}
+
+function throwTransferError(cause: unknown): never {
+  throw new TransferError('File transfer failed', { cause });
 }
 
 function parseJson(text: string): unknown {
@@ -124,15 +150,16 @@ async function runWithTimeout<Result>(
     timer = setTimeout(() => controller.abort(), timeoutMs);
   }
 
+  // A native transfer that ignores the abort must not block its load's queue forever.
+  const timeout = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener('abort', () =>
+      reject(new Error(`Request timed out: timeoutMs=${timeoutMs}`)),
+    );
+  });
+
   restartTimer();
   try {
-    const result = await runTransfer(controller.signal, restartTimer);
-    setOffline(false);
-    return result;
-  } catch (error) {
-    setOffline(true);
-    const reason = controller.signal.aborted ? `timed out: timeoutMs=${timeoutMs}` : 'failed';
-    throw new NetworkError(`Request ${reason}`, { cause: error });
+    return await Promise.race([runTransfer(controller.signal, restartTimer), timeout]);
   } finally {
     clearTimeout(timer);
   }

@@ -5,6 +5,7 @@ import {
 } from '@dockmile/domain/document';
 
 import type { HttpClient } from './client';
+import { hasErrorCode } from './errors';
 
 /**
  * Registers the document and uploads its bytes. The document id is the idempotency key: repeating
@@ -24,15 +25,20 @@ export async function uploadDocument(
   return api.uploadFile({ method: 'PUT', path, file: { uri, mime: json.mime } });
 }
 
+/** Also resolves when the server does not have the document. */
 export async function deleteDocument(
   api: HttpClient,
   id: string,
   idempotencyKey: string,
 ): Promise<void> {
-  await api.sendRequest(
-    (routes) => routes.documents[':id'].$delete({ param: { id } }),
-    idempotencyKey,
-  );
+  try {
+    await api.sendRequest(
+      (routes) => routes.documents[':id'].$delete({ param: { id } }),
+      idempotencyKey,
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
 }
 
 /** Resolves with the URI of a cache file named `baseName` plus the type's extension. */

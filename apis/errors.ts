@@ -16,6 +16,11 @@ export class NetworkError extends Error {
   override name = 'NetworkError';
 }
 
+/** A file upload or download failed, which can happen on a connection that carries small requests. */
+export class TransferError extends NetworkError {
+  override name = 'TransferError';
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }

@@ -31,7 +31,7 @@ export function useLoad(loadId: string): QueryView<Load | null> {
     ...usePolling(),
   });
   // A list's copy shows at once, and whenever it is newer than this query's.
-  const load = applyQueueItems(data === null ? null : loadCache.findLoad(loadId), items, user);
+  const load = applyQueueItems(loadCache.findLoad(loadId), items, user);
   return { data: load ?? (data === undefined ? undefined : null), error, refetch };
 }
 

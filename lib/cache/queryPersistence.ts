@@ -22,6 +22,7 @@ export class QueryPersistence {
   private readonly mutex = new Mutex();
   private readonly savedDataByQuery = new WeakMap<Query, unknown>();
   private readonly keyPrefix: string;
+  private stopSaving?: () => void;
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -41,7 +42,7 @@ export class QueryPersistence {
       this.queryClient.setQueryDefaults(queryKey, PERSISTED_QUERY_OPTIONS);
       this.queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
     }
-    this.queryClient.getQueryCache().subscribe((event) => {
+    this.stopSaving = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') this.saveQuery(event.query);
     });
   }
@@ -50,21 +51,25 @@ export class QueryPersistence {
     return this.mutex.runExclusive(() => undefined);
   }
 
+  /** Also stops saving, so that a response still in flight does not store the user's data again. */
   deleteStoredQueries(): Promise<void> {
+    this.stopSaving?.();
     return this.mutex.runExclusive(() => this.storage.removeValuesByPrefix(this.keyPrefix));
   }
 
   private saveQuery(query: Query): void {
-    const { queryKey, meta, state } = query;
-    if (!meta?.isPersisted || this.savedDataByQuery.get(query) === state.data) return;
-    this.savedDataByQuery.set(query, state.data);
-    const storedQuery: StoredQuery = { queryKey, data: keepFirstPage(state.data) };
+    if (!query.meta?.isPersisted) return;
     this.mutex
-      .runExclusive(() =>
-        this.storage.setValues({ [this.keyPrefix + hashKey(queryKey)]: storedQuery }),
-      )
-      // Forgetting the data makes the next poll try again.
-      .catch(() => this.savedDataByQuery.delete(query));
+      .runExclusive(async () => {
+        // Reading the data this late skips a response that LoadCache has corrected since.
+        const { queryKey, state } = query;
+        if (this.savedDataByQuery.get(query) === state.data) return;
+        const storedQuery: StoredQuery = { queryKey, data: keepFirstPage(state.data) };
+        await this.storage.setValues({ [this.keyPrefix + hashKey(queryKey)]: storedQuery });
+        this.savedDataByQuery.set(query, state.data);
+      })
+      // The next poll tries again.
+      .catch(() => undefined);
   }
 }
 

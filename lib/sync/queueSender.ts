@@ -1,22 +1,23 @@
 import { MAX_POSITIONS_PER_BATCH } from '@dockmile/domain/position';
 
-import { ApiError } from '@/apis/errors';
-import { showToast } from '@/store/toastStore';
+import { NetworkError, TransferError } from '@/apis/errors';
 
-import { getErrorMessage } from '../errorMessages';
-import type { QueueItem } from './queueItem';
+import { handleRefusal, isRefusal } from './handleRefusal';
 import type { QueueStorage } from './queueStorage';
 import { type Batch, sendBatch, type SendDependencies } from './sendBatch';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
-// These statuses describe the session or the server's load, not the write.
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const MAX_COOLDOWN_MS = 60_000;
 
 interface LoadSendState {
   activeFlush?: Promise<void>;
-  retryTimer?: ReturnType<typeof setTimeout>;
+  /** `flushAll` was called during the current attempt. */
+  hasPendingTrigger: boolean;
   failureCount: number;
+  retryTimer?: ReturnType<typeof setTimeout>;
+  /** Until this time, `flushAll` does not cut the backoff short. */
+  cooldownEndMs: number;
 }
 
 /** Sends each load's items in order. Loads are independent, so one failure blocks only its load. */
@@ -29,37 +30,55 @@ export class QueueSender {
     private readonly dependencies: SendDependencies,
   ) {}
 
-  /** Tries every load now, whatever its backoff. Never rejects. */
+  /** For a sign that the connection may be back: tries each load outside its cooldown. Never rejects. */
   async flushAll(): Promise<void> {
-    this.cancelRetries();
+    for (const state of this.stateByLoadId.values()) {
+      state.hasPendingTrigger = true;
+      if (Date.now() >= state.cooldownEndMs) cancelRetry(state);
+    }
     const loadIds = new Set(this.storage.getItems().map((item) => item.loadId));
     await Promise.all([...loadIds].map((loadId) => this.flushLoad(loadId)));
   }
 
+  /** For the user's request: tries every load now, whatever its backoff. Never rejects. */
+  forceFlush(): Promise<void> {
+    this.stateByLoadId.forEach(cancelRetry);
+    return this.flushAll();
+  }
+
   /** Sends one load's items, unless it is waiting for a retry. Never rejects. */
   flushLoad(loadId: string): Promise<void> {
-    const state = this.stateByLoadId.get(loadId) ?? { failureCount: 0 };
-    this.stateByLoadId.set(loadId, state);
-    if (state.activeFlush) return state.activeFlush;
-
-    const batch = this.getNextBatch(loadId);
-    if (!batch || state.retryTimer || this.isStopped) return Promise.resolve();
-    state.activeFlush = this.settleBatch(batch).then(
-      () => {
-        Object.assign(state, { activeFlush: undefined, failureCount: 0 });
-        return this.flushLoad(loadId);
-      },
-      () => {
-        state.activeFlush = undefined;
-        this.scheduleRetry(loadId, state);
-      },
-    );
-    return state.activeFlush;
+    const state = this.getState(loadId);
+    if (!state.activeFlush && !state.retryTimer && this.getNextBatch(loadId)) {
+      state.activeFlush = this.sendLoadItems(loadId, state);
+    }
+    return state.activeFlush ?? Promise.resolve();
   }
 
   stopSending(): void {
     this.isStopped = true;
-    this.cancelRetries();
+    this.stateByLoadId.forEach(cancelRetry);
+  }
+
+  private async sendLoadItems(loadId: string, state: LoadSendState): Promise<void> {
+    let hasRetriedImmediately = false;
+    for (let batch = this.getNextBatch(loadId); batch; batch = this.getNextBatch(loadId)) {
+      state.hasPendingTrigger = false;
+      try {
+        await this.settleBatch(batch);
+        state.failureCount = 0;
+      } catch (error) {
+        // A request that started on a dead connection says nothing about the new one. One retry is
+        // the limit, because an attempt's own responses can be the triggers.
+        if (isConnectionFailure(error) && state.hasPendingTrigger && !hasRetriedImmediately) {
+          hasRetriedImmediately = true;
+          continue;
+        }
+        this.scheduleRetry(loadId, state, error);
+        break;
+      }
+    }
+    state.activeFlush = undefined;
   }
 
   /** The load's first unrefused item, with the positions that directly follow a position. */
@@ -67,7 +86,7 @@ export class QueueSender {
     const [first, ...rest] = this.storage
       .getItems()
       .filter((item) => item.loadId === loadId && !item.refusalCode);
-    if (!first) return null;
+    if (!first || this.isStopped) return null;
     const batch: Batch = [first];
     if (first.write.type !== 'record_position') return batch;
     for (const item of rest) {
@@ -77,55 +96,50 @@ export class QueueSender {
     return batch;
   }
 
-  /** Resolves once the server has confirmed or refused the batch, and rejects to ask for a retry. */
+  /**
+   * Resolves once the server has confirmed or refused the batch, and rejects to ask for a retry.
+   * After `stopSending` the stored items belong to the user's next session, and stay unchanged.
+   */
   private async settleBatch(batch: Batch): Promise<void> {
     try {
       await sendBatch(this.dependencies, batch);
+      if (!this.isStopped) await this.storage.removeItems(batch);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      return this.handleRefusal(batch, error);
+      if (!this.isStopped) await handleRefusal(this.storage, this.dependencies, batch, error);
     }
-    await this.storage.removeItems(batch);
-    this.deleteConfirmedFile(batch[0]);
   }
 
-  private async handleRefusal(batch: Batch, error: ApiError): Promise<void> {
-    const [item] = batch;
-    if (item.write.type === 'add_document') {
-      await this.storage.replaceItem(item, { ...item, refusalCode: error.code });
-    } else {
-      await this.storage.removeItems(batch);
-    }
-    showToast(`Load ${item.loadLabel}: ${getErrorMessage(error)}`, 'error');
-    this.dependencies.loadCache.refetchLoads();
-  }
-
-  private deleteConfirmedFile({ write }: QueueItem): void {
-    if (write.type === 'add_document') this.dependencies.files.deleteDurableFile(write.fileName);
-  }
-
-  private scheduleRetry(loadId: string, state: LoadSendState): void {
+  private scheduleRetry(loadId: string, state: LoadSendState, error: unknown): void {
     if (this.isStopped) return;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** state.failureCount, MAX_RETRY_DELAY_MS);
     state.failureCount += 1;
+    state.cooldownEndMs = isConnectionFailure(error)
+      ? 0
+      : Date.now() + Math.min(delayMs, MAX_COOLDOWN_MS);
     state.retryTimer = setTimeout(() => {
       state.retryTimer = undefined;
       void this.flushLoad(loadId);
     }, delayMs);
   }
 
-  private cancelRetries(): void {
-    for (const state of this.stateByLoadId.values()) {
-      clearTimeout(state.retryTimer);
-      state.retryTimer = undefined;
-    }
+  private getState(loadId: string): LoadSendState {
+    const state = this.stateByLoadId.get(loadId) ?? {
+      hasPendingTrigger: false,
+      failureCount: 0,
+      cooldownEndMs: 0,
+    };
+    this.stateByLoadId.set(loadId, state);
+    return state;
   }
 }
 
-function isRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    error.status < 500 &&
-    !RETRYABLE_CLIENT_STATUSES.includes(error.status)
-  );
+/** Retrying these costs little. A failing server or upload is what the cooldown protects. */
+function isConnectionFailure(error: unknown): boolean {
+  return error instanceof NetworkError && !(error instanceof TransferError);
+}
+
+function cancelRetry(state: LoadSendState): void {
+  clearTimeout(state.retryTimer);
+  state.retryTimer = undefined;
 }

@@ -1,25 +1,19 @@
 import type { LoadDocument } from '@dockmile/domain/document';
 import type { User } from '@dockmile/domain/user';
 
-import type { HttpClient } from '@/apis/client';
 import { deleteDocument, uploadDocument } from '@/apis/documents';
-import { ApiError } from '@/apis/errors';
 import { findLoad } from '@/apis/loads';
 import { deleteLoad, sendLoadWrite } from '@/apis/loadWrites';
 import { sendPositions } from '@/apis/positions';
-import type { FileService } from '@/services/files';
 
-import type { LoadCache } from '../cache/loadCache';
+import { type DocumentFileDependencies, moveUploadedFileToCache } from '../documents/documentFiles';
 import { applyQueueItems } from './pendingLoads';
-import type { QueueItem, Write } from './queueItem';
+import type { DocumentWrite, QueueItem } from './queueItem';
 
 /** One write, or several consecutive positions of one load. */
 export type Batch = [QueueItem, ...QueueItem[]];
 
-export interface SendDependencies {
-  api: HttpClient;
-  files: FileService;
-  loadCache: LoadCache;
+export interface SendDependencies extends DocumentFileDependencies {
   user: User;
 }
 
@@ -44,28 +38,37 @@ export async function sendBatch(dependencies: SendDependencies, batch: Batch): P
   }
 }
 
+export async function refreshLoad(
+  { api, loadCache }: SendDependencies,
+  loadId: string,
+): Promise<void> {
+  await loadCache.replaceLoad(loadId, await findLoad(api, loadId));
+}
+
 async function sendPositionBatch(dependencies: SendDependencies, batch: Batch): Promise<void> {
-  const { api, loadCache } = dependencies;
   const { loadId } = batch[0];
   const positions = batch.flatMap(({ write }) =>
     write.type === 'record_position' ? write.position : [],
   );
-  const { loads } = await sendPositions(api, loadId, positions);
+  const { loads } = await sendPositions(dependencies.api, loadId, positions);
   if (loads.every((load) => load.shouldTrack)) return applyToCachedLoad(dependencies, batch);
 
   // The load was cancelled, delivered or taken from this driver.
-  await loadCache.replaceLoad(loadId, await findLoad(api, loadId));
+  await refreshLoad(dependencies, loadId);
 }
 
-function sendDocument(
-  { api, files }: SendDependencies,
-  { input, fileName }: Extract<Write, { type: 'add_document' }>,
+/**
+ * The original is deleted before its item. After a crash in between, the repeated registration
+ * reports the document as uploaded, so the file is not needed and none is left behind.
+ */
+async function sendDocument(
+  dependencies: SendDependencies,
+  { input, fileName }: DocumentWrite,
 ): Promise<LoadDocument> {
-  const uri = files.getDurableUri(fileName);
-  if (!files.hasFile(uri)) {
-    throw new ApiError(410, 'file_missing', `Queued file does not exist: fileName=${fileName}`);
-  }
-  return uploadDocument(api, input, uri);
+  const { api, files } = dependencies;
+  const document = await uploadDocument(api, input, files.getDurableUri(fileName));
+  await moveUploadedFileToCache(dependencies, document, fileName);
+  return document;
 }
 
 /** For a write whose response is not a load: the phone applies the rules that the server applied. */
@@ -74,10 +77,14 @@ async function applyToCachedLoad(
   batch: Batch,
   confirmedDocument?: LoadDocument,
 ): Promise<void> {
-  const load = applyQueueItems(loadCache.findLoad(batch[0].loadId), batch, user);
-  if (!load) return;
-  const documents = load.documents.map((document) =>
-    document.id === confirmedDocument?.id ? confirmedDocument : document,
-  );
-  await loadCache.replaceLoad(load.id, { ...load, documents });
+  const { loadId } = batch[0];
+  if (!loadCache.findLoad(loadId)) return loadCache.refetchLoads();
+  await loadCache.updateLoad(loadId, (cachedLoad) => {
+    const load = applyQueueItems(cachedLoad, batch, user);
+    if (!load) return null;
+    const documents = load.documents.map((document) =>
+      document.id === confirmedDocument?.id ? confirmedDocument : document,
+    );
+    return { ...load, documents };
+  });
 }

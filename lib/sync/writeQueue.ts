@@ -74,7 +74,7 @@ export class WriteQueue {
 
   async retryRefusedItem(item: QueueItem): Promise<void> {
     await this.storage.replaceItem(item, { ...item, refusalCode: undefined });
-    void this.sender.flushAll();
+    void this.sender.forceFlush();
   }
 
   /** Deletes the file, and asks the server to forget the document in case it is registered. */
