@@ -67,13 +67,13 @@ async function convertAssets(assets: PickedAsset[]): Promise<LocalFile[]> {
 
 /** Always re-encodes, because the pickers can return HEIC, which the server cannot decode. */
 async function convertToJpeg(sourceUri: string): Promise<LocalFile> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > MAX_EDGE_PIXELS) {
-    const size =
-      image.width > image.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS };
-    image = await context.resize(size).renderAsync();
-  }
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // These bounds apply while decoding, so the full-size photo is never in memory.
+  const bounds = { maxWidth: MAX_EDGE_PIXELS, maxHeight: MAX_EDGE_PIXELS };
+  const context = ImageManipulator.manipulate(sourceUri, bounds);
+  // The context and the image each hold the bitmap until they are released or garbage-collected.
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
   return { uri, mime: 'image/jpeg' };
 }
