@@ -6,6 +6,9 @@ import { useServices } from './useAppRuntime';
 
 export type FileSource = 'camera' | 'photos' | 'files';
 
+/** `stored` asks the user to choose between `photos` and `files`. */
+export type PickerRequest = FileSource | 'stored';
+
 const CAMERA_OPTION = { value: 'camera', label: 'Take a photo', icon: 'photo-camera' } as const;
 const STORED_FILE_OPTIONS = [
   { value: 'photos', label: 'Choose from photos', icon: 'photo-library' },
@@ -16,13 +19,18 @@ const STORED_FILE_OPTIONS = [
  * Returns a function that opens a picker, and asks which one when `source` is omitted. It resolves
  * with no files when the user cancels, and after an error toast.
  */
-export function usePickFiles(): (source?: FileSource) => Promise<LocalFile[]> {
+export function usePickFiles(): (source?: PickerRequest) => Promise<LocalFile[]> {
   const { picker, system } = useServices();
 
-  async function openPicker(source: FileSource | null): Promise<LocalFile[]> {
+  async function openPicker(source: PickerRequest | null): Promise<LocalFile[]> {
     if (source === null) return [];
     if (source === 'photos') return picker.pickPhotos();
     if (source === 'files') return picker.pickFiles();
+    if (source === 'stored') {
+      return openPicker(
+        await chooseOption({ title: 'Add from this phone', options: [...STORED_FILE_OPTIONS] }),
+      );
+    }
     if (await picker.requestCameraPermission()) return picker.takePhoto();
 
     const alternative = await chooseOption({

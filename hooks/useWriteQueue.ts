@@ -6,6 +6,10 @@ import { showToast } from '@/store/toastStore';
 
 import { useMember } from './useSession';
 
+export function showStorageErrorToast(): void {
+  showToast("Couldn't save on this phone. Free up some storage and try again.", 'error');
+}
+
 export function useQueueItems(): QueueItem[] {
   return useStore(useMember().writeQueue.storage.store, (state) => state.items);
 }
@@ -27,7 +31,7 @@ export function useSaveChanges(): SaveChanges {
       await writeQueue.enqueueWrites(load, writes);
       return true;
     } catch {
-      showToast("Couldn't save on this phone. Free up some storage and try again.", 'error');
+      showStorageErrorToast();
       return false;
     }
   };

@@ -1,6 +1,5 @@
 import { getPodProgress } from '@dockmile/domain/document';
 import type { Load } from '@dockmile/domain/load';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
@@ -12,6 +11,7 @@ import { useDocumentActions } from '@/hooks/useDocumentActions';
 import { useMember } from '@/hooks/useSession';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 import { canRemoveDocument } from '@/lib/documents/documentActions';
+import { formatDeviceTime } from '@/lib/formatDeviceTime';
 import { findDocumentItem, listRefusedItems } from '@/lib/sync/queueItem';
 
 import { DocumentRow } from './DocumentRow';
@@ -47,7 +47,7 @@ export function DocumentsCard({ load }: { load: Load }): ReactElement {
             key={document.id}
             document={document}
             uploadStatus={document.uploaded ? 'uploaded' : 'pending'}
-            caption={format(document.capturedAt, 'MMM d, h:mm a')}
+            caption={formatDeviceTime(document.capturedAt)}
             onRemove={isRemovable ? () => removeDocument(document) : undefined}
           />
         );

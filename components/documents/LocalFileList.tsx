@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';
-import { opacities, spacing } from '@/constants/theme';
-import { useServices } from '@/hooks/useAppRuntime';
-import { showErrorToast } from '@/lib/errorMessages';
+import { spacing } from '@/constants/theme';
 import type { LocalFile } from '@/services/picker';
 
-import { FileThumbnail } from './FileThumbnail';
+import { LocalFileButton } from './LocalFileButton';
 
 interface LocalFileListProps {
   files: readonly LocalFile[];
@@ -18,19 +16,11 @@ interface LocalFileListProps {
 
 /** Picked files that are not saved yet. A tap opens one in the system's viewer. */
 export function LocalFileList({ files, onRemove }: LocalFileListProps): ReactElement {
-  const { sharing } = useServices();
   return (
     <View style={styles.list}>
       {files.map((file, index) => (
         <View key={file.uri} style={!onRemove && styles.fixedTile}>
-          <Pressable
-            role="button"
-            aria-label={`View page ${index + 1}`}
-            onPress={() => void sharing.previewFile(file.uri, file.mime).catch(showErrorToast)}
-            style={({ pressed }) => pressed && styles.pressed}
-          >
-            <FileThumbnail {...file} style={styles.thumbnail} />
-          </Pressable>
+          <LocalFileButton file={file} label={`View page ${index + 1}`} style={styles.thumbnail} />
           <Row isSpread>
             <Text variant="caption" color="textSecondary">
               Page {index + 1}
@@ -55,5 +45,4 @@ const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   fixedTile: { gap: spacing.sm },
   thumbnail: { width: 96, height: 120 },
-  pressed: { opacity: opacities.pressed },
 });

@@ -1,11 +1,49 @@
+import { getLoadLabel } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/core/Notice';
-import { useConnectionStore } from '@/store/connectionStore';
+import { TrackingBanner } from '@/components/driver/TrackingBanner';
+import { useCaptureRecovery, usePodDrafts } from '@/hooks/usePodDrafts';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { Banner } from './Banner';
 
 /** The phone-wide states that tab screens and load screens show above their content. */
-export function StatusBanners(): ReactElement | null {
-  const isOffline = useConnectionStore((state) => state.isOffline);
-  if (!isOffline) return null;
-  return <Notice tone="neutral" icon="cloud-off" message="Offline. Changes are sent later." />;
+export function StatusBanners(): ReactElement {
+  const { isOffline, waitingSummary, refusedSummary } = useSyncStatus();
+  const drafts = usePodDrafts()?.filter((draft) => draft.pages.length > 0);
+  useCaptureRecovery();
+
+  return (
+    <>
+      {refusedSummary !== '' && (
+        <Banner
+          tone="error"
+          icon="error"
+          message={`${refusedSummary} not sent. Tap to fix.`}
+          href="/settings/unsent"
+        />
+      )}
+      {drafts?.map(({ load }) => (
+        <Banner
+          key={load.id}
+          tone="gold"
+          icon="assignment-late"
+          message={`Confirm the POD for ${getLoadLabel(load)}`}
+          href={`/loads/${load.id}/pod`}
+        />
+      ))}
+      {waitingSummary !== '' && (
+        <Banner
+          tone="neutral"
+          icon={isOffline ? 'cloud-off' : 'cloud-upload'}
+          message={isOffline ? `Offline. ${waitingSummary} waiting` : `Sending ${waitingSummary}`}
+          href="/settings/unsent"
+        />
+      )}
+      {waitingSummary === '' && isOffline && (
+        <Banner tone="neutral" icon="cloud-off" message="Offline. Changes are sent later." />
+      )}
+      <TrackingBanner />
+    </>
+  );
 }

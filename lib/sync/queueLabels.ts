@@ -1,7 +1,7 @@
 import { getErrorCodeMessage } from '../errorMessages';
 import { isDocumentItem, type QueueItem, type Write } from './queueItem';
 
-export const WRITE_LABELS: Record<Write['type'], string> = {
+export const WRITE_LABELS: Record<Exclude<Write['type'], 'add_document'>, string> = {
   create_load: 'New load',
   update_load: 'Load edited',
   delete_load: 'Load deleted',
@@ -14,7 +14,6 @@ export const WRITE_LABELS: Record<Write['type'], string> = {
   mark_paid: 'Marked paid',
   undo_paid: 'Payment undone',
   record_position: 'Truck location',
-  add_document: 'Document added',
   delete_document: 'Document removed',
 };
 

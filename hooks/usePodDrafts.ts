@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import { showErrorToast } from '@/lib/errorMessages';
+import { type PodDraft, PodDrafts } from '@/lib/pod/podDrafts';
+import type { DurablePage, WriteTarget } from '@/lib/sync/writeQueue';
+
+import { useServices } from './useAppRuntime';
+import { type PickerRequest, usePickFiles } from './usePickFiles';
+import { useMember } from './useSession';
+import { showStorageErrorToast } from './useWriteQueue';
+
+const QUERY_KEY = ['podDrafts'];
+
+function usePodDraftStorage(): PodDrafts {
+  const services = useServices();
+  const { writeQueue, user } = useMember();
+  return useMemo(
+    () => new PodDrafts(services, writeQueue, user.id),
+    [services, writeQueue, user.id],
+  );
+}
+
+/** Undefined until the drafts are read from storage. */
+export function usePodDrafts(): PodDraft[] | undefined {
+  const podDrafts = usePodDraftStorage();
+  return useQuery({ queryKey: QUERY_KEY, queryFn: () => podDrafts.listDrafts() }).data;
+}
+
+/** On mount, reopens POD Capture if Android destroyed the activity while the camera was open. */
+export function useCaptureRecovery(): void {
+  const podDrafts = usePodDraftStorage();
+  const { queryClient } = useMember();
+  useEffect(() => {
+    async function resumeCapture(): Promise<void> {
+      const draft = await podDrafts.recoverCapture();
+      if (!draft) return;
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+      router.navigate(`/loads/${draft.load.id}/pod`);
+    }
+    resumeCapture().catch(showErrorToast);
+  }, [podDrafts, queryClient]);
+}
+
+/** Each action resolves with true once it is stored, or with false after an error toast. */
+interface PodDraftActions {
+  /** Replaces the page at `pageIndex`, or appends when that is the page count. */
+  capturePage: (source: PickerRequest, pageIndex: number) => Promise<boolean>;
+  removePage: (page: DurablePage) => Promise<boolean>;
+  confirmDraft: () => Promise<boolean>;
+}
+
+export function usePodDraftActions(load: WriteTarget): PodDraftActions {
+  const podDrafts = usePodDraftStorage();
+  const { queryClient } = useMember();
+  const pickFiles = usePickFiles();
+
+  async function awaitChange(change: Promise<void>): Promise<boolean> {
+    try {
+      await change;
+      return true;
+    } catch {
+      showStorageErrorToast();
+      return false;
+    } finally {
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+    }
+  }
+
+  return {
+    async capturePage(source, pageIndex) {
+      if (!(await awaitChange(podDrafts.beginCapture(load, pageIndex)))) return false;
+      return awaitChange(podDrafts.finishCapture(load, pageIndex, await pickFiles(source)));
+    },
+    removePage: (page) => awaitChange(podDrafts.removePage(load, page)),
+    confirmDraft: () => awaitChange(podDrafts.confirmDraft(load)),
+  };
+}

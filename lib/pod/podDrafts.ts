@@ -1,0 +1,146 @@
+import { MAX_PAGE_COUNT } from '@dockmile/domain/document';
+import { Mutex } from 'async-mutex';
+
+import type { LocalFile } from '@/services/picker';
+import type { Services } from '@/services/services';
+import { showToast } from '@/store/toastStore';
+
+import { getDurableFileName } from '../documents/documentFiles';
+import { findDocumentItem } from '../sync/queueItem';
+import {
+  buildDocumentWrites,
+  type DurablePage,
+  type WriteQueue,
+  type WriteTarget,
+} from '../sync/writeQueue';
+
+/** The stored format of POD photos that are taken but not confirmed. */
+export interface PodDraft {
+  /** Lets the user confirm the draft even after the server stops returning the load. */
+  load: WriteTarget;
+  pages: DurablePage[];
+  /** When the latest page was taken. */
+  capturedAt?: string;
+  /** Set while a picker is open: the index of the page that its result replaces or appends. */
+  pendingPageIndex?: number;
+}
+
+// Android can remount every screen while the process lives on, so instances share one lock.
+const mutex = new Mutex();
+
+/** One user's POD drafts. A resolved call survives a restart. */
+export class PodDrafts {
+  private readonly keyPrefix: string;
+
+  constructor(
+    private readonly services: Pick<Services, 'storage' | 'files' | 'picker'>,
+    private readonly writeQueue: WriteQueue,
+    userId: string,
+  ) {
+    this.keyPrefix = `podDraft:${userId}:`;
+  }
+
+  listDrafts(): Promise<PodDraft[]> {
+    return mutex.runExclusive(() => this.readDrafts());
+  }
+
+  /** Call before opening a picker, which gives Android a reason to destroy the activity. */
+  beginCapture(load: WriteTarget, pageIndex: number): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const draft = await this.readOrCreateDraft(load);
+      await this.writeDraft({ ...draft, pendingPageIndex: pageIndex });
+    });
+  }
+
+  /** Stores the picker's result at `pageIndex`. Without files, the pages stay as they are. */
+  finishCapture(load: WriteTarget, pageIndex: number, files: LocalFile[]): Promise<void> {
+    return mutex.runExclusive(async () => {
+      await this.insertPages(await this.readOrCreateDraft(load), pageIndex, files);
+    });
+  }
+
+  /** Finishes a capture whose picker never returned, and resolves with its draft if it has pages. */
+  recoverCapture(): Promise<PodDraft | null> {
+    return mutex.runExclusive(async () => {
+      for (const draft of await this.readDrafts()) {
+        if (draft.pendingPageIndex === undefined) continue;
+        const files = await this.services.picker.recoverPendingPhotos();
+        const recoveredDraft = await this.insertPages(draft, draft.pendingPageIndex, files);
+        if (recoveredDraft.pages.length > 0) return recoveredDraft;
+      }
+      return null;
+    });
+  }
+
+  removePage(load: WriteTarget, page: DurablePage): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const draft = await this.readOrCreateDraft(load);
+      if (!draft.pages.some(({ id }) => id === page.id)) return;
+      await this.writeDraft({ ...draft, pages: draft.pages.filter(({ id }) => id !== page.id) });
+      this.services.files.deleteDurableFile(getDurableFileName(page));
+    });
+  }
+
+  /** Hands the draft's files over to the write queue. */
+  confirmDraft(load: WriteTarget): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { pages, capturedAt } = await this.readOrCreateDraft(load);
+      const writes = buildDocumentWrites(load.id, pages, { type: 'pod', capturedAt });
+      await this.writeQueue.enqueueWrites(load, writes);
+      await this.writeDraft({ load, pages: [] });
+    });
+  }
+
+  private async insertPages(
+    { pendingPageIndex, ...draft }: PodDraft,
+    pageIndex: number,
+    files: LocalFile[],
+  ): Promise<PodDraft> {
+    if (files.length === 0) return this.writeDraft(draft);
+
+    const pagesBefore = draft.pages.slice(0, pageIndex);
+    const [replacedPage, ...pagesAfter] = draft.pages.slice(pageIndex);
+    const freePageCount = MAX_PAGE_COUNT - pagesBefore.length - pagesAfter.length;
+    if (files.length > freePageCount) showToast(`A POD holds up to ${MAX_PAGE_COUNT} pages.`);
+    const newPages = await this.writeQueue.saveDurablePages(files.slice(0, freePageCount));
+    const newDraft = await this.writeDraft({
+      load: draft.load,
+      pages: [...pagesBefore, ...newPages, ...pagesAfter],
+      capturedAt: new Date().toISOString(),
+    });
+    if (replacedPage) this.services.files.deleteDurableFile(getDurableFileName(replacedPage));
+    return newDraft;
+  }
+
+  private async readOrCreateDraft({
+    id,
+    referenceNumbers,
+    brokerName,
+  }: WriteTarget): Promise<PodDraft> {
+    const storedDraft = (await this.readDrafts()).find((draft) => draft.load.id === id);
+    return storedDraft ?? { load: { id, referenceNumbers, brokerName }, pages: [] };
+  }
+
+  private async readDrafts(): Promise<PodDraft[]> {
+    const drafts = await this.services.storage.listValues<PodDraft>(this.keyPrefix);
+    return drafts.map((draft) => ({
+      ...draft,
+      pages: draft.pages.filter((page) => this.isUnconfirmed(page)),
+    }));
+  }
+
+  /** A crash inside `confirmDraft` leaves a draft whose pages are queued, or already uploaded. */
+  private isUnconfirmed(page: DurablePage): boolean {
+    const { files } = this.services;
+    const isQueued = findDocumentItem(this.writeQueue.storage.getItems(), page.id) !== null;
+    return !isQueued && files.hasFile(files.getDurableUri(getDurableFileName(page)));
+  }
+
+  private async writeDraft(draft: PodDraft): Promise<PodDraft> {
+    const { storage } = this.services;
+    const key = this.keyPrefix + draft.load.id;
+    const isEmpty = draft.pages.length === 0 && draft.pendingPageIndex === undefined;
+    await (isEmpty ? storage.removeValues([key]) : storage.setValues({ [key]: draft }));
+    return draft;
+  }
+}
