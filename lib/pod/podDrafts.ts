@@ -25,12 +25,13 @@ export interface PodDraft {
   pendingPageIndex?: number;
 }
 
-// Android can remount every screen while the process lives on, so instances share one lock.
-const mutex = new Mutex();
+// Each screen has its own instance, so the instances of one session share a lock.
+const mutexByQueue = new WeakMap<WriteQueue, Mutex>();
 
 /** One user's POD drafts. A resolved call survives a restart. */
 export class PodDrafts {
   private readonly keyPrefix: string;
+  private readonly mutex: Mutex;
 
   constructor(
     private readonly services: Pick<Services, 'storage' | 'files' | 'picker'>,
@@ -38,15 +39,17 @@ export class PodDrafts {
     userId: string,
   ) {
     this.keyPrefix = `podDraft:${userId}:`;
+    this.mutex = mutexByQueue.get(writeQueue) ?? new Mutex();
+    mutexByQueue.set(writeQueue, this.mutex);
   }
 
   listDrafts(): Promise<PodDraft[]> {
-    return mutex.runExclusive(() => this.readDrafts());
+    return this.mutex.runExclusive(() => this.readDrafts());
   }
 
   /** Call before opening a picker, which gives Android a reason to destroy the activity. */
   beginCapture(load: WriteTarget, pageIndex: number): Promise<void> {
-    return mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       const draft = await this.readOrCreateDraft(load);
       await this.writeDraft({ ...draft, pendingPageIndex: pageIndex });
     });
@@ -54,14 +57,14 @@ export class PodDrafts {
 
   /** Stores the picker's result at `pageIndex`. Without files, the pages stay as they are. */
   finishCapture(load: WriteTarget, pageIndex: number, files: LocalFile[]): Promise<void> {
-    return mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       await this.insertPages(await this.readOrCreateDraft(load), pageIndex, files);
     });
   }
 
   /** Finishes a capture whose picker never returned, and resolves with its draft if it has pages. */
   recoverCapture(): Promise<PodDraft | null> {
-    return mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       for (const draft of await this.readDrafts()) {
         if (draft.pendingPageIndex === undefined) continue;
         const files = await this.services.picker.recoverPendingPhotos();
@@ -73,7 +76,7 @@ export class PodDrafts {
   }
 
   removePage(load: WriteTarget, page: DurablePage): Promise<void> {
-    return mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       const draft = await this.readOrCreateDraft(load);
       if (!draft.pages.some(({ id }) => id === page.id)) return;
       await this.writeDraft({ ...draft, pages: draft.pages.filter(({ id }) => id !== page.id) });
@@ -83,7 +86,7 @@ export class PodDrafts {
 
   /** Hands the draft's files over to the write queue. */
   confirmDraft(load: WriteTarget): Promise<void> {
-    return mutex.runExclusive(async () => {
+    return this.mutex.runExclusive(async () => {
       const { pages, capturedAt } = await this.readOrCreateDraft(load);
       const writes = buildDocumentWrites(load.id, pages, { type: 'pod', capturedAt });
       await this.writeQueue.enqueueWrites(load, writes);

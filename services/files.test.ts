@@ -1,0 +1,74 @@
+import { File, Paths, UploadType } from 'expo-file-system';
+
+import { deviceFiles } from './files';
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  UploadType: { BINARY_CONTENT: 0 },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.join('/');
+    }
+  },
+}));
+
+const fileMethods = File.prototype;
+
+beforeEach(() => {
+  Paths.document = 'file:///documents';
+  for (const name of ['copy', 'create', 'write', 'delete', 'upload']) fileMethods[name] = jest.fn();
+});
+
+it('copies a durable file into the document directory', async () => {
+  await deviceFiles.saveDurableFile('file:///cache/photo.jpg', 'pod.jpg');
+
+  expect(fileMethods.copy).toHaveBeenCalledWith(
+    { uri: 'file:///documents/pod.jpg' },
+    { overwrite: true },
+  );
+});
+
+it('rejects when the copy fails', async () => {
+  fileMethods.copy.mockRejectedValue(new Error('No space left'));
+
+  await expect(deviceFiles.saveDurableFile('file:///photo.jpg', 'pod.jpg')).rejects.toThrow();
+});
+
+it("resolves a durable name against the document directory's current path", () => {
+  Paths.document = 'file:///new-container';
+
+  expect(deviceFiles.getDurableUri('pod.jpg')).toBe('file:///new-container/pod.jpg');
+});
+
+it.each([
+  [1, true],
+  [0, false],
+])('calls delete %i times when exists is %s', (expectedCallCount, exists) => {
+  fileMethods.exists = exists;
+
+  deviceFiles.deleteDurableFile('pod.jpg');
+
+  expect(fileMethods.delete).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+it('rejects when the asynchronous write of a cache file fails', async () => {
+  fileMethods.write.mockRejectedValue(new Error('No space left'));
+
+  await expect(deviceFiles.writeCacheFile('pod.jpg', new Uint8Array(1))).rejects.toThrow();
+});
+
+it('uploads the raw bytes with the method, headers, signal and progress callback', async () => {
+  const options = {
+    headers: { Authorization: 'Bearer token' },
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+
+  await deviceFiles.uploadFile({ uri: 'pod', url: 'https://api.test', method: 'PUT', ...options });
+
+  expect(fileMethods.upload).toHaveBeenCalledWith('https://api.test', {
+    ...options,
+    httpMethod: 'PUT',
+    uploadType: UploadType.BINARY_CONTENT,
+  });
+});

@@ -1,0 +1,144 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { listMyLoads } from '@/apis/loads';
+import { createFakeStorage, createFakeTokenStorage } from '@/dev/fakes/storage';
+import { loadQueryKeys } from '@/lib/cache/queryKeys';
+import { PERSISTED_QUERY_OPTIONS } from '@/lib/cache/queryPersistence';
+import { SessionManager } from '@/lib/session/sessionManager';
+import { applyQueueItems } from '@/lib/sync/pendingLoads';
+
+import { SIMULATED_USER, SimulatedApi, waitForever } from './simulatedApi';
+
+/** Resolves once every promise that does not wait for a timer has settled. */
+export function flushPromises() {
+  return setImmediate();
+}
+
+/** A signed-in phone whose My Loads is cached. Requires Jest's fake timers. */
+export async function createSimulatedPhone() {
+  const phone = new SimulatedPhone();
+  await phone.restartProcess();
+  await phone.sessionManager.signIn('token');
+  await phone.pollMyLoads();
+  await flushPromises();
+  phone.api.requests = [];
+  return phone;
+}
+
+/** The real session, HTTP client, cache and write queue over in-memory storage, files and API. */
+class SimulatedPhone {
+  api = new SimulatedApi();
+  storageRecord = {};
+  contentByUri = new Map();
+  /** The process dies once this many storage, file and network operations have taken effect. */
+  process = { remainingOperationCount: Infinity };
+  services;
+  sessionManager;
+  private idCount = 0;
+
+  get member() {
+    return this.sessionManager.store.getState().member;
+  }
+
+  get hasCrashed() {
+    return this.process.remainingOperationCount <= 0;
+  }
+
+  async restartProcess() {
+    this.process.remainingOperationCount = 0;
+    jest.clearAllTimers();
+    this.process = { remainingOperationCount: Infinity };
+    this.services = this.createServices(this.process);
+    this.sessionManager = new SessionManager(this.services);
+    await this.sessionManager.restoreSession();
+  }
+
+  pollMyLoads() {
+    const { api, queryClient } = this.member;
+    return queryClient.prefetchQuery({
+      queryKey: loadQueryKeys.myLoads,
+      queryFn: () => listMyLoads(api),
+      ...PERSISTED_QUERY_OPTIONS,
+    });
+  }
+
+  createPhoto(content) {
+    this.contentByUri.set(`cache/${content}`, content);
+    return { uri: `cache/${content}`, mime: 'image/jpeg' };
+  }
+
+  enqueueEdit(load, brokerName) {
+    const write = { type: 'update_load', input: { brokerName } };
+    return this.member.writeQueue.enqueueWrites(load, [write]);
+  }
+
+  enqueuePosition(load, recordedAt) {
+    const write = { type: 'record_position', position: { lat: 39, lng: -100, recordedAt } };
+    return this.member.writeQueue.enqueueWrites(load, [write]);
+  }
+
+  async enqueuePhotos(load, contents) {
+    const { writeQueue } = this.member;
+    const capture = { type: 'bol', files: contents.map((content) => this.createPhoto(content)) };
+    await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+  }
+
+  listItems() {
+    return this.member.writeQueue.storage.getItems();
+  }
+
+  listDurableContents() {
+    const entries = [...this.contentByUri].filter(([uri]) => uri.startsWith('documents/'));
+    return entries.map(([, content]) => content);
+  }
+
+  /** The load as a screen would show it. */
+  getVisibleLoad(loadId) {
+    const items = this.listItems().filter((item) => item.loadId === loadId);
+    return applyQueueItems(this.member.loadCache.findLoad(loadId), items, SIMULATED_USER);
+  }
+
+  private createServices(process) {
+    const { api, contentByUri } = this;
+    async function copyFile(sourceUri, uri) {
+      if (!contentByUri.has(sourceUri)) throw new Error(`File does not exist: uri=${sourceUri}`);
+      contentByUri.set(uri, contentByUri.get(sourceUri));
+      return uri;
+    }
+    return {
+      apiUrl: 'https://api.test',
+      generateId: () => `id-${++this.idCount}`,
+      ...bindToProcess(process, { fetch: api.fetch }),
+      storage: bindToProcess(process, createFakeStorage(this.storageRecord)),
+      tokenStorage: bindToProcess(process, createFakeTokenStorage(this.storageRecord)),
+      files: {
+        getDurableUri: (fileName) => `documents/${fileName}`,
+        hasFile: (uri) => contentByUri.has(uri),
+        ...bindToProcess(process, {
+          saveDurableFile: (sourceUri, fileName) => copyFile(sourceUri, `documents/${fileName}`),
+          copyToCache: (sourceUri, fileName) => copyFile(sourceUri, `cache/${fileName}`),
+          deleteDurableFile: (fileName) => contentByUri.delete(`documents/${fileName}`),
+          async uploadFile({ url, uri, ...request }) {
+            const response = await api.fetch(url, { ...request, body: contentByUri.get(uri) });
+            return { status: response.status, body: await response.text() };
+          },
+        }),
+      },
+    };
+  }
+}
+
+/** A process never sees the result of its last operation, and its later operations do nothing. */
+function bindToProcess(process, operations) {
+  const entries = Object.entries(operations).map(([name, operation]) => [
+    name,
+    (...parameters) => {
+      if (process.remainingOperationCount <= 0) return waitForever();
+      process.remainingOperationCount -= 1;
+      return Promise.resolve(operation(...parameters)).finally(
+        () => process.remainingOperationCount <= 0 && waitForever(),
+      );
+    },
+  ]);
+  return Object.fromEntries(entries);
+}
