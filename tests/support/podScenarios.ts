@@ -1,0 +1,33 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { confirmArrival } from './driving';
+import { createInTransitLoad, createTestCarrier } from './factories';
+import { pressButton } from './renderApp';
+import { server } from './testDevice';
+
+export async function createLoadAtDelivery() {
+  const carrier = await createTestCarrier(server);
+  const load = await confirmArrival(carrier.driver, await createInTransitLoad(carrier), 'delivery');
+  return { ...carrier, load, getServerLoad: () => carrier.admin.get(`/loads/${load.id}`) };
+}
+
+/** Takes `pageCount` photos on POD Capture, without confirming them. */
+export async function takePodPhotos(pageCount) {
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+    await pressButton(pageNumber === 1 ? 'Take photo' : 'Add page');
+    await screen.findByText(`Page ${pageNumber} of ${pageNumber}`);
+  }
+}
+
+export function expectServerDocuments(getServerLoad, expectedDocuments) {
+  return waitFor(async () =>
+    expect((await getServerLoad()).documents).toMatchObject(expectedDocuments),
+  );
+}
+
+/** Calls `handleUpload(uploadNumber, forwardRequest)` in place of each file upload. */
+export function interceptUploads(device, handleUpload) {
+  let uploadNumber = 0;
+  device.network.interceptor = ({ method }, forwardRequest) =>
+    method === 'PUT' ? handleUpload(++uploadNumber, forwardRequest) : forwardRequest();
+}
