@@ -1,6 +1,6 @@
 import type { Invite } from './invite';
 import type { Load } from './load';
-import type { SeatUsage } from './plan';
+import type { Plan, SeatUsage } from './plan';
 import type { User } from './user';
 
 /** A dispatched or in-transit load. */
@@ -17,5 +17,6 @@ export interface TeamMember extends User {
 export interface Team {
   users: TeamMember[];
   openInvites: Invite[];
+  plan: Plan;
   seats: SeatUsage;
 }

@@ -29,6 +29,7 @@ export async function getTeam(database: Database, { company, now }: Actor): Prom
       currentLoad: activeLoads.find((load) => load.driverId === member.id) ?? null,
     })),
     openInvites,
+    plan: company.plan,
     seats,
   };
 }

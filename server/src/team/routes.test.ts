@@ -42,6 +42,7 @@ describe('GET /users', () => {
 
     expect(await admin.get('/users')).toMatchObject({
       openInvites: [invite],
+      plan: 'starter',
       seats: { usedCount: 2, limit: 3 },
     });
   });
