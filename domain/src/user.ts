@@ -28,6 +28,7 @@ export const memberFieldsSchema = z.object({
 });
 
 export const updateMemberSchema = memberFieldsSchema.partial();
+export type UpdateMemberInput = z.output<typeof updateMemberSchema>;
 
 /** The fields that members set on themselves. */
 export const profileFieldsSchema = memberFieldsSchema.extend({

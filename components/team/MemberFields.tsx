@@ -1,0 +1,33 @@
+import type { memberFieldsSchema } from '@dockmile/domain/user';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import type * as z from 'zod';
+
+import { FormTextField } from '@/components/core/FormTextField';
+import { IDENTIFIER_INPUT } from '@/components/core/inputPresets';
+
+/** Phone and truck number, inside a FormProvider whose values include `memberFieldsSchema`. */
+export function MemberFields({ hasDriverRole }: { hasDriverRole: boolean }): ReactElement {
+  const { control } = useFormContext<z.input<typeof memberFieldsSchema>>();
+  return (
+    <>
+      {hasDriverRole && (
+        <FormTextField
+          {...IDENTIFIER_INPUT}
+          control={control}
+          name="truckNumber"
+          label="Truck number"
+          placeholder="Optional"
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone"
+        placeholder="Optional"
+        keyboardType="phone-pad"
+        autoComplete="tel"
+      />
+    </>
+  );
+}

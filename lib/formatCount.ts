@@ -1,0 +1,4 @@
+/** Formats `1 photo` or `2 photos`, for a noun with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
