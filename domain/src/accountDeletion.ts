@@ -14,3 +14,4 @@ export const deleteAccountSchema = z.object({
   code: oneTimeCodeSchema,
   isCompanyDeletionConfirmed: z.boolean().default(false),
 });
+export type DeleteAccountInput = z.output<typeof deleteAccountSchema>;
