@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '@/components/core/ListRow';
-import { ListSection } from '@/components/core/ListSection';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
-import { useSignOut } from '@/hooks/useSignOut';
+import { SettingsSections } from '@/components/settings/SettingsSections';
+import { useSessionRefresh } from '@/hooks/useSettings';
 
 export default function SettingsRoute(): ReactElement {
-  const signOut = useSignOut();
+  const refreshSession = useSessionRefresh();
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
-      <ListSection title="Account">
-        <ListRow icon="logout" label="Sign out" onPress={signOut} />
-      </ListSection>
+    <Screen header={<ScreenHeader title="Settings" />} onRefresh={refreshSession}>
+      <SettingsSections />
     </Screen>
   );
 }

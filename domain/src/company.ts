@@ -82,3 +82,7 @@ export const updateCompanySchema = z
   })
   .partial();
 export type UpdateCompanyInput = z.output<typeof updateCompanySchema>;
+
+export function getNextInvoiceNumber({ invoicePrefix, nextInvoiceNo }: Company): string {
+  return `${invoicePrefix}${nextInvoiceNo}`;
+}

@@ -1,4 +1,8 @@
-import type { Company, UpdateCompanyInput } from '@dockmile/domain/company';
+import {
+  type Company,
+  getNextInvoiceNumber,
+  type UpdateCompanyInput,
+} from '@dockmile/domain/company';
 import { and, eq } from 'drizzle-orm';
 
 import { getSingleRow, type Transaction } from '../db/database';
@@ -30,10 +34,6 @@ export async function updateCompany(
     await assertInvoiceNumberUnused(transaction, company.id, invoiceNumber);
   }
   return updatedCompany;
-}
-
-function getNextInvoiceNumber({ invoicePrefix, nextInvoiceNo }: Company): string {
-  return `${invoicePrefix}${nextInvoiceNo}`;
 }
 
 /** A voided invoice keeps its number. */
