@@ -34,7 +34,7 @@ export function useDriveActions(load: Load): DriveActions {
 
   async function navigateToNextStop(): Promise<void> {
     // Android refuses to start location updates once the maps app is in front.
-    await tracker.sharing.refreshUpdates();
+    await tracker.sharing.waitUntilIdle();
     await system
       .openUrl(buildDirectionsUrl(load[getEtaStopKind(load) ?? 'delivery']))
       .catch(() => showToast("Couldn't open a maps app. Use Copy address instead.", 'error'));

@@ -9,8 +9,7 @@ export interface WaitingUpload {
   loadLabel: string;
   /** Undefined when the server no longer lists the load for this driver. */
   load: Load | undefined;
-  fileCount: number;
-  isRefused: boolean;
+  items: QueueItem[];
 }
 
 interface MyLoadSections {
@@ -47,14 +46,10 @@ function listWaitingUploads(loads: Load[], items: QueueItem[]): WaitingUpload[] 
     ({ write }) => write.type === 'add_document' && isVisibleToDriver(write.input.type),
   );
   const labelByLoadId = new Map(documentItems.map((item) => [item.loadId, item.loadLabel]));
-  return [...labelByLoadId].map(([loadId, loadLabel]) => {
-    const loadItems = documentItems.filter((item) => item.loadId === loadId);
-    return {
+  return [...labelByLoadId].map(([loadId, loadLabel]) => ({
       loadId,
       loadLabel,
       load: loads.find(({ id }) => id === loadId),
-      fileCount: loadItems.length,
-      isRefused: loadItems.some((item) => item.refusalCode),
-    };
-  });
+      items: documentItems.filter((item) => item.loadId === loadId),
+  }));
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/core/Notice';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { DetentionCard } from '@/components/detention/DetentionCard';
+import { DocumentsCard } from '@/components/documents/DocumentsCard';
 import { LoadProgressStepper } from '@/components/loads/LoadProgressStepper';
 import { StopTimeline } from '@/components/loads/StopTimeline';
 import { StatusBanners } from '@/components/sync/StatusBanners';
@@ -64,6 +65,7 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
       />
       <LoadFactsCard load={load} />
       <DetentionCard load={load} />
+      <DocumentsCard load={load} />
     </Screen>
   );
 }

@@ -8,9 +8,11 @@ import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';
 import { LoadStatusBadge } from '@/components/loads/LoadStatusBadge';
 import type { WaitingUpload } from '@/lib/myLoadSections';
+import { listRefusedItems } from '@/lib/sync/queueItem';
+import { summarizeItems } from '@/lib/sync/queueLabels';
 
 export function WaitingUploadCard({ upload }: { upload: WaitingUpload }): ReactElement {
-  const { load, loadLabel, isRefused } = upload;
+  const { load, loadLabel, items } = upload;
   return (
     <Card onPress={() => router.navigate(load ? `/loads/${load.id}/drive` : '/settings/unsent')}>
       <Row isSpread>
@@ -23,7 +25,7 @@ export function WaitingUploadCard({ upload }: { upload: WaitingUpload }): ReactE
         <Text variant="small" color="textSecondary">
           {describeProgress(upload)}
         </Text>
-        {isRefused ? (
+        {listRefusedItems(items).length > 0 ? (
           <Badge tone="error" icon="error-outline" label="Not sent" />
         ) : (
           <Badge tone="gold" icon="cloud-upload" label="pending upload" />
@@ -33,8 +35,8 @@ export function WaitingUploadCard({ upload }: { upload: WaitingUpload }): ReactE
   );
 }
 
-function describeProgress({ load, fileCount }: WaitingUpload): string {
+function describeProgress({ load, items }: WaitingUpload): string {
   const { uploadedCount, expectedCount } = getPodProgress(load?.documents ?? []);
   if (uploadedCount < expectedCount) return `${uploadedCount} of ${expectedCount} uploaded`;
-  return fileCount === 1 ? '1 file on this phone' : `${fileCount} files on this phone`;
+  return `${summarizeItems(items)} on this phone`;
 }

@@ -6,7 +6,7 @@ import { DEPARTURE_RADIUS_METERS, getGeofenceCenter, type Stop } from './stop';
 export const MAX_BUFFERED_POSITIONS = 500;
 
 // With fewer candidates, the buffer would be full again after a few positions.
-const MIN_CANDIDATE_FRACTION = 0.2;
+const MIN_CANDIDATE_COUNT = 20;
 
 /**
  * Returns every second position away from `stops`, given one load's positions in order. After a
@@ -28,9 +28,9 @@ export function selectPositionsToDrop(
   const droppable = positions.slice(1, -1).filter((position) => !stopTimePositions.has(position));
   const withoutCrossings = droppable.filter((position) => !crossingPositions.has(position));
   const awayFromStops = withoutCrossings.filter((position) => !isAtAnyStop(stops, position));
-  const minCount = positions.length * MIN_CANDIDATE_FRACTION;
+  // Crossings fill the buffer only when a truck is parked on a geofence's edge.
   const candidates =
-    [awayFromStops, withoutCrossings].find(({ length }) => length >= minCount) ?? droppable;
+    [awayFromStops, withoutCrossings].find(({ length }) => length >= MIN_CANDIDATE_COUNT) ?? droppable;
   return candidates.filter((_, index) => index % 2 === 0);
 }
 

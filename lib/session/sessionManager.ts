@@ -101,9 +101,10 @@ export class SessionManager {
       this.store.setState({ session });
       return;
     }
-    const member = session.user && (await openMemberRuntime(this.services, api, session.user));
-    this.store.setState({ api, session, member });
+    // Both runtimes would control the same location updates, so the previous one closes first.
     await previous.member?.close();
+    const member = session.user && (await openMemberRuntime(this.services, api, session.user));
+    this.store.setState({ api, session, member, isRestored: true });
   }
 
   private endSession(api: HttpClient): Promise<void> {

@@ -8,7 +8,7 @@ import { predictLoad } from './inTransitLoads';
 
 type PositionItem = QueueItem & { write: { type: 'record_position' } };
 
-/** Queues `positions`, after thinning the queued positions of all loads if they would not fit. */
+/** Queues `positions`, after thinning the queued positions if they would not fit. */
 export async function enqueuePositions(
   dependencies: TrackingDependencies,
   load: Load,
@@ -17,10 +17,8 @@ export async function enqueuePositions(
   const { writeQueue } = dependencies;
   const items = writeQueue.storage.getItems().filter(isPositionItem);
   if (items.length + positions.length > MAX_BUFFERED_POSITIONS) {
-    const loadIds = [...new Set(items.map(({ loadId }) => loadId))];
-    await writeQueue.storage.removeItems(
-      loadIds.flatMap((loadId) => selectItemsToDrop(dependencies, items, loadId)),
-    );
+    const loadId = findMostBufferedLoadId(items) ?? load.id;
+    await writeQueue.storage.removeItems(selectItemsToDrop(dependencies, items, loadId));
   }
   await writeQueue.enqueueWrites(
     load,
@@ -30,6 +28,12 @@ export async function enqueuePositions(
 
 function isPositionItem(item: QueueItem): item is PositionItem {
   return item.write.type === 'record_position';
+}
+
+function findMostBufferedLoadId(items: PositionItem[]): string | undefined {
+  const countItems = (loadId: string): number => items.filter((item) => item.loadId === loadId).length;
+  const loadIds = [...new Set(items.map(({ loadId }) => loadId))];
+  return loadIds.sort((left, right) => countItems(right) - countItems(left))[0];
 }
 
 function selectItemsToDrop(

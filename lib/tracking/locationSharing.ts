@@ -55,6 +55,11 @@ export class LocationSharing {
     });
   }
 
+  /** Resolves once every start and stop requested so far has finished. */
+  waitUntilIdle(): Promise<void> {
+    return this.mutex.runExclusive(() => undefined);
+  }
+
   async refreshIfAccessChanged(): Promise<void> {
     const access = await this.dependencies.services.location.getAccess();
     if (access !== this.store.getState().access) await this.refreshUpdates();

@@ -59,7 +59,7 @@ export class Tracker {
     if (hasTaskFailed || !canReadLocation(this.sharing.store.getState().access)) {
       await this.sharing.refreshIfAccessChanged();
     }
-    if (recordedCount > 0) {
+    if (hasTaskFailed || recordedCount > 0) {
       await waitWithTimeout(this.dependencies.writeQueue.sender.flushAll(), SEND_TIMEOUT_MS);
     }
   }

@@ -1,0 +1,68 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { deviceNotifications } from './notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  dismissNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const notifications = jest.mocked(Notifications);
+const [{ handleNotification }] = notifications.setNotificationHandler.mock.lastCall;
+const QUESTION = { id: 'question', title: 'Title', body: 'Body', isSilent: false };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+});
+
+it('shows a notification at once under its own id', async () => {
+  await deviceNotifications.showNotification(QUESTION);
+
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'question',
+    content: expect.objectContaining({ title: 'Title', body: 'Body', sound: true }),
+    trigger: Platform.OS === 'android' ? { channelId: 'arrivals' } : null,
+  });
+});
+
+it('shows nothing without the permission', async () => {
+  notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await deviceNotifications.showNotification(QUESTION);
+
+  expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  [true, false],
+  [false, true],
+])('with isSilent=%s, sets shouldShowBanner=%s in the foreground', async (isSilent, shouldShowBanner) => {
+  await deviceNotifications.showNotification({ ...QUESTION, isSilent });
+  const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
+
+  expect(await handleNotification({ request })).toMatchObject({ shouldShowBanner, shouldShowList: true });
+});
+
+it('creates a channel for the permission prompt only on Android', async () => {
+  await deviceNotifications.requestPermission();
+
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});
+
+it('resolves with false when the permission is refused', async () => {
+  expect(await deviceNotifications.requestPermission()).toBe(false);
+});
+
+it('dismisses a notification by its id', async () => {
+  await deviceNotifications.dismissNotification('question');
+
+  expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith('question');
+});
