@@ -1,10 +1,10 @@
 import type { DepartureRange } from '@dockmile/domain/departure';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/core/Button';
-import { DateTimeField } from '@/components/core/DateTimeField';
+import { FormDateTimeField } from '@/components/core/FormDateTimeField';
 import { FormSheet } from '@/components/core/FormSheet';
 import {
   createDepartureSchema,
@@ -42,31 +42,19 @@ export function DepartureSheet({
       onClose={onClose}
       footer={<Button label="Save departure" onPress={submitDeparture} />}
     >
-      <Controller
+      <FormDateTimeField
         control={control}
         name="date"
-        rules={{ deps: 'time' }}
-        render={({ field: { value, onChange }, fieldState }) => (
-          <DateTimeField
-            mode="date"
-            label="Departure date"
-            errorMessage={fieldState.error?.message}
-            {...{ value, onChange }}
-          />
-        )}
+        dependentName="time"
+        mode="date"
+        label="Departure date"
       />
-      <Controller
+      <FormDateTimeField
         control={control}
         name="time"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <DateTimeField
-            mode="time"
-            label="Departure time"
-            hint={`Local time at the stop (${zone.timeZoneAbbreviation}). The invoice shows it as entered manually.`}
-            errorMessage={fieldState.error?.message}
-            {...{ value, onChange }}
-          />
-        )}
+        mode="time"
+        label="Departure time"
+        hint={`Local time at the stop (${zone.timeZoneAbbreviation}). The invoice shows it as entered manually.`}
       />
     </FormSheet>
   );

@@ -1,5 +1,5 @@
 import { isPositionGap } from '@dockmile/domain/departure';
-import type { Detention } from '@dockmile/domain/detention';
+import { type Detention, isDetentionNoticeDue } from '@dockmile/domain/detention';
 import type { Load } from '@dockmile/domain/load';
 import { formatCents } from '@dockmile/domain/money';
 import { formatStopTime } from '@dockmile/domain/stopTimeFormat';
@@ -8,10 +8,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/core/Notice';
 import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';
+import { useMember } from '@/hooks/useSession';
 import { formatClockStatus } from '@/lib/detention/detentionText';
 
 import { DepartureActions } from './DepartureActions';
 import { DetentionDetails } from './DetentionDetails';
+import { DetentionNoticeButton } from './DetentionNoticeButton';
 import { FreeTimeBar } from './FreeTimeBar';
 
 interface DetentionClockProps {
@@ -21,6 +23,7 @@ interface DetentionClockProps {
 }
 
 export function DetentionClock({ load, detention, now }: DetentionClockProps): ReactElement {
+  const { user } = useMember();
   const { stopKind, departure, amountCents } = detention;
   const stop = load[stopKind];
   const isBilled = load.invoiceId !== null || load.status === 'paid';
@@ -42,6 +45,9 @@ export function DetentionClock({ load, detention, now }: DetentionClockProps): R
           icon="gps-off"
           message={`No location since ${formatStopTime(stop.lastInsideAt, stop)}. The truck may have left.`}
         />
+      )}
+      {user.role === 'admin' && isDetentionNoticeDue(detention) && (
+        <DetentionNoticeButton load={load} detention={detention} />
       )}
       {!isBilled && <DepartureActions load={load} detention={detention} now={now} />}
     </>
