@@ -25,6 +25,10 @@ export function resolveDateRange({ from, to }: Partial<DateRange>, today: string
   };
 }
 
+export function getExportFileName({ from, to }: DateRange): string {
+  return `loads-${from}-to-${to}.csv`;
+}
+
 export interface WeeklyTotal {
   /** A Monday. The first and last weeks count only their days within the range. */
   weekStart: string;

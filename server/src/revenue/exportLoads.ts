@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { SHORT_PAY_REASON_LABELS } from '@dockmile/domain/payment';
-import { type DateRange, resolveDateRange } from '@dockmile/domain/revenue';
+import { type DateRange, getExportFileName, resolveDateRange } from '@dockmile/domain/revenue';
 import { stringify } from 'csv-stringify/sync';
 
 import type { QueryExecutor } from '../db/database';
@@ -59,7 +59,7 @@ export async function exportLoads(
     // Yields to the event loop, so that a large export does not delay other requests.
     await setImmediate();
   }
-  return { fileName: `loads-${range.from}-to-${range.to}.csv`, csv };
+  return { fileName: getExportFileName(range), csv };
 }
 
 function formatDecimalAmount(amountCents: number | null): string | null {
