@@ -52,6 +52,20 @@ async function addCharge(description, amountText) {
   await pressButton('Save charge');
 }
 
+function rejectRequest() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
+/** Queues a one-page document, and waits for the first attempt to send it. */
+async function queuePhoto(writeQueue, load, documentFields) {
+  const capture = {
+    ...documentFields,
+    files: [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }],
+  };
+  await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+  await writeQueue.sender.flushAll();
+}
+
 /** Runs `changeLoad` after the user's tap, and before the server receives POST /invoices. */
 function interceptCreation(device, changeLoad) {
   device.network.interceptor = async ({ method, url }, forwardRequest) => {
@@ -121,10 +135,11 @@ describe('charges', () => {
     const driverDevice = createTestDevice();
     const { writeQueue } = await signInDevice(driverDevice, carrier.driver);
     driverDevice.network.setOnline(false);
-    const files = [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }];
-    const receipt = { type: 'receipt', receiptKind: 'lumper', amountCents: 18_500, files };
-    await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, receipt));
-    await writeQueue.sender.flushAll();
+    await queuePhoto(writeQueue, load, {
+      type: 'receipt',
+      receiptKind: 'lumper',
+      amountCents: 18_500,
+    });
     driverDevice.network.setOnline(true);
     await writeQueue.sender.flushAll();
     await admin.patch('/company', { factoring: FACTORING_SETTINGS });
@@ -206,7 +221,7 @@ describe('missing details', () => {
       await createDeliveredLoad(carrier, { referenceNumbers: [] }),
     );
     await pressButton('Add reference');
-    device.network.interceptor = () => Promise.reject(new TypeError('Network request failed'));
+    device.network.interceptor = rejectRequest;
     await fillField('Load, PO or BOL number', 'PO-7731');
     await pressButton('Save');
     await screen.findByText('PO-7731');
@@ -237,6 +252,20 @@ describe('missing details', () => {
 
     await screen.findByRole('button', { name: 'Add POD' });
     expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  });
+
+  it("attaches the admin's own POD whose upload was still queued", async () => {
+    const load = await createInTransitLoad(carrier);
+    const device = await openInvoiceScreen(admin, load);
+    await screen.findByText('A load can be invoiced once it is delivered.');
+    const { writeQueue } = device.runtime.sessionManager.store.getState().member;
+    device.network.interceptor = rejectRequest;
+    await queuePhoto(writeQueue, load, { type: 'pod' });
+    device.network.interceptor = null;
+
+    const mailDraft = await createPdf(device);
+
+    expect(listAttachmentNames(mailDraft)).toContain('Invoice-1001-POD-1.jpg');
   });
 
   it('goes ahead with 1 of 3 POD pages on request', async () => {
