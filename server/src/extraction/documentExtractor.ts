@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 import { HttpError } from '../http/errors';
-import type { ExtractionRequest, Extractor } from './extractor';
+import type { Extractor } from './extractor';
 import { enforceMemoryLimit } from './memoryLimit';
 import type { ExtractionOutcome, ExtractionTask } from './worker';
 

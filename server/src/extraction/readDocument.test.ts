@@ -13,7 +13,7 @@ function readFixture(name) {
   return readFileSync(`tests/fixtures/documents/${name}`);
 }
 
-function extractFields(bytes, deadlineMs = Infinity) {
+function extractFields(bytes, deadlineMs = Date.now() + 180_000) {
   return readDocument({ ...PARSE_CONTEXT, bytes }, deadlineMs);
 }
 
@@ -31,11 +31,14 @@ async function createPdfWithLogo(logoText) {
     height: 40,
   });
   page.drawText('Rate Confirmation', { x: 400, y: 730, size: 12 });
-  page.drawText('keep the trailer sealed until it is unloaded\n'.repeat(4), {
-    x: 40,
-    y: 500,
-    size: 10,
-  });
+  page.drawText(
+    'Pickup: Denver, CO 80216\nDelivery: Tulsa, OK 74107\n' + 'keep it sealed\n'.repeat(9),
+    {
+      x: 40,
+      y: 500,
+      size: 10,
+    },
+  );
   return pdf.save();
 }
 
@@ -56,10 +59,13 @@ describe('readDocument', { timeout: 180_000 }, () => {
     });
   });
 
-  it('starts no OCR after deadlineMs', async () => {
-    const result = await extractFields(readFixture('bill-of-lading.pdf'), 0);
+  it('returns the fields of the text layer when no time remains for OCR', async () => {
+    const pdf = await PDFDocument.load(await createPdfWithLogo('Summit Logistics'));
+    pdf.addPage();
 
-    expect(result.pickupAddress).toBeNull();
+    const result = await extractFields(await pdf.save(), Date.now());
+
+    expect(result).toMatchObject({ pickupAddress: 'Denver, CO 80216', brokerName: null });
   });
 
   it('recognizes a sideways photo', async () => {

@@ -31,7 +31,7 @@ const MAX_LINES_ABOVE_CITY = 4;
 const MAX_PITCH_RATIO = { nearCity: 3.2, elsewhere: 1.9 };
 const MIN_STREET_WORD_CONFIDENCE = 0.7;
 const ZIP_AFTER_STATE = new RegExp(
-  String.raw`^[\s,.-]*(?:/[A-Z]{0,4}|USA?\b)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
+  String.raw`^[\s,.-]*(?:/[A-Z]{0,4}|U\.?S\.?A?\b\.?|United States(?: of America)?)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
   'i',
 );
 
@@ -84,7 +84,7 @@ function readAddress(
     if (!match || (!findStateCode(span.text) && !match.isListed)) continue;
     const block = readStreetBlock(match.textBefore, cityLine.segment);
     const cityStart = Math.max(0, cityLine.text.lastIndexOf(match.city));
-    const isZipUnread = !zipCode && segment.isOcr && (!!block.street || /\d/.test(span.textAfter));
+    const isZipUnread = !zipCode && (!!block.street || /^\D{0,20}\d+(?: |$)/.test(span.textAfter));
     const isUnread = isZipUnread || hasIllegibleStreet(block, [...linesAbove, cityLine.segment]);
     const legibility = isUnread ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
     return {

@@ -1,7 +1,7 @@
 import { amountCentsSchema, parseAmountCents } from '@dockmile/domain/money';
 
 import { listNeighbors, type Segment } from '../layout/segments';
-import { findSpans, getUpperLabel, type Span } from '../layout/spans';
+import { findSpans, getCaption, type Span } from '../layout/spans';
 import {
   BASE_CHARGE_LABELS,
   CARRIER_TOTAL_LABELS,
@@ -57,10 +57,11 @@ function isMeasurement({ textAfter }: Span): boolean {
 }
 
 function isInQuantityColumn({ segment, textBefore }: Span): boolean {
-  const heading = listNeighbors(segment, 'above', MAX_TABLE_ROW_COUNT).find(
-    ({ text }) => !/\d/.test(text),
+  const heading = listNeighbors(segment, 'above', MAX_TABLE_ROW_COUNT).find(({ text }) =>
+    /[a-z]{2}/i.test(text),
   );
-  return textBefore === '' && OTHER_AMOUNT_LABELS.anywhere.test(heading?.text ?? '');
+  if (textBefore !== '' || !heading || heading.isProse || /\d/.test(heading.text)) return false;
+  return OTHER_AMOUNT_LABELS.anywhere.test(heading.text);
 }
 
 /** A cell that reads `-$45.00` or `($45.00)`. */
@@ -94,7 +95,7 @@ function classifyAmount(span: Span): AmountRole | null {
     keepLastWords(textBefore.replace(/^.*\d\.\d\d(?=.*[a-z]{3})/i, '')),
     textAfter.includes(':') ? '' : textAfter,
     ...(hasOwnLabel ? [] : leftCells.slice(0, 1).map((cell) => cell.text)),
-    /\d/.test(getUpperLabel(span)) ? '' : getUpperLabel(span),
+    /\d/.test(getCaption(span)) ? '' : getCaption(span),
     rightCell && leftCells.length === 0 && isLabelCell(rightCell) ? rightCell.text : '',
   ];
   return labels.map(classifyLabel).find(Boolean) ?? null;

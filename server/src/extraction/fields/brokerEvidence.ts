@@ -4,7 +4,7 @@ import { getHeight } from '../layout/geometry';
 import { listNeighbors } from '../layout/segments';
 import {
   getLeftLabel,
-  getUpperLabel,
+  getCaption,
   isInLetterhead,
   type Span,
   startsSegment,
@@ -68,6 +68,10 @@ export function getNameKey({ text }: Span): string {
 
 /** `Broker:` often introduces a person, so it counts only before a company's name. */
 export function isLabeledBroker(name: Span): boolean {
+  // In `Bill to: Acme Foods c/o Summit Logistics`, the second company is the broker.
+  if (/^ c\/o /i.test(name.textAfter)) return false;
+  if (/ c\/o $/i.test(name.textBefore))
+    return hasLabel({ ...name, textBefore: '' }, BILL_TO_LABELS);
   if (hasLabel(name, BILL_TO_LABELS) && !name.segment.isProse) return true;
   if (!hasCompanyEnding(name.text)) return false;
   return (
@@ -93,7 +97,7 @@ function hasLabel(name: Span, terms: TermPatterns): boolean {
       terms.atEnd.test(cell?.neighbors.above?.text ?? ''),
     );
   }
-  return !leftLabel.endsWith(':') && terms.atEnd.test(getUpperLabel(name));
+  return !leftLabel.endsWith(':') && terms.atEnd.test(getCaption(name));
 }
 
 function isAboveStreet(name: Span): boolean {

@@ -1,7 +1,7 @@
 import { findMaximum, getQuantile } from '../collections';
 import { getHeight } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
-import type { Span } from '../layout/spans';
+import { isInLetterhead, type Span } from '../layout/spans';
 import { INDUSTRY_WORDS, VENDOR_WORDS } from '../vocabulary/companies';
 import {
   type DocumentFacts,
@@ -11,6 +11,7 @@ import {
   scoreName,
 } from './brokerEvidence';
 import { findCompanyNames, hasCompanyEnding } from './companyNames';
+import { DATE_PATTERN } from './dates';
 import { listDomainNames } from './emails';
 import { CONFIDENCE, type Field, type ParseContext } from './field';
 import { compactText, isSameCompany } from './similarity';
@@ -20,6 +21,7 @@ interface Candidate extends Span {
   score: number;
 }
 
+const MIN_LETTERHEAD_SCORE = 3;
 const MIN_SCORE = 4.5;
 const MIN_LIKELY_SCORE = 6.5;
 const MIN_CONFIRMED_SCORE = 9;
@@ -50,7 +52,7 @@ export function findBrokerName(
       (name) => !isBillOfLading || isLabeledBroker(name) || INDUSTRY_WORDS.anywhere.test(name.text),
     )
     .map((name) => ({ ...name, score: scoreName(name, facts) }))
-    .filter(({ score }) => score >= MIN_SCORE);
+    .filter((name) => name.score >= (isInLetterhead(name) ? MIN_LETTERHEAD_SCORE : MIN_SCORE));
   const best = findMaximum(candidates, ({ score }) => score);
   if (!best) return isBillOfLading ? null : guessFromDomain(facts);
   const fullName = findFullName(best, candidates);
@@ -83,14 +85,17 @@ function isOtherCompany(name: Span, stops: StopBlock[], carrier: ParseContext['c
   return (
     isSameCompany(name.text, carrier.name) ||
     compactText(carrier.name).includes(compactText(name.text)) ||
+    compactText(name.text).includes(compactText(carrier.name)) ||
     isLabeledOtherParty(name) ||
     (VENDOR_WORDS.anywhere.test(name.text) && !INDUSTRY_WORDS.anywhere.test(name.text)) ||
     /^\d+ $/.test(name.textBefore) ||
+    (name.text + name.textAfter).search(DATE_PATTERN) === 0 ||
     (!isLabeledBroker(name) && stops.some(({ address }) => address.lines.includes(name.segment)))
   );
 }
 
 function rateCandidate(best: Candidate, candidates: Candidate[]): number {
+  if (best.score < MIN_SCORE) return CONFIDENCE.doubtful;
   // An acronym is usually the short form of the full name, and not another company.
   const hasRival = candidates
     .filter(({ text }) => !/^[A-Z]{3,4}$/.test(text))

@@ -41,6 +41,7 @@ export function matchCity({ text, stateCode, zipCode, isOcr }: CityQuery): CityM
   });
   const unwrappedCities = knownCities.filter(({ city }) => !city.includes('\n'));
   const known =
+    knownCities.find(({ textBefore }) => textBefore.endsWith(', ')) ??
     unwrappedCities.find(isDelimited) ??
     knownCities.find(({ locality }) => locality.city === zipLocality?.city) ??
     unwrappedCities[0];

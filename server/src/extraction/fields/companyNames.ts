@@ -5,7 +5,7 @@ import {
   COMPANY_WORDS,
   FORM_WORDS,
   INDUSTRY_WORDS,
-  LEADING_NAME_WORDS,
+  AMBIGUOUS_NAME_WORDS,
   LEGAL_SUFFIXES,
   TAGLINES,
 } from '../vocabulary/companies';
@@ -40,17 +40,24 @@ function splitIntoRuns(segment: Segment): Token[][] {
     text: match[0],
     start: match.index,
   }));
-  // A line that is only a name can start with any word: `All Points Freight`, `Load One LLC`.
-  const isNameLine =
-    tokens.length <= 4 && hasCompanyEnding(segment.text) && tokens.slice(1).every(isNameToken);
+  if (isNameLine(segment, tokens)) return [tokens];
   const runs: Token[][] = [[]];
   for (const [index, token] of tokens.entries()) {
-    const isLeadingWord = isNameLine && index === 0 && LEADING_NAME_WORDS.whole.test(token.text);
-    if (isLeadingWord || isNameToken(token)) runs.at(-1)?.push(token);
+    if (isNameToken(token)) runs.at(-1)?.push(token);
     else runs.push([]);
     if (endsName(token, tokens[index + 1])) runs.push([]);
   }
   return runs.filter((run) => run.length > 0);
+}
+
+/** A line that is only a name can hold common words: `All Points Dispatch of Ohio, LLC`. */
+function isNameLine({ text }: Segment, tokens: Token[]): boolean {
+  return (
+    hasCompanyEnding(text) &&
+    tokens.some((token) => isNameToken(token) && isDistinctive(token)) &&
+    tokens.every((token) => isNameToken(token) || AMBIGUOUS_NAME_WORDS.whole.test(token.text)) &&
+    tokens.slice(0, -1).every((token, index) => !endsName(token, tokens[index + 1]))
+  );
 }
 
 function isNameToken({ text }: Token): boolean {

@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { findMinimum } from '../collections';
 import { listNeighbors, type Segment } from '../layout/segments';
-import { findSpans, getLeftLabel, getUpperLabel, isInLetterhead, type Span } from '../layout/spans';
+import { findSpans, getLeftLabel, getCaption, isInLetterhead, type Span } from '../layout/spans';
 import { FUNCTION_WORDS, NOTE_LABELS } from '../vocabulary/general';
 import {
   APPOINTMENT_LABELS,
@@ -97,8 +97,8 @@ function getDateLabel(span: Span): string {
   const leftWords = getLeftLabel(bareSpan).trim().split(' ');
   const leftLabel = leftWords.slice(-MAX_LABEL_WORD_COUNT).join(' ');
   if (isDateLabel(leftLabel)) return leftLabel;
-  const upperLabel = getUpperLabel(bareSpan);
-  return isDateLabel(upperLabel) && !isNearerToLineBelow(span.segment) ? upperLabel : '';
+  const caption = getCaption(bareSpan);
+  return isDateLabel(caption) && !isNearerToLineBelow(span.segment) ? caption : '';
 }
 
 /** A date above its own heading is not captioned by the previous stop's heading. */

@@ -1,8 +1,9 @@
 import { STOP_KINDS, type StopKind } from '@dockmile/domain/stop';
 
+import { getHorizontalGap, isSameRow } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
 import { createSpan, type Span } from '../layout/spans';
-import { CONTACT_LABELS } from '../vocabulary/addresses';
+import { STREET_TYPES } from '../vocabulary/addresses';
 import { FUNCTION_WORDS } from '../vocabulary/general';
 import {
   HEADING_PREFIXES,
@@ -25,6 +26,7 @@ interface HeadingType {
 
 export type Heading = Span & HeadingType;
 
+const MAX_LABEL_GAP_POINTS = 130;
 const STOP_INDEX = String.raw`[#(]? ?#? ?\d{1,2}(?: ?of ?\d{1,2})?\)?(?![\w/]|[:.,-]\d)`;
 const PREFIX = String.raw`^\W*(?:(?:${HEADING_PREFIXES.source}|${STOP_INDEX}|[A-F](?=[ .)]))\W{0,3}){0,4}`;
 const SUFFIX = String.raw`(?:\(s\))?(?:[ /&]{1,3}${HEADING_SUFFIXES.source}){0,3}`;
@@ -41,15 +43,41 @@ const OTHER_HEADING = new RegExp(
 );
 
 export function findHeadings(segments: Segment[]): Heading[] {
-  return segments.flatMap((segment): Heading[] => {
+  const headings = segments.flatMap((segment): Heading[] => {
     const match = matchStopHeading(segment.text);
-    if (match && !isContactName(segment) && !isInstruction(segment, match.length)) {
+    if (match && !isLabeledValue(segment) && !isInstruction(segment, match.length)) {
       return [{ ...createSpan(segment, 0, match.length), role: match.role, kind: match.kind }];
     }
     const otherLength = OTHER_HEADING.exec(segment.text)?.[0].length;
     if (!otherLength) return [];
     return [{ ...createSpan(segment, 0, otherLength), role: 'other', kind: null }];
   });
+  return joinRowHeadings(headings);
+}
+
+/** `Stop 2` with `Delivery` further along its row is one heading. */
+function joinRowHeadings(headings: Heading[]): Heading[] {
+  const joinedHeadings: Heading[] = [];
+  for (const heading of headings) {
+    const previous = joinedHeadings.at(-1);
+    if (previous && isKindOf(previous, heading)) {
+      previous.role = heading.role;
+      previous.kind = heading.kind;
+    } else {
+      joinedHeadings.push(heading);
+    }
+  }
+  return joinedHeadings;
+}
+
+function isKindOf(numbered: Heading, heading: Heading): boolean {
+  if (heading.role !== 'action' || !isSameRow(numbered, heading)) return false;
+  const isSameKind = numbered.role === 'neutral' || numbered.kind === heading.kind;
+  return isSameKind && isNumbered(numbered) && !isNumbered(heading);
+}
+
+export function isNumbered({ text }: Heading): boolean {
+  return /\d/.test(text);
 }
 
 export function startsWithStopHeading(text: string): boolean {
@@ -87,6 +115,10 @@ function matchStopHeading(text: string): (HeadingType & { length: number }) | nu
 }
 
 function isHeadingEnd(role: HeadingType['role'], headingText: string, textAfter: string): boolean {
+  const isStreet = /\d/.test(headingText) && STREET_TYPES.anywhere.test(headingText);
+  if (isStreet || STREET_TYPES.whole.test(textAfter)) return false;
+  // `P` and `D` count only alone in a table cell, since `P:` labels a phone number.
+  if (/^[^a-z]*[pd][^a-z]*$/i.test(headingText)) return textAfter === '';
   if (/^\s*(?::|$)/.test(textAfter)) return true;
   if (/\d\)?$/.test(headingText)) return role !== 'direction';
   if (STOP_ATTRIBUTES.atStart.test(textAfter) || /^[.,']/.test(textAfter)) return false;
@@ -103,9 +135,12 @@ function namesOtherKind(kind: StopKind | null, textAfter: string): boolean {
   return STOP_ACTIONS[otherKind].atStart.test(text) || STOP_PARTIES[otherKind].atStart.test(text);
 }
 
-function isContactName({ neighbors }: Segment): boolean {
-  const label = neighbors.left?.text ?? '';
-  return label.endsWith(':') && CONTACT_LABELS.whole.test(label);
+/** In `Contact: Shipper` and `Loading Type: Drop`, the stop word is another label's value. */
+function isLabeledValue(segment: Segment): boolean {
+  const { left } = segment.neighbors;
+  if (!left?.text.endsWith(':') || /[:\d]/.test(segment.text)) return false;
+  const isStopLabel = HEADING_PREFIXES.whole.test(left.text) || startsWithStopHeading(left.text);
+  return !isStopLabel && getHorizontalGap(left, segment) < MAX_LABEL_GAP_POINTS;
 }
 
 /** `Unload only at the address shown` is not a heading, but `Deliver to Acme, Tulsa, OK` is. */

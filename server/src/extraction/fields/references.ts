@@ -4,7 +4,7 @@ import type { Segment } from '../layout/segments';
 import {
   findSpans,
   getLeftLabel,
-  getUpperLabel,
+  getCaption,
   isInLetterhead,
   type Span,
   startsSegment,
@@ -28,13 +28,14 @@ interface Reference extends Span {
 const IDENTIFIER_PATTERN =
   /(?<![\w$@/-]|\d[.,:])(?=[a-z/-]*\d)[a-z\d][a-z\d/-]{1,28}[a-z\d](?![\w@]|[.,:]\d)/gi;
 const PHONE_NUMBER = /^(?:1-)?\d{3}-\d{3}-\d{4}$/;
+const BARE_NUMBER = /^#? ?[A-Z-]{0,5}\d{6,}$|^# ?\S+$/;
 const EARLIER_LIST_ITEMS = /(?:\S*\d\S*[,;] ?)+$/;
 const MAX_REFERENCE_COUNT = 20;
 const MAX_LABEL_GAP_POINTS = 100;
 const QUALIFIED_LABEL_SCORE = 1;
 const UNLABELED_SCORE = 2;
 const OWN_BILL_OF_LADING_SCORE = 9;
-const MIN_LOAD_NUMBER_SCORE = 7;
+const MIN_LOAD_NUMBER_SCORE = 8;
 const MIN_SCORE_MARGIN = 2;
 
 /** Returns the labeled reference numbers, with the most likely load number first. */
@@ -88,26 +89,26 @@ function isShipmentReference(reference: Reference): boolean {
   );
 }
 
+/** The label is after the value in parentheses, or to its left, or above it. */
 function scoreLabels(span: Span, isBillOfLading: boolean): number {
-  const leftLabel = getLeftLabel({
-    ...span,
-    textBefore: span.textBefore.replace(EARLIER_LIST_ITEMS, ''),
-  });
-  const { left } = span.segment.neighbors;
-  const isLabelDistant =
-    startsSegment(span) &&
-    left &&
-    getHorizontalGap(left, span) > MAX_LABEL_GAP_POINTS &&
-    /^ [a-z]/i.test(span.textAfter);
-  if (isLabelDistant) return 0;
+  const trailingScore = scoreLabel(/^ ?\((.+?)\)/.exec(span.textAfter)?.[1] ?? '', isBillOfLading);
+  if (trailingScore > 0) return trailingScore;
+  if (isQuantity(span)) return 0;
+  const textBefore = span.textBefore.replace(EARLIER_LIST_ITEMS, '');
+  const leftLabel = getLeftLabel({ ...span, textBefore });
   const leftScore = scoreLabel(leftLabel, isBillOfLading);
   // A label that ends in a colon or a number sign owns the value, even if it is not a reference.
-  if (leftScore > 0 || (/[a-z] ?[:#]\W*$/i.test(leftLabel) && !span.textBefore.startsWith('#')))
-    return leftScore;
-  if (/^ [a-z]/i.test(span.textAfter)) return 0;
-  const isAlone =
-    isInLetterhead(span) && /^#? ?[A-Z-]{0,5}\d{6,}$|^# ?\S+$/.test(span.segment.text);
-  return scoreLabel(getUpperLabel(span), isBillOfLading) || (isAlone ? UNLABELED_SCORE : 0);
+  const isOwned = /[a-z] ?[:#]\W*$/i.test(leftLabel) && !textBefore.startsWith('#');
+  if (leftScore > 0 || isOwned || /^ [a-z]/i.test(span.textAfter)) return leftScore;
+  const isAlone = isInLetterhead(span) && BARE_NUMBER.test(span.segment.text);
+  return scoreLabel(getCaption(span), isBillOfLading) || (isAlone ? UNLABELED_SCORE : 0);
+}
+
+/** `450 cases` in another column does not belong to the label on its row. */
+function isQuantity(span: Span): boolean {
+  const { left } = span.segment.neighbors;
+  if (!left || !startsSegment(span) || !/^ [a-z]/i.test(span.textAfter)) return false;
+  return getHorizontalGap(left, span) > MAX_LABEL_GAP_POINTS;
 }
 
 function scoreLabel(text: string, isBillOfLading: boolean): number {

@@ -21,9 +21,11 @@ export interface Route {
   stops: ScheduledStop[];
   pickup: RouteEnd | null;
   delivery: RouteEnd | null;
+  /** The address above every heading, which is that of the company that issued the document. */
+  letterhead: Address | undefined;
 }
 
-const MAX_CAPTION_OFFSET_POINTS = 80;
+const MAX_CAPTION_OFFSET_POINTS = 120;
 const LETTERHEAD_TOLERANCE_POINTS = 3;
 
 /** Finds the stops, and among them the first pickup and the last delivery. */
@@ -47,7 +49,10 @@ export function findRoute(
       !hasUnreadStop(kind, printedStops, evidence);
     return { ...stop, confidence: isCertain ? CONFIDENCE.confirmed : CONFIDENCE.uncertain };
   };
-  return { stops, pickup: selectEnd('pickup'), delivery: selectEnd('delivery') };
+  const letterhead = addresses.find((address) =>
+    headings.every((heading) => !heading.kind || heading.top > address.bottom),
+  );
+  return { stops, letterhead, pickup: selectEnd('pickup'), delivery: selectEnd('delivery') };
 }
 
 /** `stops` starts at the end of the route where a stop of `kind` is expected. */

@@ -7,7 +7,7 @@ import {
   isSameRow,
 } from '../layout/geometry';
 import type { Box } from '../page';
-import type { Heading } from './headings';
+import { type Heading, isNumbered } from './headings';
 
 /** The part of the page under a heading. Headings side by side divide the page into columns. */
 export interface Section {
@@ -76,16 +76,21 @@ function containsBox({ heading, left, right }: Section, box: Box, tolerance: num
 }
 
 function areSideBySide(a: Heading, b: Heading): boolean {
-  if (a.role === 'neutral' || b.role === 'neutral' || a.kind === b.kind) return false;
+  const areDistinct = a.role !== 'neutral' && b.role !== 'neutral' && a.kind !== b.kind;
+  const areInSequence = a.role === b.role && a.text !== b.text && isNumbered(a) && isNumbered(b);
+  if (!areDistinct && !areInSequence) return false;
   return Math.abs(getVerticalOffset(a, b)) < getHeight(a) * SIDE_BY_SIDE_TOLERANCE;
 }
 
 function findColumnBoundary(leftHeading: Heading, rightHeading: Heading): number {
-  const hasValueBetween = leftHeading.segment.neighbors.right !== rightHeading.segment;
-  if (hasValueBetween || isLeftAligned(rightHeading) || /\w/.test(rightHeading.textAfter)) {
+  const { left, below } = rightHeading.segment.neighbors;
+  if (isLeftAligned(rightHeading) || /\w/.test(rightHeading.textAfter)) {
     return rightHeading.left - ALIGNMENT_TOLERANCE_POINTS;
   }
-  return (getCenterX(leftHeading) + getCenterX(rightHeading)) / 2;
+  if (left === leftHeading.segment) return (getCenterX(leftHeading) + getCenterX(rightHeading)) / 2;
+  // A centered heading starts further right than the values of its column.
+  const valueLeft = below && below.left > leftHeading.right ? below.left : Infinity;
+  return Math.min(rightHeading.left, valueLeft) - ALIGNMENT_TOLERANCE_POINTS;
 }
 
 function isLeftAligned({ left, segment }: Heading): boolean {

@@ -26,6 +26,10 @@ const STOP_LAYOUTS = {
   'that are only numbered': `
     Stop 1    Denver, CO 80216    1/5/27
     Stop 2    Tulsa, OK 74107     1/7/27`,
+  'that are numbered side by side': `
+    Stop 1                      Stop 2
+    Denver, CO 80216            Tulsa, OK 74107
+    1/5/27                      1/7/27`,
   'with each date above its heading': `
     1/5/27
     Pickup     Denver, CO 80216

@@ -45,6 +45,13 @@ export function findRouteFields(
       times,
     ),
   };
+  // A shipper's own bill of lading can print the origin only as its letterhead.
+  if (isBillOfLading && route.delivery && route.letterhead) {
+    fields.pickup.address ??= {
+      value: formatAddress(route.letterhead),
+      confidence: CONFIDENCE.doubtful,
+    };
+  }
   return checkDateOrder(fields, currentDate);
 }
 

@@ -2,12 +2,12 @@ import type { StopKind } from '@dockmile/domain/stop';
 
 import { getHeight, getHorizontalGap, getVerticalOffset } from '../layout/geometry';
 import { compareReadingOrder } from '../layout/segments';
-import { createSpan, isInLetterhead } from '../layout/spans';
+import { createSpan } from '../layout/spans';
 import { NOTE_LABELS } from '../vocabulary/general';
 import type { Address } from './addresses';
 import type { DateMention } from './dates';
 import type { ParseContext } from './field';
-import type { Heading } from './headings';
+import { type Heading, isNumbered } from './headings';
 import { createSections, findHeadingOf, type Section } from './sections';
 import { isSameCompany, isSimilarText } from './similarity';
 
@@ -26,6 +26,8 @@ export interface StopEvidence {
 }
 
 const MAX_HEADING_TO_CITY_POINTS = 170;
+/** A higher address without a heading is the sender's own. */
+const MIN_INFERRED_STOP_TOP_POINTS = 70;
 const MAX_ROW_PITCH_POINTS = 150;
 const MAX_SUBHEADING_OFFSET_POINTS = 50;
 const ALIGNMENT_TOLERANCE_POINTS = 15;
@@ -56,7 +58,7 @@ export function findStopBlocks(
   const inferredBlocks = addresses
     .filter((address) => findHeadingOf(address, sections)?.role !== 'other')
     .filter((address) => !headedBlocks.some((block) => isSameCity(block.address, address)))
-    .filter((address) => !isInLetterhead(address) && !isInNote(address))
+    .filter((address) => address.top > MIN_INFERRED_STOP_TOP_POINTS && !isInNote(address))
     .flatMap((address) => inferStop(address, evidence.dates) ?? []);
   return sortBlocks([...headedBlocks, ...inferredBlocks]);
 }
@@ -99,17 +101,16 @@ function findOuterHeading(
 ): Heading {
   const outerHeadings = emptySections
     .flatMap((section) => findHeadingOf(heading, [section]) ?? [])
-    .filter(
-      (outer) => outer.role === 'action' || (outer.role === 'neutral' && /\d/.test(outer.text)),
-    )
-    .filter((outer) => outer.left < heading.left + ALIGNMENT_TOLERANCE_POINTS)
+    .filter((outer) => outer.role === 'action' || (outer.role === 'neutral' && isNumbered(outer)))
+    .filter((outer) => !/^ [a-z]{4}/i.test(outer.textAfter))
+    .filter((outer) => outer.left < heading.right + ALIGNMENT_TOLERANCE_POINTS)
     .filter((outer) => getVerticalOffset(outer, heading) < MAX_SUBHEADING_OFFSET_POINTS)
     .filter((outer) => !addresses.some(({ top }) => top >= outer.top && top < heading.top - 1));
   const [outer] = outerHeadings;
   const kinds = new Set(outerHeadings.flatMap(({ kind }) => kind ?? []));
-  if (!outer || kinds.size > 1 || /\d/.test(heading.text)) return heading;
+  if (!outer || kinds.size > 1 || isNumbered(heading)) return heading;
   const [outerKind = heading.kind] = kinds;
-  const canOverrideKind = heading.role !== 'action' || /\d/.test(outer.text);
+  const canOverrideKind = heading.role !== 'action' || isNumbered(outer);
   return outerKind === heading.kind || canOverrideKind ? { ...outer, kind: outerKind } : heading;
 }
 
@@ -135,7 +136,7 @@ function listSectionStops(
     const nextBlock =
       areAligned(previous, address) && inferStop(address, listLaterColumnDates(block, dates));
     if (!nextBlock) continue;
-    block = { ...nextBlock, kind: heading.kind, hasHeading: !/\d/.test(heading.text) };
+    block = { ...nextBlock, kind: heading.kind, hasHeading: !isNumbered(heading) };
     blocks.push(block);
   }
   return blocks;

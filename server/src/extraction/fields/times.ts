@@ -3,7 +3,7 @@ import { timeOfDaySchema } from '@dockmile/domain/fields';
 import { findMinimum } from '../collections';
 import { getHeight, getHorizontalGap, getVerticalOffset, isSameRow } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
-import { findSpans, getLeftLabel, getUpperLabel, type Span } from '../layout/spans';
+import { findSpans, getLeftLabel, getCaption, type Span } from '../layout/spans';
 import { NOTE_LABELS } from '../vocabulary/general';
 import { APPOINTMENT_LABELS, WINDOW_END_LABELS } from '../vocabulary/stops';
 import { countDaysBetween, DATE_PATTERN, type DateMention } from './dates';
@@ -79,7 +79,7 @@ function isMilitaryTime(span: Span): boolean {
     DATE_AT_END.test(leftLabel) ||
     (/^\d{4}$/.test(leftLabel) && /[03]0$/.test(span.segment.text)) ||
     APPOINTMENT_LABELS.atEnd.test(leftLabel.replace('#', 'number')) ||
-    (textAfter === '' && APPOINTMENT_LABELS.whole.test(getUpperLabel(span)))
+    (textAfter === '' && APPOINTMENT_LABELS.whole.test(getCaption(span)))
   );
 }
 

@@ -59,11 +59,15 @@ export function getLeftLabel(span: Span): string {
   return [...label, span.textBefore].join(' ').trim();
 }
 
-/** The caption or column heading of a value that starts its segment. */
-export function getUpperLabel(span: Span): string {
-  const { above } = span.segment.neighbors;
-  if (!above || above.isProse || !startsSegment(span)) return '';
-  return span.top - above.bottom < getHeight(span) * MAX_CAPTION_GAP_RATIO ? above.text : '';
+/** The column heading or caption of a value that starts its segment. */
+export function getCaption(span: Span): string {
+  if (!startsSegment(span)) return '';
+  const { above, below } = span.segment.neighbors;
+  const gapAbove = above ? (span.top - above.bottom) / getHeight(span) : Infinity;
+  // A form to be filled in by hand prints small captions close under its lines.
+  const isSmallBelow = below && getHeight(below) < getHeight(span) * 0.8 && !/\d/.test(below.text);
+  if (isSmallBelow && gapAbove > 1 && below.top - span.bottom < getHeight(below)) return below.text;
+  return above && !above.isProse && gapAbove < MAX_CAPTION_GAP_RATIO ? above.text : '';
 }
 
 export function isInLetterhead(box: Box): boolean {

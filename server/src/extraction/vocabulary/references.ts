@@ -1,7 +1,7 @@
 import { compileTerms } from './terms';
 
 export const BILL_OF_LADING_LABELS = compileTerms(`
-  bol, bol #, b l, b l #, mbol, mbol #, bill of lading, bill of lading #`);
+  bol, bol #, b l, b l #, mbol, mbol #, bill of lading, bill of lading #, shipper #`);
 
 /** `score` ranks how likely the labeled value is to be the broker's load number. */
 export const REFERENCE_LABELS = [
@@ -18,7 +18,7 @@ export const REFERENCE_LABELS = [
       order, order #, ord #, trip, trip #, pro, pro #, shipment, shipment #, fb #, freight bill #,
       tender, tender #, booking, booking #, dispatch #, job #, route #, file #, move #, manifest #,
       rate confirmation, rate confirmation #, load confirmation, carrier confirmation,
-      carrier confirmation #, rate con #, contract #, agreement #`),
+      carrier confirmation #, rate con #, contract #, agreement #, invoice #`),
   },
   {
     score: 4,

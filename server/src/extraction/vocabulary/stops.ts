@@ -2,12 +2,12 @@ import { compileTerms } from './terms';
 
 export const STOP_ACTIONS = {
   pickup: compileTerms(`
-    pick up, pick ups, pick, picks, p u, pkup, pup, load at, loading, loads at, origin, origins,
+    p, pick up, pick ups, pick, picks, p u, pkup, pup, load at, loading, loads at, origin, origins,
     ship from, shipped from, collect from, collection, received from, live load`),
   delivery: compileTerms(`
     delivery, deliveries, deliver, delivers, del, delv, dlv, drop, drops, drop off, drop offs, drp,
     so, s0, d r, destination, destinations, dest, unload, unloading, ship to, shipped to,
-    consigned to, live unload`),
+    consigned to, live unload, d`),
 };
 
 /** Weaker than an action, because some forms caption the facility at either end `Shipper`. */

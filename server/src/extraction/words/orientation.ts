@@ -1,4 +1,4 @@
-import { findMaximum, sumValues } from '../collections';
+import { sumValues } from '../collections';
 import { type GrayImage, rotateImage, transformImage } from './grayImage';
 import { estimateSkew, listInkCorners, straightenImage } from './skew';
 import { removeTableGraphics } from './tableGraphics';
