@@ -2,15 +2,31 @@ import { hash, randomBytes } from 'node:crypto';
 
 import type { Session } from '@dockmile/domain/session';
 import { calculateElapsedMs, DAY_MS, HOUR_MS } from '@dockmile/domain/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../db/database';
+import { definePreparedStatement } from '../db/preparedStatements';
 import { companies, users } from '../db/schema/accounts';
 import { sessions } from '../db/schema/auth';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Updating lastUsedAt on every request would turn each read into a write.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+const getSessionStatement = definePreparedStatement((database) =>
+  database
+    .select({
+      email: sessions.email,
+      lastUsedAt: sessions.lastUsedAt,
+      user: users,
+      company: companies,
+    })
+    .from(sessions)
+    .leftJoin(users, and(eq(users.email, sessions.email), users.active))
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
@@ -28,25 +44,18 @@ export async function findSession(
   token: string,
   now: string,
 ): Promise<Session | null> {
-  const isThisSession = eq(sessions.tokenHash, hashToken(token));
-  const [row] = await database
-    .select({
-      email: sessions.email,
-      lastUsedAt: sessions.lastUsedAt,
-      user: users,
-      company: companies,
-    })
-    .from(sessions)
-    .leftJoin(users, and(eq(users.email, sessions.email), users.active))
-    .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(isThisSession);
+  const tokenHash = hashToken(token);
+  const [row] = await getSessionStatement(database).execute({ tokenHash });
   if (!row) return null;
 
   const { lastUsedAt, ...session } = row;
   const idleMs = calculateElapsedMs(lastUsedAt, now);
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
   if (idleMs >= LAST_USED_RESOLUTION_MS) {
-    await database.update(sessions).set({ lastUsedAt: now }).where(isThisSession);
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return session;
 }

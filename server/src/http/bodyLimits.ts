@@ -4,24 +4,30 @@ import { bodyLimit } from 'hono/body-limit';
 
 import { HttpError } from './errors';
 
-const MAX_JSON_BYTES = 1024 * 1024;
+const JSON_LIMIT = {
+  maxBytes: 1024 * 1024,
+  code: 'body_too_large',
+  message: 'JSON body exceeds the limit of 1 MB',
+};
+const FILE_LIMIT = {
+  maxBytes: MAX_FILE_BYTES,
+  code: 'file_too_large',
+  message: 'File exceeds the limit of 25 MB',
+};
 const FILE_BODY_PATH = /^\/(extract|documents\/[^/]+\/content)$/;
 
-const limitJsonBody = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError: () => {
-    throw new HttpError(413, 'body_too_large', 'JSON body exceeds the limit of 1 MB');
-  },
-});
-
-const limitFileBody = bodyLimit({
-  maxSize: MAX_FILE_BYTES,
-  onError: () => {
-    throw new HttpError(413, 'file_too_large', 'File exceeds the limit of 25 MB');
-  },
-});
-
 export const limitBodySize: MiddlewareHandler = (context, next) => {
-  const limitBody = FILE_BODY_PATH.test(context.req.path) ? limitFileBody : limitJsonBody;
-  return limitBody(context, next);
+  const { maxBytes, code, message } = FILE_BODY_PATH.test(context.req.path)
+    ? FILE_LIMIT
+    : JSON_LIMIT;
+  // bodyLimit wraps the body in a web stream, which is slow. Node enforces a declared length.
+  if (Number(context.req.header('Content-Length')) <= maxBytes) return next();
+
+  const enforceLimit = bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw new HttpError(413, code, message);
+    },
+  });
+  return enforceLimit(context, next);
 };

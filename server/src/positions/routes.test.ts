@@ -110,3 +110,22 @@ it('refuses a batch of 501 positions and names the limit', async () => {
 
   expect(response.body.error.message).toContain('at most 500 positions');
 });
+
+it('records lastInsideAt while the truck waits at the pickup', async () => {
+  const load = await createInTransitLoad(carrier);
+  await sendPositions(buildDwell(load));
+  const laterPosition = buildPosition(load, -MINUTE_MS);
+
+  await sendPositions([laterPosition]);
+
+  expect((await admin.get(`/loads/${load.id}`)).pickup.lastInsideAt).toBe(laterPosition.recordedAt);
+});
+
+it('dates the arrival at the first position when two are sent in concurrent requests', async () => {
+  const load = await createInTransitLoad(carrier);
+  const dwell = buildDwell(load);
+
+  await Promise.all(dwell.map((position) => sendPositions([position])));
+
+  expect(await listGpsEvents(load)).toMatchObject([{ to: 'at_pickup', at: dwell[0].recordedAt }]);
+});

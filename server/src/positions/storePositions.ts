@@ -1,27 +1,13 @@
-import { applyPositions } from '@dockmile/domain/geofence';
-import { INITIAL_GEOFENCE_STATE, type LoadChange } from '@dockmile/domain/load';
 import {
   hasPlausibleTime,
-  isRecordedAfter,
-  type LoadPosition,
   loadPositionSchema,
   type PositionBatchResult,
 } from '@dockmile/domain/position';
-import { and, eq } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../db/database';
-import { positions } from '../db/schema/positions';
+import type { Database } from '../db/database';
 import type { Actor } from '../http/context';
-import { lockCompanyLoad, saveLoadChange, type StoredLoad } from '../loads/loadStore';
-
-const POSITION_COLUMNS = {
-  lat: positions.lat,
-  lng: positions.lng,
-  recordedAt: positions.recordedAt,
-  speedMps: positions.speedMps,
-  heading: positions.heading,
-  accuracyMeters: positions.accuracyMeters,
-};
+import { storeWithLock } from './storeWithLock';
+import { tryStoreWithoutLock } from './storeWithoutLock';
 
 export async function storePositions(
   database: Database,
@@ -34,50 +20,14 @@ export async function storePositions(
   const result: PositionBatchResult = { storedCount: 0, rejectedCount: items.length, loads: [] };
 
   for (const [loadId, group] of Map.groupBy(wellFormedPositions, (position) => position.loadId)) {
-    const validPositions = group.filter((position) => hasPlausibleTime(position, actor.now));
-    await database.transaction(async (transaction) => {
-      const load = await lockCompanyLoad(transaction, actor, loadId);
-      const shouldTrack = load?.status === 'in_transit' && load.driverId === actor.user.id;
-      result.loads.push({ id: loadId, shouldTrack });
-      if (!shouldTrack || validPositions.length === 0) return;
-      result.storedCount += await insertPositions(transaction, actor, load, validPositions);
-      result.rejectedCount -= validPositions.length;
-    });
+    const batch = group.filter((position) => hasPlausibleTime(position, actor.now));
+    const storedCount =
+      (await tryStoreWithoutLock(database, actor, loadId, batch)) ??
+      (await storeWithLock(database, actor, loadId, batch));
+    result.loads.push({ id: loadId, shouldTrack: storedCount !== null });
+    if (storedCount === null) continue;
+    result.storedCount += storedCount;
+    result.rejectedCount -= batch.length;
   }
   return result;
-}
-
-/** Inserts and evaluates the positions that are not stored yet, and returns their count. */
-async function insertPositions(
-  transaction: Transaction,
-  actor: Actor,
-  load: StoredLoad,
-  batch: LoadPosition[],
-): Promise<number> {
-  const newPositions = await transaction
-    .insert(positions)
-    .values(batch.map((position) => ({ ...position, driverId: actor.user.id })))
-    .onConflictDoNothing()
-    .returning(POSITION_COLUMNS);
-  if (newPositions.length === 0) return 0;
-
-  const { previousPosition } = load.geofenceState;
-  const change = newPositions.every((position) => isRecordedAfter(position, previousPosition))
-    ? applyPositions(load, newPositions)
-    : await reevaluatePositions(transaction, actor, load);
-  await saveLoadChange(transaction, load, change, actor.now);
-  return newPositions.length;
-}
-
-/** A batch that arrives out of order can complete a dwell among positions already evaluated. */
-async function reevaluatePositions(
-  transaction: Transaction,
-  actor: Actor,
-  load: StoredLoad,
-): Promise<LoadChange<StoredLoad>> {
-  const storedPositions = await transaction
-    .select(POSITION_COLUMNS)
-    .from(positions)
-    .where(and(eq(positions.loadId, load.id), eq(positions.driverId, actor.user.id)));
-  return applyPositions({ ...load, geofenceState: INITIAL_GEOFENCE_STATE }, storedPositions);
 }
