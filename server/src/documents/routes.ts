@@ -3,6 +3,7 @@ import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireMember } from '../auth/middleware';
+import { limitFileSize } from '../http/bodyLimits';
 import type { AppEnvironment } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { runIdempotentWrite } from '../http/idempotency';
@@ -33,12 +34,18 @@ export const documentRoutes = new Hono<AppEnvironment>()
     await context.var.dependencies.mediaStore.deleteFiles(storageKeys);
     return context.body(null, 204);
   })
-  .put('/documents/:id/content', requireMember, validateIdParameter, async (context) => {
-    const { dependencies, actor } = context.var;
-    const { id } = context.req.valid('param');
-    const bytes = new Uint8Array(await context.req.arrayBuffer());
-    return context.json(await storeContent(dependencies, actor, id, bytes));
-  })
+  .put(
+    '/documents/:id/content',
+    requireMember,
+    validateIdParameter,
+    limitFileSize,
+    async (context) => {
+      const { dependencies, actor } = context.var;
+      const { id } = context.req.valid('param');
+      const bytes = new Uint8Array(await context.req.arrayBuffer());
+      return context.json(await storeContent(dependencies, actor, id, bytes));
+    },
+  )
   .get('/documents/:id/content', requireMember, validateIdParameter, async (context) => {
     const { dependencies, actor } = context.var;
     const document = await getDocument(dependencies.database, actor, context.req.valid('param').id);

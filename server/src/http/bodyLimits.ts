@@ -4,30 +4,34 @@ import { bodyLimit } from 'hono/body-limit';
 
 import { HttpError } from './errors';
 
-const JSON_LIMIT = {
-  maxBytes: 1024 * 1024,
-  code: 'body_too_large',
-  message: 'JSON body exceeds the limit of 1 MB',
-};
-const FILE_LIMIT = {
-  maxBytes: MAX_FILE_BYTES,
-  code: 'file_too_large',
-  message: 'File exceeds the limit of 25 MB',
-};
+const MAX_JSON_BYTES = 1024 * 1024;
 const FILE_BODY_PATH = /^\/(extract|documents\/[^/]+\/content)$/;
 
-export const limitBodySize: MiddlewareHandler = (context, next) => {
-  const { maxBytes, code, message } = FILE_BODY_PATH.test(context.req.path)
-    ? FILE_LIMIT
-    : JSON_LIMIT;
-  // bodyLimit wraps the body in a web stream, which is slow. Node enforces a declared length.
-  if (Number(context.req.header('Content-Length')) <= maxBytes) return next();
+const limitJsonSize = createBodyLimit(
+  MAX_JSON_BYTES,
+  'body_too_large',
+  'JSON body exceeds the limit of 1 MB',
+);
 
+/** Runs after a route's authentication, because it buffers a body that declares no length. */
+export const limitFileSize = createBodyLimit(
+  MAX_FILE_BYTES,
+  'file_too_large',
+  'File exceeds the limit of 25 MB',
+);
+
+/** Applies the JSON limit to every route except those that use `limitFileSize`. */
+export const limitBodySize: MiddlewareHandler = (context, next) =>
+  FILE_BODY_PATH.test(context.req.path) ? next() : limitJsonSize(context, next);
+
+function createBodyLimit(maxBytes: number, code: string, message: string): MiddlewareHandler {
   const enforceLimit = bodyLimit({
     maxSize: maxBytes,
     onError: () => {
       throw new HttpError(413, code, message);
     },
   });
-  return enforceLimit(context, next);
-};
+  // bodyLimit wraps the body in a web stream, which is slow. Node enforces a declared length.
+  return (context, next) =>
+    Number(context.req.header('Content-Length')) <= maxBytes ? next() : enforceLimit(context, next);
+}
