@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('solo', 'starter', 'growth', 'professional');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('admin', 'driver');--> statement-breakpoint
 CREATE TYPE "public"."code_purpose" AS ENUM('sign_in', 'delete_account');--> statement-breakpoint
@@ -267,5 +268,6 @@ CREATE INDEX "loads_created_at_index" ON "loads" USING btree ("company_id","crea
 CREATE INDEX "loads_driver_index" ON "loads" USING btree ("driver_id","status");--> statement-breakpoint
 CREATE INDEX "loads_delivered_at_index" ON "loads" USING btree ("company_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "loads_paid_at_index" ON "loads" USING btree ("company_id","paid_at");--> statement-breakpoint
+CREATE INDEX "loads_search_index" ON "loads" USING gin ("searchable_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "status_events_load_index" ON "status_events" USING btree ("load_id","id");--> statement-breakpoint
 CREATE INDEX "positions_driver_index" ON "positions" USING btree ("driver_id");

@@ -75,6 +75,7 @@ export const loads = pgTable(
     index('loads_driver_index').on(table.driverId, table.status),
     index('loads_delivered_at_index').on(table.companyId, table.deliveredAt),
     index('loads_paid_at_index').on(table.companyId, table.paidAt),
+    index('loads_search_index').using('gin', table.searchableText.op('gin_trgm_ops')),
     check('loads_rate_range', sql`${table.rateCents} between 1 and 100000000`),
     check(
       'loads_active_has_driver',
