@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createTestAdmin, createTestCarrier } from '../support/factories';
-import { spawnEntry } from '../support/serverProcess';
+import { spawnEntry } from '@/dev/serverProcess';
 import { createTwoDriverCarrier, getSessionStatus } from '../support/teamFactories';
 import { startTestServer } from '../support/testServer';
 

@@ -14,7 +14,7 @@ import {
   SERVER_ENTRY_PATH,
   spawnEntry,
   startServerProcess,
-} from '../support/serverProcess';
+} from '@/dev/serverProcess';
 
 const resources = await createServerResources();
 afterAll(() => resources.close());

@@ -6,14 +6,38 @@ import { join } from 'node:path';
 
 import { startListener } from '@dockmile/server/http/listen';
 
-import { startControlServer } from '../../dev/controlServer';
-import { createScratchDatabase } from '../../dev/databases';
-import { startInbox } from '../../dev/inbox';
+import packageJson from '../package.json';
+import type { ServerAddresses } from './apiClient';
+import { startControlServer } from './controlServer';
+import { createScratchDatabase } from './databases';
+import { startInbox } from './inbox';
 
 export const SERVER_ENTRY_PATH = 'server/src/main.ts';
+// What `npm run server` passes between `node` and the entry path.
+const NODE_ARGUMENTS = packageJson.scripts.server.split(' ').slice(1, -1);
+
+export interface ServerResources {
+  controlUrl: string;
+  environment: Record<string, string> & { DATABASE_URL: string; MEDIA_DIRECTORY: string };
+  close(): Promise<void>;
+}
+
+interface ProcessResult {
+  exitCode: number | null;
+  output: string;
+}
+
+interface EntryProcess {
+  pid: number | undefined;
+  waitForExit(): Promise<ProcessResult>;
+  waitForOutput(text: string): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<ProcessResult>;
+}
+
+export type ServerProcess = EntryProcess & ServerAddresses & { port: string };
 
 /** Creates a database, an SMTP inbox and a media directory that server processes can share. */
-export async function createServerResources() {
+export async function createServerResources(): Promise<ServerResources> {
   const database = await createScratchDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'dockmile-media-'));
   const inbox = await startInbox();
@@ -37,9 +61,13 @@ export async function createServerResources() {
 }
 
 /** Runs a TypeScript entry point in a child process that has only the given variables. */
-export function spawnEntry(entryPath: string, environment, commandArguments: string[] = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...commandArguments], {
-    env: environment,
+export function spawnEntry(
+  entryPath: string,
+  environment: Record<string, string>,
+  commandArguments: string[] = [],
+): EntryProcess {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, entryPath, ...commandArguments], {
+    env: { NODE_ENV: 'production', ...environment },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -55,7 +83,6 @@ export function spawnEntry(entryPath: string, environment, commandArguments: str
         if ('exitCode' in event) throw new Error(`Process exited before "${text}": ${output}`);
       }
     },
-    /** Resolves with `exitCode` and `output` once the process has ended. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return completion;
@@ -64,7 +91,10 @@ export function spawnEntry(entryPath: string, environment, commandArguments: str
 }
 
 /** Starts the production entry on loopback. Pass the same `PORT` to restart at one address. */
-export async function startServerProcess(resources, overrides: Record<string, string> = {}) {
+export async function startServerProcess(
+  resources: ServerResources,
+  overrides: Record<string, string> = {},
+): Promise<ServerProcess> {
   const port = overrides.PORT ?? String(await findFreePort());
   const apiUrl = `http://127.0.0.1:${port}`;
   const child = spawnEntry(SERVER_ENTRY_PATH, {
@@ -78,7 +108,7 @@ export async function startServerProcess(resources, overrides: Record<string, st
 }
 
 /** Upload and tracking URLs start with PUBLIC_URL, so the port must be known before the start. */
-async function findFreePort() {
+async function findFreePort(): Promise<number> {
   const listener = await startListener({
     fetch: () => new Response(),
     hostname: '127.0.0.1',
