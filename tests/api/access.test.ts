@@ -1,20 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { createApp } from '@dockmile/server';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { ApiClient, signIn } from '@/dev/apiClient';
 import { fixedResultExtractor } from '@/dev/fakes/extractors';
 
-import {
-  createDeliveredLoad,
-  createInTransitLoad,
-  createTestAdmin,
-  createTestMember,
-} from '../support/factories';
+import { createTestAdmin, createTestMember } from '../support/factories';
 import { createTwoDriverCarrier } from '../support/teamFactories';
 import { startTestServer } from '../support/testServer';
 import { ACCESS_TABLE, ADMITTED } from './accessTable';
+import { createRecords, fillPathParameter } from './records';
 
 const server = await startTestServer({ dependencies: { extractor: fixedResultExtractor } });
 
@@ -31,24 +25,6 @@ async function createCallers() {
     driver,
     admin,
   };
-}
-
-/** `pathParameters` maps the first segment of a route's path to the value of its parameter. */
-async function createRecords({ admin, driver, otherDriver }) {
-  const load = await createInTransitLoad({ admin, driver });
-  const deliveredLoad = await createDeliveredLoad({ admin, driver });
-  const invoice = await admin.post('/invoices', { id: randomUUID(), loadId: deliveredLoad.id });
-  const invite = await admin.post('/invites', { role: 'admin' });
-  const trackingLink = await admin.post(`/loads/${load.id}/tracking-link`);
-  const pathParameters = {
-    loads: load.id,
-    documents: deliveredLoad.documents[0].id,
-    invoices: invoice.id,
-    invites: invite.code,
-    users: otherDriver.user.id,
-    t: trackingLink.url.split('/').at(-1),
-  };
-  return { load, pathParameters };
 }
 
 function getOutcome({ status }) {
@@ -74,7 +50,7 @@ describe.each(ACCESS_TABLE)('%s', (route, expectedOutcomes, buildBody = () => ({
 
   function callRoute(caller) {
     const [method, pattern] = route.split(' ');
-    const path = pattern.replace(/:\w+/, records.pathParameters[pattern.split('/')[1]]);
+    const path = fillPathParameter(pattern, records);
     return caller.sendRequest(method, path, method === 'GET' ? undefined : buildBody(records.load));
   }
 
