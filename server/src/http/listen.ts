@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
+import { MINUTE_MS } from '@dockmile/domain/time';
 import { getRequestListener } from '@hono/node-server';
 
 export interface HttpListener {
@@ -18,13 +19,18 @@ interface ListenerOptions {
 }
 
 const IDLE_CHECK_INTERVAL_MS = 50;
+// Exceeds the idle timeout of proxies and phones, which otherwise reuse a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 6 * MINUTE_MS;
 
 export async function startListener({
   fetch,
   hostname,
   port,
 }: ListenerOptions): Promise<HttpListener> {
-  const server = createServer(getRequestListener(fetch, { hostname }));
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(fetch, { hostname }),
+  );
   await once(server.listen(port, hostname), 'listening');
   return { port: (server.address() as AddressInfo).port, close: () => closeServer(server) };
 }
