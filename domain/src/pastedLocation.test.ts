@@ -22,6 +22,7 @@ it.each([
   '39.7842, -104.9317',
   ' (39.7842,-104.9317)\n',
   '39.7842 −104.9317',
+  '\u200E39.7842, \u202A-104.9317\u202C',
   '39.78420° N, 104.93170° W',
   'n39.7842 w104.9317',
   `39°47'03.1"N 104°55'54.1"W`,
@@ -100,23 +101,15 @@ it('reads any formatted coordinates back to within 5 m', () => {
 });
 
 it('returns valid coordinates or none for any text', () => {
-  const fragment = fc.constantFrom(
-    'geo:',
-    '%',
-    '%E2',
-    '%2C',
-    ',',
-    '-',
-    '95.5',
-    '39.7',
-    '°',
-    'N',
-    'W',
-    ' ',
+  const fragments =
+    'geo:|https://|/@|?q=|!3d|!4d|/dir/|%|%00|%E2|%2C|,|-|95.5|39.7|°|N|W| |\0|\uD800';
+  const anyText = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: fc.constantFrom(...fragments.split('|')) }),
   );
 
   fc.assert(
-    fc.property(fc.string({ unit: fragment }), (text) => {
+    fc.property(anyText, (text) => {
       const { coordinates } = parsePastedLocation(text);
       expect(coordinatesSchema.optional().safeParse(coordinates).success).toBe(true);
     }),

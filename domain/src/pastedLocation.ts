@@ -14,6 +14,8 @@ const ANGLE = `${UNSIGNED}(?:[° ]+${UNSIGNED}(?:[' ]+${UNSIGNED})?)?[°'" ]*`;
 const DECIMAL_TEXT = new RegExp(`^\\(?${DECIMAL}°?[,; ]+${DECIMAL}°?\\)?$`);
 const HEMISPHERE_SUFFIX_TEXT = new RegExp(`^${ANGLE}([NS])[,; ]*${ANGLE}([EW])$`);
 const HEMISPHERE_PREFIX_TEXT = /^([NS]) ?([^,;EW]+)[,; ]*([EW]) ?(.+)$/;
+/** Zero-width and text-direction marks, which copied text can carry. */
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E]/g;
 const LINK = /\bgeo:|https?:\/\/|\bmaps\.|\/maps\b/i;
 const SHORT_LINK = /\b(?:goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p)\//i;
 const ROUTE_OR_SEARCH_LINK = /\/(?:dir|directions|search)\b|[?&]daddr=/;
@@ -46,6 +48,7 @@ function normalizeSymbols(text: string): string {
   // Only ASCII escapes are decoded, because decodeURIComponent throws on a truncated sequence.
   return text
     .replace(/%[2-7][\da-f]/gi, decodeURIComponent)
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’]/g, "'")

@@ -5,6 +5,7 @@ import { createAddressKey, hasStreetAddress } from './addressKey';
 it.each([
   ['4800 Dahlia Street', '4800 dahlia st.'],
   ['4800 Dahlia Street, Denver, CO 80216', '4800 dahlia st.\ndenver colorado, USA'],
+  ['4800 Dahlia St, Denver, CO 80216', '4800 Dahlia St, Denver, CO 80216, dock 4'],
   ['9 North Oak Avenue Suite 200, Saint Louis, MO', '9 N. Oak Ave #200, St. Louis, MO'],
 ])('gives %j and %j one key', (address, respelledAddress) => {
   expect(createAddressKey(address)).toBe(createAddressKey(respelledAddress));

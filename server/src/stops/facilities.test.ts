@@ -166,6 +166,17 @@ describe('saving a facility', () => {
     expect(await previewLocation(carrier.admin)).toMatchObject(OTHER_DOCK);
   });
 
+  it("saves a facility's pin under the address that an edit corrected", async () => {
+    const carrier = await createCarrierWithFacilities();
+    const load = await createInTransitLoad(carrier, ADDRESS_ONLY_STOPS);
+    const pickup = { address: '4810 Dahlia St, Denver, CO 80216', ...PICKUP_COORDINATES };
+    await carrier.admin.patch(`/loads/${load.id}`, { pickup });
+
+    await uploadTestDocument(carrier.driver, load);
+
+    expect((await previewLocation(carrier.admin, pickup.address)).source).toBe('facility');
+  });
+
   it('keeps the location when a different pin was never reached', async () => {
     const carrier = await createCarrierWithFacilities();
 

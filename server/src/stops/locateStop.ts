@@ -37,9 +37,11 @@ export function locateEditedStop(
   facility: Coordinates | null,
 ): StoredLocation {
   if (hasNewPin(stop, input)) return locateStop(input, facility);
-  if (!shouldKeepLocation(stop, input, facility))
+  if (!shouldKeepLocation(stop, input, facility)) {
     return locateStop({ address: input.address }, facility);
-  const { lat, lng, locationPrecision, isFacilityCopy, replacedLocation } = stop;
+  }
+  const { lat, lng, locationPrecision, replacedLocation } = stop;
+  const isFacilityCopy = stop.isFacilityCopy && hasSameAddress(stop, input);
   return { lat, lng, locationPrecision, isFacilityCopy, replacedLocation };
 }
 
@@ -65,13 +67,17 @@ function shouldKeepLocation(
   const pin = getGeofenceCenter(stop);
   if (!pin) return hasUnchangedCoordinates && input.address === stop.address;
 
-  if (createAddressKey(input.address) === createAddressKey(stop.address)) {
+  if (hasSameAddress(stop, input)) {
     const isConfirmedByDriver = stop.replacedLocation !== null;
     return isConfirmedByDriver || hasUnchangedCoordinates || input.lat === undefined;
   }
   // A pin survives a corrected address, but not a change to another city or a saved facility.
   const { locality } = parseAddress(input.address);
   return hasUnchangedCoordinates && !facility && (!locality || isNearLocality(pin, locality));
+}
+
+function hasSameAddress(stop: StoredStop, input: LocationInput): boolean {
+  return createAddressKey(input.address) === createAddressKey(stop.address);
 }
 
 function getPin(input: LocationInput): Coordinates | null {

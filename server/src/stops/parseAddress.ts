@@ -15,6 +15,7 @@ interface SuffixMatch<Value> {
 
 const COUNTRY_SUFFIX = / (?:u ?s ?a?|united states(?: of america)?)$/;
 const ZIP_CODE_SUFFIX = /(?<!\d|\b(?:box|suite|ste|unit|dock|door) )(\d{5})(?: ?\d{4})?$/;
+const STATE_AND_ZIP_CODE = / ([a-z]{2}) (\d{5})\b/g;
 /** These state codes also end street names, as Court and Northeast. */
 const AMBIGUOUS_STATE_WORD = /^(?:ct|ne)$/;
 const MAX_NAME_WORD_COUNT = 5;
@@ -22,7 +23,7 @@ const LOCALITY_RADIUS_METERS = 60_000;
 
 /** Reads the ZIP code, state and city from the end of a US address. Each part is optional. */
 export function parseAddress(address: string): ParsedAddress {
-  const text = splitWords(address).join(' ').replace(COUNTRY_SUFFIX, '');
+  const text = removeTrailingNote(splitWords(address).join(' ')).replace(COUNTRY_SUFFIX, '');
   const zipLocality = findZipCode(ZIP_CODE_SUFFIX.exec(text)?.[1] ?? '');
   const words = splitWords(text.replace(ZIP_CODE_SUFFIX, '').trim().replace(COUNTRY_SUFFIX, ''));
   const [state] = matchSuffixes(words, findStateCode);
@@ -40,6 +41,17 @@ export function parseAddress(address: string): ParsedAddress {
 
 export function isNearLocality(coordinates: Coordinates, locality: Locality): boolean {
   return calculateDistanceMeters(coordinates, locality) <= LOCALITY_RADIUS_METERS;
+}
+
+/** Removes what follows the last city, state and ZIP code, such as a dock or phone number. */
+function removeTrailingNote(text: string): string {
+  const lastMatch = [...text.matchAll(STATE_AND_ZIP_CODE)].findLast((match) => {
+    const [, stateCode = '', zipCode = ''] = match;
+    if (findZipCode(zipCode)?.stateCode !== stateCode.toUpperCase()) return false;
+    const precedingWords = splitWords(text.slice(0, match.index));
+    return matchSuffixes(precedingWords, (city) => findCity(city, stateCode)).length > 0;
+  });
+  return lastMatch ? text.slice(0, lastMatch.index + lastMatch[0].length) : text;
 }
 
 /** A ZIP code far from the city that `words` ends with is treated as mistyped. */

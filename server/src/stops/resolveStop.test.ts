@@ -1,4 +1,5 @@
 import { formatAppointment } from '@dockmile/domain/stopTimeFormat';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { confirmArrival } from '@/tests/support/driving';
@@ -118,6 +119,36 @@ describe.each([
     });
   },
 );
+
+it('saves or refuses a stop with any address and coordinates, without a server error', async () => {
+  const load = await createTestLoad(admin);
+  const anyCharacter = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 1 }),
+    fc.constantFrom(PICKUP_ADDRESS, ' 80216', ' CO', ',', '\n', '\0', '\uD800'),
+  );
+  const anyCoordinates = fc.record({
+    lat: fc.double({ min: -90, max: 90 }),
+    lng: fc.double({ min: -180, max: 180 }),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.string({ unit: anyCharacter }),
+      fc.option(anyCoordinates),
+      async (address, coordinates) => {
+        const pickup = {
+          address,
+          ...coordinates,
+          localDate: '2027-03-14',
+          localStartTime: '02:30',
+        };
+        const { status } = await admin.sendRequest('PATCH', `/loads/${load.id}`, { pickup });
+        expect([200, 400]).toContain(status);
+      },
+    ),
+    { seed: 20_270_108, numRuns: 150 },
+  );
+});
 
 it('labels a deadline on the day of a daylight-saving change with the new abbreviation', async () => {
   const { pickup } = await createTestLoad(admin, {
