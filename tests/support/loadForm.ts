@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdmin } from './factories';
 import { DELIVERY_ADDRESS, PICKUP_ADDRESS } from './locations';
@@ -21,6 +21,13 @@ export async function fillRequiredFields() {
   await fillField('Rate', '1850');
   await fillField('Pickup address', PICKUP_ADDRESS);
   await fillField('Delivery address', DELIVERY_ADDRESS);
+}
+
+export async function dragMapLeft(distancePixels: number) {
+  const map = await screen.findByTestId('map');
+  await fireEvent(map, 'responderGrant', { nativeEvent: { pageX: distancePixels, pageY: 0 } });
+  await fireEvent(map, 'responderMove', { nativeEvent: { pageX: 0, pageY: 0 } });
+  await fireEvent(map, 'responderRelease');
 }
 
 export function getSelectedText(label: string) {
@@ -51,6 +58,23 @@ export async function saveEditedLoad(admin, { id }) {
     expect(load.version).toBeGreaterThan(version);
     return load;
   });
+}
+
+/**
+ * Presses a button that starts a scan, and resolves once the real extractor has answered.
+ * Reported upload progress keeps the phone's timeout from expiring on a loaded machine.
+ */
+export async function scanWithRealExtractor(device, buttonName: string) {
+  const { files } = device;
+  const uploadFile = files.uploadFile.bind(files);
+  const { promise: response, resolve } = Promise.withResolvers();
+  jest.spyOn(files, 'uploadFile').mockImplementationOnce((request) => {
+    const progressTimer = setInterval(request.onProgress, 1000);
+    resolve(uploadFile(request).finally(() => clearInterval(progressTimer)));
+    return response;
+  });
+  await pressButton(buttonName);
+  await response;
 }
 
 /** Answers `POST /extract` with the result of `getResult`. Other requests reach the server. */
