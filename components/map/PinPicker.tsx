@@ -1,4 +1,4 @@
-import type { Coordinates } from '@dockmile/domain/geometry';
+import { calculateDistanceMeters, type Coordinates } from '@dockmile/domain/geometry';
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +25,8 @@ interface PinPickerProps {
 const INITIAL_SPANS = { latSpan: 0.02, lngSpan: 0.02 };
 // In a wider view, a fingertip covers more than the 300 m arrival radius.
 const MAX_PRECISE_LNG_SPAN_DEGREES = 0.05;
+// A native map reports a center a few meters from the one that it was given.
+const MIN_MOVE_METERS = 20;
 const ZOOM_FACTOR = 3;
 const PIN_SIZE = 48;
 
@@ -40,6 +42,10 @@ export function PinPicker({
   );
   const [visibleRegion, setVisibleRegion] = useState(requestedRegion);
   const isPrecise = visibleRegion.lngSpan <= MAX_PRECISE_LNG_SPAN_DEGREES;
+  // An unmoved pin would turn a ZIP centroid into a geofence that the truck never enters.
+  const hasMoved =
+    !initialCoordinates ||
+    calculateDistanceMeters(initialCoordinates, visibleRegion) >= MIN_MOVE_METERS;
 
   function zoomMap(spanFactor: number): void {
     const region = scaleRegion(visibleRegion, spanFactor);
@@ -91,7 +97,7 @@ export function PinPicker({
             </Text>
             <Button
               label="Use this location"
-              isDisabled={!isPrecise}
+              isDisabled={!isPrecise || !hasMoved}
               onPress={() => onConfirm({ lat: visibleRegion.lat, lng: visibleRegion.lng })}
             />
           </View>

@@ -10,6 +10,7 @@ import {
   createTestLoad,
 } from '../support/factories';
 import {
+  dragMapLeft,
   fillRequiredFields,
   renderAdminRoute,
   renderEditForm,
@@ -104,23 +105,6 @@ describe('stop location', () => {
     expect(await screen.findByText(/Allow location for Dockmile/)).toBeOnTheScreen();
   });
 
-  it('saves a pin from the map as a precise location', async () => {
-    const { admin } = await openPickupLocationOptions();
-    await pressButton('Drop a pin on the map');
-    await pressButton('Use this location');
-
-    const { pickup } = await saveNewLoad(admin);
-
-    expect(pickup.locationPrecision).toBe('precise');
-  });
-
-  it('does not offer the map in a build without one', async () => {
-    await openPickupLocationOptions(createTestDevice({ hasMap: false }));
-
-    await screen.findByText('Paste a link or coordinates');
-    expect(screen.queryByText('Drop a pin on the map')).toBeNull();
-  });
-
   it('makes a stop approximate when its pin is removed', async () => {
     const { admin, load } = await editPinnedLoad();
     await pressButton('Change location of the pickup');
@@ -163,6 +147,54 @@ describe('stop location', () => {
     await pressButton('Clear facility');
 
     expect(await screen.findByText('Approximate location')).toBeOnTheScreen();
+  });
+});
+
+describe('pin picker', () => {
+  function getConfirmButton() {
+    return screen.getByRole('button', { name: 'Use this location' });
+  }
+
+  it('saves the center of the moved map as a precise location', async () => {
+    const { admin, load } = await editPinnedLoad();
+    await pressButton('Change location of the pickup');
+    await pressButton('Drop a pin on the map');
+    await dragMapLeft(180);
+    await pressButton('Use this location');
+
+    const { pickup } = await saveEditedLoad(admin, load);
+
+    expect(pickup).toMatchObject({
+      lat: expect.closeTo(PICKUP_COORDINATES.lat, 5),
+      lng: expect.closeTo(PICKUP_COORDINATES.lng + 0.0117, 4),
+      locationPrecision: 'precise',
+    });
+  });
+
+  it('refuses a pin that is still on the ZIP centroid', async () => {
+    await openPickupLocationOptions();
+
+    await pressButton('Drop a pin on the map');
+
+    await screen.findByText('Place the pin');
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it('refuses a pin after zooming out', async () => {
+    await openPickupLocationOptions();
+    await pressButton('Drop a pin on the map');
+    await dragMapLeft(180);
+
+    await pressButton('Zoom out');
+
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it('is not offered in a build without a map', async () => {
+    await openPickupLocationOptions(createTestDevice({ hasMap: false }));
+
+    await screen.findByText('Paste a link or coordinates');
+    expect(screen.queryByText('Drop a pin on the map')).toBeNull();
   });
 });
 
