@@ -1,15 +1,10 @@
 import { MAX_PAGE_COUNT } from '@dockmile/domain/document';
-import type { ExtractionResult } from '@dockmile/domain/extraction';
 import { useEffect, useRef, useState } from 'react';
 
-import {
-  type FieldName,
-  type FieldReading,
-  listFieldReadings,
-  resolveReading,
-} from '@/lib/loadForm/fieldReadings';
+import { type FieldReading, listFieldChanges } from '@/lib/loadForm/fieldReadings';
 import {
   detectDocumentType,
+  listDocumentReadings,
   readPage,
   type ScanDocumentType,
   type ScanPage,
@@ -21,12 +16,10 @@ import type { LoadFormMethods } from './useLoadForm';
 import { type FileSource, usePickFiles } from './usePickFiles';
 import { useMember } from './useSession';
 
-export type FieldReadings = Partial<Record<FieldName, FieldReading>>;
-
 export interface Scan {
   pages: ScanPage[];
   files: LocalFile[];
-  readings: FieldReadings;
+  readings: FieldReading[];
   documentType: ScanDocumentType;
   isReading: boolean;
   /** True once the first reading has ended or was skipped. */
@@ -34,6 +27,7 @@ export interface Scan {
   setDocumentType: (documentType: ScanDocumentType) => void;
   /** Resolves once the files are picked, without waiting for them to be read. */
   addPages: (source?: FileSource) => Promise<void>;
+  /** Also removes from the form what was read from that page. */
   removePage: (file: LocalFile) => void;
   readFiles: (files: LocalFile[]) => Promise<void>;
   stopReading: () => void;
@@ -44,12 +38,19 @@ export function useScan(form: LoadFormMethods): Scan {
   const { api } = useMember();
   const pickFiles = usePickFiles();
   const [pages, setPages] = useState<ScanPage[]>([]);
-  const [readings, setReadings] = useState<FieldReadings>({});
+  // A reading outlasts the render that started it, and with it that render's `pages`.
+  const latestPages = useRef(pages);
   const [chosenType, setChosenType] = useState<ScanDocumentType | null>(null);
   const [isReading, setIsReading] = useState(false);
   const [isReviewing, setIsReviewing] = useState(false);
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
+
+  function updatePages(nextPages: ScanPage[]): void {
+    fillForm(form, listDocumentReadings(latestPages.current), listDocumentReadings(nextPages));
+    latestPages.current = nextPages;
+    setPages(nextPages);
+  }
 
   async function addPages(source?: FileSource): Promise<void> {
     const files = await pickFiles(source);
@@ -58,7 +59,7 @@ export function useScan(form: LoadFormMethods): Scan {
       showToast(`A document can have at most ${MAX_PAGE_COUNT} pages.`, 'error');
       return;
     }
-    setPages((currentPages) => [...currentPages, ...files.map((file) => ({ file }))]);
+    updatePages([...latestPages.current, ...files.map((file) => ({ file }))]);
     void readFiles(files);
   }
 
@@ -67,17 +68,13 @@ export function useScan(form: LoadFormMethods): Scan {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setIsReading(true);
-    let latestReadings = readings;
     let hasResult = false;
     // One at a time, because the server's time limit includes the wait for a worker.
     for (const file of files) {
       const page = await readPage(api, file);
       if (signal.aborted) return;
-      setPages((currentPages) => currentPages.map((other) => (other.file === file ? page : other)));
-      if (!page.result) continue;
-      hasResult = true;
-      latestReadings = fillForm(form, latestReadings, page.result);
-      setReadings(latestReadings);
+      updatePages(latestPages.current.map((other) => (other.file === file ? page : other)));
+      if (page.result) hasResult = true;
     }
     stopReading();
     if (!hasResult) showToast("Couldn't read document", 'error');
@@ -93,33 +90,22 @@ export function useScan(form: LoadFormMethods): Scan {
   return {
     pages,
     files: pages.map(({ file }) => file),
-    readings,
+    readings: listDocumentReadings(pages),
     documentType: chosenType ?? detectDocumentType(pages),
     isReading,
     isReviewing,
     setDocumentType: setChosenType,
     addPages,
-    removePage: (file) =>
-      setPages((currentPages) => currentPages.filter((page) => page.file !== file)),
+    removePage: (file) => updatePages(latestPages.current.filter((page) => page.file !== file)),
     readFiles,
     stopReading,
   };
 }
 
-/** Returns `previousReadings` updated with every reading that was written to `form`. */
-function fillForm(
-  form: LoadFormMethods,
-  previousReadings: FieldReadings,
-  result: ExtractionResult,
-): FieldReadings {
-  const readings = { ...previousReadings };
-  for (const nextReading of listFieldReadings(result)) {
-    const { name } = nextReading;
-    const reading = resolveReading(form.getValues(name) ?? '', readings[name], nextReading);
-    if (!reading) continue;
-    readings[name] = reading;
-    form.setValue(name, reading.text, { shouldDirty: true });
+function fillForm(form: LoadFormMethods, previous: FieldReading[], next: FieldReading[]): void {
+  const changes = listFieldChanges(previous, next, (name) => form.getValues(name) ?? '');
+  for (const { name, text } of changes) {
+    form.setValue(name, text, { shouldDirty: true });
     form.clearErrors(name);
   }
-  return readings;
 }

@@ -1,13 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { Load } from '@dockmile/domain/load';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/core/Card';
-import { EMAIL_INPUT, IDENTIFIER_INPUT } from '@/components/core/inputPresets';
+import { AMOUNT_INPUT, EMAIL_INPUT, IDENTIFIER_INPUT } from '@/components/core/inputPresets';
+import { hasLockedBillingTerms } from '@/lib/loadForm/loadUpdate';
 
 import { BrokerSuggestions } from './BrokerSuggestions';
+import { DuplicateLoadNotice } from './DuplicateLoadNotice';
 import { LoadTextField } from './LoadTextField';
+import { LockedBillingTerms } from './LockedBillingTerms';
 
-/** `children` follow the reference numbers. */
-export function BrokerCard({ children }: { children: ReactNode }): ReactElement {
+interface BrokerCardProps {
+  loadId: string;
+  savedLoad?: Load;
+}
+
+export function BrokerCard({ loadId, savedLoad }: BrokerCardProps): ReactElement {
   return (
     <Card title="Broker and rate">
       <LoadTextField name="brokerName" label="Broker" autoCapitalize="words" />
@@ -18,6 +26,11 @@ export function BrokerCard({ children }: { children: ReactNode }): ReactElement 
         label="Broker email"
         placeholder="Where invoices go"
       />
+      {savedLoad && hasLockedBillingTerms(savedLoad) ? (
+        <LockedBillingTerms load={savedLoad} />
+      ) : (
+        <LoadTextField {...AMOUNT_INPUT} name="rateCents" label="Rate" />
+      )}
       <LoadTextField
         {...IDENTIFIER_INPUT}
         multiline
@@ -25,7 +38,7 @@ export function BrokerCard({ children }: { children: ReactNode }): ReactElement 
         label="Reference numbers"
         hint="Load number first. Use commas."
       />
-      {children}
+      <DuplicateLoadNotice loadId={loadId} />
     </Card>
   );
 }

@@ -8,7 +8,8 @@ import { ListSection } from '@/components/core/ListSection';
 import { Text } from '@/components/core/Text';
 import { useLoadFormContext } from '@/hooks/useLoadForm';
 import { useMember } from '@/hooks/useSession';
-import { formatOptionalCents, formatOptionalHours } from '@/lib/loadForm/formValues';
+import { formatFreeHours } from '@/lib/freeHours';
+import { formatOptionalCents } from '@/lib/loadForm/formValues';
 
 import { LoadTextField } from './LoadTextField';
 
@@ -38,7 +39,7 @@ export function DetentionTerms(): ReactElement {
         name="detentionFreeMinutes"
         label="Free time (hours)"
         keyboardType="decimal-pad"
-        placeholder={formatOptionalHours(company.detentionFreeMinutes)}
+        placeholder={formatFreeHours(company.detentionFreeMinutes)}
       />
       <LoadTextField
         {...AMOUNT_INPUT}

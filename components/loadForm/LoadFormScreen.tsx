@@ -3,7 +3,6 @@ import { STOP_KINDS } from '@dockmile/domain/stop';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { AMOUNT_INPUT } from '@/components/core/inputPresets';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import type { LoadEditor } from '@/hooks/useLoadForm';
@@ -11,10 +10,7 @@ import { hasLockedBillingTerms } from '@/lib/loadForm/loadUpdate';
 
 import { BrokerCard } from './BrokerCard';
 import { DetentionTerms } from './DetentionTerms';
-import { DuplicateLoadNotice } from './DuplicateLoadNotice';
 import { LoadFormFooter } from './LoadFormFooter';
-import { LoadTextField } from './LoadTextField';
-import { LockedBillingTerms } from './LockedBillingTerms';
 import { StopCard } from './StopCard';
 
 interface LoadFormScreenProps {
@@ -49,14 +45,7 @@ export function LoadFormScreen({
         footer={<LoadFormFooter editor={editor} />}
       >
         {summary}
-        <BrokerCard>
-          <DuplicateLoadNotice loadId={editor.loadId} />
-          {isBillingLocked ? (
-            <LockedBillingTerms load={savedLoad} />
-          ) : (
-            <LoadTextField {...AMOUNT_INPUT} name="rateCents" label="Rate" />
-          )}
-        </BrokerCard>
+        <BrokerCard loadId={editor.loadId} savedLoad={savedLoad} />
         {STOP_KINDS.map((stopKind) => (
           <StopCard key={stopKind} stopKind={stopKind} savedStop={savedLoad?.[stopKind]} />
         ))}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormTextField } from '@/components/core/FormTextField';
 import type { TextFieldProps } from '@/components/core/TextField';
 import { useLoadFormContext } from '@/hooks/useLoadForm';
-import type { FieldName } from '@/lib/loadForm/fieldReadings';
+import type { FieldName } from '@/lib/loadForm/formSchema';
 
 import { useReviewProps } from './fieldReview';
 

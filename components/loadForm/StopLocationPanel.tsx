@@ -30,13 +30,14 @@ const SUMMARIES: Record<
   },
   centroid: {
     title: 'Approximate location',
-    effect: 'The ETA works, and the driver is asked to confirm the arrival.',
+    effect: "The ETA works, but GPS can't mark the arrival. The driver confirms it.",
     icon: 'location-searching',
     color: 'goldTint',
   },
   none: {
     title: 'Unknown location',
-    effect: 'No ETA, and the driver marks the arrival by hand. Add a city and state, or a ZIP.',
+    effect:
+      'No ETA, and the driver marks the arrival by hand. End the address with a city and state, or a ZIP.',
     icon: 'not-listed-location',
     color: 'goldTint',
   },

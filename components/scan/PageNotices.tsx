@@ -17,14 +17,15 @@ export function PageNotices({ scan }: { scan: Scan }): ReactElement {
       {pages.map(({ file, failure }, index) => {
         if (!failure || failure.kind === 'temporary') return null;
         const message = hasSeveralPages ? `Page ${index + 1}: ${failure.message}` : failure.message;
-        if (failure.kind === 'empty')
+        if (failure.kind === 'empty') {
           return <Notice key={file.uri} tone="neutral" message={message} />;
+        }
         return (
           <Notice
             key={file.uri}
             tone="error"
             icon="error-outline"
-            message={`${message} This file can't be stored with the load.`}
+            message={message}
             action={{ label: 'Remove file', onPress: () => scan.removePage(file) }}
           />
         );

@@ -7,7 +7,7 @@ import type { LoadEditor } from '@/hooks/useLoadForm';
 import type { Scan } from '@/hooks/useScan';
 import { getStopCount } from '@/lib/loadForm/scanPages';
 
-import { AttachmentBar } from './AttachmentBar';
+import { AttachmentCard } from './AttachmentCard';
 import { PageNotices } from './PageNotices';
 import { ScanDocumentCard } from './ScanDocumentCard';
 import { ViewDocumentButton } from './ViewDocumentButton';
@@ -35,15 +35,16 @@ export function ScanReviewScreen({ scan, editor }: ScanReviewScreenProps): React
 
 function ScanSummary({ scan }: { scan: Scan }): ReactElement {
   const stopCount = getStopCount(scan.pages);
+  const stopCountText = scan.pages.length > 1 ? `at least ${stopCount}` : stopCount;
   return (
     <>
-      <AttachmentBar scan={scan} />
+      <AttachmentCard scan={scan} />
       {!scan.isReading && <PageNotices scan={scan} />}
       {stopCount > 2 && (
         <Notice
           tone="gold"
           icon="alt-route"
-          message={`This document has ${stopCount} stops. The first and the last were used.`}
+          message={`This document has ${stopCountText} stops. The first and the last were used.`}
         />
       )}
     </>

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
+import { Row } from '@/components/core/Row';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { Text } from '@/components/core/Text';
-import { spacing } from '@/constants/theme';
+import { palette, spacing } from '@/constants/theme';
 import type { Scan } from '@/hooks/useScan';
 import { useConnectionStore } from '@/store/connectionStore';
 
 import { DocumentIllustration } from './DocumentIllustration';
-import { ReadingIndicator } from './ReadingIndicator';
 
 const SOURCES = [
   { source: 'camera', label: 'Take a photo', icon: 'photo-camera', variant: 'primary' },
@@ -41,7 +41,12 @@ function ReadingProgress({ pages }: Pick<Scan, 'pages'>): ReactElement {
   const finishedCount = pages.filter((page) => page.result ?? page.failure).length;
   return (
     <>
-      <ReadingIndicator isLarge />
+      <Row>
+        <ActivityIndicator color={palette.gold} />
+        <Text role="alert" variant="section">
+          Reading document
+        </Text>
+      </Row>
       <Text color="textSecondary" isCentered>
         {pages.length > 1
           ? `${finishedCount} of ${pages.length} pages done`

@@ -1,15 +1,17 @@
 import { allowBlank } from '@dockmile/domain/fields';
 import { type Coordinates, coordinatesSchema } from '@dockmile/domain/geometry';
 import {
-  detentionFreeMinutesSchema,
   hasOrderedStopDates,
   loadFieldsSchema,
   referenceNumbersSchema,
   STOP_DATE_ORDER_ISSUE,
 } from '@dockmile/domain/loadInput';
 import { amountTextSchema } from '@dockmile/domain/money';
-import { stopInputSchema } from '@dockmile/domain/stop';
+import { stopInputSchema, type StopKind } from '@dockmile/domain/stop';
+import type { FieldPath } from 'react-hook-form';
 import * as z from 'zod';
+
+import { freeHoursTextSchema } from '../freeHours';
 
 const stopValuesSchema = z.object({
   facilityName: z.string(),
@@ -36,12 +38,6 @@ const referenceTextSchema = z.string().transform((text, context) => {
   return data ?? z.NEVER;
 });
 
-const freeHoursTextSchema = z
-  .string()
-  .transform((hours) => Math.round(Number(hours) * 60))
-  .pipe(z.number('Enter the hours, like 2 or 1.5'))
-  .pipe(detentionFreeMinutesSchema);
-
 /** Converts the text of each field to the domain value of the same name. */
 export const loadFormSchema = loadFieldsSchema
   .extend({
@@ -55,6 +51,8 @@ export const loadFormSchema = loadFieldsSchema
   .refine(hasOrderedStopDates, { ...STOP_DATE_ORDER_ISSUE });
 export type LoadFormValues = z.input<typeof loadFormSchema>;
 export type LoadFormOutput = z.output<typeof loadFormSchema>;
+/** The name of a field that holds text. */
+export type FieldName = Exclude<FieldPath<LoadFormValues>, StopKind | `${string}.pin${string}`>;
 
 /** A space is no separator, because references such as `PO 77120` contain one. */
 export function splitReferenceNumbers(text: string): string[] {

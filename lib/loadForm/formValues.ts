@@ -2,6 +2,7 @@ import type { Load } from '@dockmile/domain/load';
 import { formatCents } from '@dockmile/domain/money';
 import { getGeofenceCenter, type Stop } from '@dockmile/domain/stop';
 
+import { formatFreeHours } from '../freeHours';
 import type { LoadFormValues, StopValues } from './formSchema';
 
 const EMPTY_STOP_VALUES: StopValues = {
@@ -32,18 +33,14 @@ export function createFormValues(load: Load): LoadFormValues {
     rateCents: formatOptionalCents(load.rateCents),
     pickup: createStopValues(load.pickup),
     delivery: createStopValues(load.delivery),
-    detentionFreeMinutes: formatOptionalHours(load.detentionFreeMinutes),
+    detentionFreeMinutes:
+      load.detentionFreeMinutes === null ? '' : formatFreeHours(load.detentionFreeMinutes),
     detentionHourlyRateCents: formatOptionalCents(load.detentionHourlyRateCents),
   };
 }
 
 export function formatOptionalCents(amountCents: number | null): string {
   return amountCents === null ? '' : formatCents(amountCents);
-}
-
-/** Two decimals convert back to the same whole number of minutes. */
-export function formatOptionalHours(minutes: number | null): string {
-  return minutes === null ? '' : String(Number((minutes / 60).toFixed(2)));
 }
 
 function createStopValues(stop: Stop): StopValues {

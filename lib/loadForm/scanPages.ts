@@ -6,7 +6,7 @@ import { extractFields } from '@/apis/extraction';
 import type { LocalFile } from '@/services/picker';
 
 import { getErrorMessage } from '../errorMessages';
-import { listFieldReadings } from './fieldReadings';
+import { type FieldReading, listFieldReadings, mergeReadings } from './fieldReadings';
 
 export type ScanDocumentType = 'rate_con' | 'bol';
 
@@ -36,6 +36,11 @@ export async function readPage(api: HttpClient, file: LocalFile): Promise<ScanPa
   }
 }
 
+export function listDocumentReadings(pages: ScanPage[]): FieldReading[] {
+  const readingsByPage = pages.map(({ result }) => (result ? listFieldReadings(result) : []));
+  return readingsByPage.reduce(mergeReadings, []);
+}
+
 export function hasRate(pages: ScanPage[]): boolean {
   return pages.some(({ result }) => result !== undefined && result.rateCents !== null);
 }
@@ -45,6 +50,7 @@ export function detectDocumentType(pages: ScanPage[]): ScanDocumentType {
   return pages.length > 0 && pages.every(isConfidentBol) && !hasRate(pages) ? 'bol' : 'rate_con';
 }
 
+/** Pages are read separately, so for several pages this is a lower bound. */
 export function getStopCount(pages: ScanPage[]): number {
   return Math.max(0, ...pages.map(({ result }) => result?.stopCount ?? 0));
 }

@@ -7,6 +7,7 @@ import {
   getSelectedText,
   renderAdminRoute,
   saveNewLoad,
+  scanWithRealExtractor,
   stubExtraction,
 } from '../support/loadForm';
 import { fillField, pressButton, renderApp, setOnline } from '../support/renderApp';
@@ -36,7 +37,7 @@ async function scanDamagedPdf() {
   context.device.pickedPaths = [
     await context.device.files.writeCacheFile('damaged.pdf', '%PDF-1.7'),
   ];
-  await pressButton('Choose a file');
+  await scanWithRealExtractor(context.device, 'Choose a file');
   return context;
 }
 
@@ -45,15 +46,27 @@ it('dispatches a PDF from the board in five taps', async () => {
   const device = await renderApp({ client: admin });
   device.pickedPaths = [PDF_PATH];
 
-  for (const buttonName of ['Scan', 'Choose a file', 'Save', 'Assign driver', driver.user.name]) {
-    await pressButton(buttonName);
-  }
+  await pressButton('Scan');
+  await scanWithRealExtractor(device, 'Choose a file');
+  await pressButton('Save');
+  await pressButton('Assign driver');
+  await pressButton(driver.user.name);
 
   await waitFor(async () =>
     expect((await admin.get('/loads')).loads).toMatchObject([
       { status: 'dispatched', rateCents: 135_000 },
     ]),
   );
+});
+
+it('shows "Reading document" until the server answers', async () => {
+  const pendingResult = Promise.withResolvers();
+  await renderScan(pendingResult.promise);
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText('Reading document')).toBeOnTheScreen();
+  pendingResult.resolve(FIRST_PAGE);
 });
 
 describe('review', () => {
@@ -69,6 +82,19 @@ describe('review', () => {
     );
 
     expect(screen.getAllByText(/Not sure about this one/)).toHaveLength(1);
+  });
+
+  it('counts beside Save the highlighted fields that were not corrected', async () => {
+    await scanPhoto(
+      buildExtractionResult(
+        { brokerName: 'Summit', rateCents: 900 },
+        { brokerName: 0.4, rateCents: 0.4 },
+      ),
+    );
+
+    await fillField('Broker', 'Summit Freight');
+
+    expect(screen.getByText(/^1 highlighted field to check/)).toBeOnTheScreen();
   });
 
   it('removes the badge from a field that the user corrects', async () => {
@@ -152,6 +178,23 @@ describe('pages', () => {
     await screen.findByDisplayValue('SF-48213');
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('1900');
   });
+
+  it('shows the different rate of an added page', async () => {
+    await scanPhoto(buildExtractionResult({ rateCents: 170_000 }), SECOND_PAGE);
+
+    await pressButton('Add page');
+    await pressButton('Take a photo');
+
+    expect(await screen.findByText('Another page says $1,850.00.')).toBeOnTheScreen();
+  });
+
+  it('clears the fields that were read from a removed page', async () => {
+    await scanPhoto(SECOND_PAGE);
+
+    await pressButton('Remove page 1');
+
+    expect(screen.queryAllByDisplayValue(/./)).toEqual([]);
+  });
 });
 
 describe('failure', () => {
@@ -175,7 +218,7 @@ describe('failure', () => {
 
     await pressButton('Skip');
 
-    expect(await screen.findByText('Rate con attached, 2 pages')).toBeOnTheScreen();
+    expect(await screen.findByText('2 pages attached')).toBeOnTheScreen();
     pendingResult.resolve(SECOND_PAGE);
   });
 
@@ -202,7 +245,7 @@ describe('failure', () => {
     await pressButton('Remove file');
     device.pickedPaths = [PDF_PATH];
     await pressButton('Add page');
-    await pressButton('Choose a file');
+    await scanWithRealExtractor(device, 'Choose a file');
     await screen.findByDisplayValue('$1,350.00');
 
     const { documents } = await saveNewLoad(admin, 1);
