@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CreateDocumentInput, LoadDocument } from '@dockmile/domain/document';
 import { RuleViolationError } from '@dockmile/domain/errors';
 import { applyTransition, canTransition } from '@dockmile/domain/transitions';
@@ -25,7 +27,8 @@ export async function createDocument(
     .values({
       ...input,
       invoiceId: input.type === 'invoice' ? await getCurrentInvoiceId(transaction, input) : null,
-      storageKey: `${actor.company.id}/${input.id}`,
+      // A phone can register a deleted id again. A repeat of that delete must miss the new file.
+      storageKey: `${actor.company.id}/${randomUUID()}`,
       createdBy: actor.user.id,
       capturedAt,
       createdAt: actor.now,

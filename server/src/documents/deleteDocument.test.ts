@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, it } from 'vitest';
+import { getPodProgress } from '@dockmile/domain/document';
+import { describe, expect, it } from 'vitest';
 
 import {
   buildDocumentInput,
   createInTransitLoad,
   createTestAdmin,
   createTestCarrier,
+  SAMPLE_JPEG,
   uploadTestDocument,
 } from '@/tests/support/factories';
 import { startTestServer } from '@/tests/support/testServer';
@@ -25,8 +27,8 @@ async function createPendingDocument(creator, type) {
   return (await creator.post('/documents', input)).document;
 }
 
-function deleteDocument(client, document) {
-  return client.sendRequest('DELETE', `/documents/${document.id}`);
+function deleteDocument(client, document, headers = {}) {
+  return client.sendRequest('DELETE', `/documents/${document.id}`, undefined, headers);
 }
 
 it('removes the document from its load', async () => {
@@ -68,4 +70,48 @@ it("answers 404 for another company's document", async () => {
   const document = await createUploadedDocument(admin, 'bol');
 
   expect((await deleteDocument(await createTestAdmin(server), document)).status).toBe(404);
+});
+
+it('keeps the file of a POD that was uploaded between a delete and its retry', async () => {
+  const document = await createPendingDocument(driver, 'pod');
+  const headers = { 'Idempotency-Key': 'first-attempt' };
+  await deleteDocument(admin, document, headers);
+  await uploadTestDocument(driver, { id: document.loadId }, { id: document.id });
+
+  await deleteDocument(admin, document, headers);
+
+  expect(SAMPLE_JPEG.equals(await admin.get(`/documents/${document.id}/content`))).toBe(true);
+});
+
+describe('a POD whose second of three pages is pending', () => {
+  async function createPartialPod() {
+    const load = await createInTransitLoad(carrier);
+    const capture = { pageCount: 3, capturedAt: '2026-01-08T14:05:00.000Z' };
+    const pendingPage = buildDocumentInput(load, { ...capture, pageNumber: 2 });
+    await uploadTestDocument(driver, load, { ...capture, pageNumber: 1 });
+    await driver.post('/documents', pendingPage);
+    await uploadTestDocument(driver, load, { ...capture, pageNumber: 3 });
+    const listPages = async () => (await admin.get(`/loads/${load.id}`)).documents;
+    return { load, pendingPage, listPages };
+  }
+
+  it('has two pages after its driver discards that page', async () => {
+    const { pendingPage, listPages } = await createPartialPod();
+
+    await deleteDocument(driver, pendingPage);
+
+    expect(await listPages()).toMatchObject([
+      { pageNumber: 1, pageCount: 2 },
+      { pageNumber: 2, pageCount: 2 },
+    ]);
+  });
+
+  it("is complete when the driver's phone sends the page that an admin removed", async () => {
+    const { load, pendingPage, listPages } = await createPartialPod();
+    await deleteDocument(admin, pendingPage);
+
+    await uploadTestDocument(driver, load, pendingPage);
+
+    expect(getPodProgress(await listPages())).toEqual({ uploadedCount: 3, expectedCount: 3 });
+  });
 });

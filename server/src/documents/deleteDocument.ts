@@ -1,5 +1,5 @@
 import { RuleViolationError } from '@dockmile/domain/errors';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
 import { documents } from '../db/schema/documents';
@@ -22,8 +22,37 @@ export async function deleteDocument(
   assertDeletable(actor, document);
 
   await transaction.delete(documents).where(eq(documents.id, documentId));
+  // A page that someone else deletes is still on its creator's phone, which is going to send it.
+  if (document.type === 'pod' && document.createdBy === actor.user.id) {
+    await renumberRemainingPages(transaction, document);
+  }
   await touchLoad(transaction, load, actor.now);
   return [document.storageKey];
+}
+
+/** Keeps the invoice from waiting for `deletedPage`, if the rest of its capture is registered. */
+async function renumberRemainingPages(
+  transaction: Transaction,
+  deletedPage: StoredDocument,
+): Promise<void> {
+  const isSameCapture = and(
+    eq(documents.loadId, deletedPage.loadId),
+    eq(documents.type, deletedPage.type),
+    eq(documents.capturedAt, deletedPage.capturedAt),
+  );
+  const pages = await transaction
+    .select({ id: documents.id })
+    .from(documents)
+    .where(isSameCapture)
+    .orderBy(documents.pageNumber);
+  if (pages.length !== deletedPage.pageCount - 1) return;
+
+  for (const [index, { id }] of pages.entries()) {
+    await transaction
+      .update(documents)
+      .set({ pageCount: pages.length, pageNumber: index + 1 })
+      .where(eq(documents.id, id));
+  }
 }
 
 function assertDeletable({ user }: Actor, { id, type, uploaded, createdBy }: StoredDocument): void {

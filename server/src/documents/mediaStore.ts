@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-/** A storage key is `<companyId>/<documentId>`. */
+/** A storage key is `<companyId>/<random UUID>`, and is never reused. */
 export interface MediaStore {
   /** Resolves once the whole file is on disk. A reader never sees a partial file. */
   writeFile(storageKey: string, bytes: Uint8Array): Promise<void>;
