@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { showErrorToast } from '@/lib/errorMessages';
 import { type PodDraft, PodDrafts } from '@/lib/pod/podDrafts';
 import type { DurablePage, WriteTarget } from '@/lib/sync/writeQueue';
 
+import type { QueryView } from './queryView';
 import { useServices } from './useAppRuntime';
 import { type PickerRequest, usePickFiles } from './usePickFiles';
 import { useMember } from './useSession';
@@ -22,10 +23,9 @@ function usePodDraftStorage(): PodDrafts {
   );
 }
 
-/** Undefined until the drafts are read from storage. */
-export function usePodDrafts(): PodDraft[] | undefined {
+export function usePodDrafts(): QueryView<PodDraft[]> {
   const podDrafts = usePodDraftStorage();
-  return useQuery({ queryKey: QUERY_KEY, queryFn: () => podDrafts.listDrafts() }).data;
+  return useQuery({ queryKey: QUERY_KEY, queryFn: () => podDrafts.listDrafts() });
 }
 
 /** On mount, reopens POD Capture if Android destroyed the activity while the camera was open. */
@@ -45,6 +45,8 @@ export function useCaptureRecovery(): void {
 
 /** Each action resolves with true once it is stored, or with false after an error toast. */
 interface PodDraftActions {
+  /** True from opening a picker until its photos are resized and stored, which takes seconds. */
+  isCapturing: boolean;
   /** Replaces the page at `pageIndex`, or appends when that is the page count. */
   capturePage: (source: PickerRequest, pageIndex: number) => Promise<boolean>;
   removePage: (page: DurablePage) => Promise<boolean>;
@@ -55,6 +57,7 @@ export function usePodDraftActions(load: WriteTarget): PodDraftActions {
   const podDrafts = usePodDraftStorage();
   const { queryClient } = useMember();
   const pickFiles = usePickFiles();
+  const [isCapturing, setIsCapturing] = useState(false);
 
   async function awaitChange(change: Promise<void>): Promise<boolean> {
     try {
@@ -68,11 +71,20 @@ export function usePodDraftActions(load: WriteTarget): PodDraftActions {
     }
   }
 
+  async function capturePage(source: PickerRequest, pageIndex: number): Promise<boolean> {
+    // Two captures that append would have the same index, and the second would replace the first.
+    if (isCapturing) return false;
+    setIsCapturing(true);
+    const isStored =
+      (await awaitChange(podDrafts.beginCapture(load, pageIndex))) &&
+      (await awaitChange(podDrafts.finishCapture(load, pageIndex, await pickFiles(source))));
+    setIsCapturing(false);
+    return isStored;
+  }
+
   return {
-    async capturePage(source, pageIndex) {
-      if (!(await awaitChange(podDrafts.beginCapture(load, pageIndex)))) return false;
-      return awaitChange(podDrafts.finishCapture(load, pageIndex, await pickFiles(source)));
-    },
+    isCapturing,
+    capturePage,
     removePage: (page) => awaitChange(podDrafts.removePage(load, page)),
     confirmDraft: () => awaitChange(podDrafts.confirmDraft(load)),
   };

@@ -1,4 +1,5 @@
 import { showErrorToast } from '@/lib/errorMessages';
+import { PodDrafts } from '@/lib/pod/podDrafts';
 import { confirmAction } from '@/store/dialogStore';
 
 import { useAppRuntime } from './useAppRuntime';
@@ -6,11 +7,19 @@ import { useSessionState } from './useSession';
 
 /** Returns a function that signs out after the user confirms. */
 export function useSignOut(): () => Promise<void> {
-  const { sessionManager } = useAppRuntime();
-  const { member } = useSessionState();
+  const { services, sessionManager } = useAppRuntime();
+  const { member, session } = useSessionState();
+
+  async function countUnsentWork(): Promise<number> {
+    if (!member || !session?.user) return 0;
+    const podDrafts = new PodDrafts(services, member.writeQueue, session.user.id);
+    // Unreadable storage must not prevent signing out.
+    const drafts = await podDrafts.listDrafts().catch(() => []);
+    return member.writeQueue.storage.getItems().length + drafts.length;
+  }
 
   return async () => {
-    const hasUnsentWork = (member?.writeQueue.storage.getItems().length ?? 0) > 0;
+    const hasUnsentWork = (await countUnsentWork()) > 0;
     const isConfirmed = await confirmAction({
       title: hasUnsentWork ? 'Sign out with unsent work?' : 'Sign out?',
       message: hasUnsentWork

@@ -1,9 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { listRefusedItems } from '@/lib/sync/queueItem';
+import { type DocumentItem, isDocumentItem, listRefusedItems } from '@/lib/sync/queueItem';
 import { summarizeItems } from '@/lib/sync/queueLabels';
+import { listOtherUsersItems } from '@/lib/sync/queueStorage';
 import { useConnectionStore } from '@/store/connectionStore';
 
+import { useServices } from './useAppRuntime';
+import { useSessionState } from './useSession';
 import { useQueueItems } from './useWriteQueue';
 
 // Long enough for an ordinary online write to be confirmed without ever showing as waiting.
@@ -28,6 +32,18 @@ export function useSyncStatus(): SyncStatus {
     waitingSummary: isOffline || isDelayed ? summarizeItems(waitingItems) : '',
     refusedSummary: summarizeItems(listRefusedItems(items)),
   };
+}
+
+/** The queued documents of users who are not signed in. */
+export function useOtherUsersDocuments(): DocumentItem[] {
+  const { storage } = useServices();
+  const userId = useSessionState().session?.user?.id;
+  const { data: items = [] } = useQuery({
+    queryKey: ['otherUsersItems', userId],
+    queryFn: () => listOtherUsersItems(storage, userId),
+    gcTime: 0,
+  });
+  return items.filter(isDocumentItem);
 }
 
 /** True once `condition` has held for `durationMs` without interruption. */

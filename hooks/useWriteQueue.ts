@@ -22,13 +22,7 @@ export function useSaveChanges(): SaveChanges {
 
   return async (load, ...changes) => {
     try {
-      const writes: Write[] = [];
-      for (const change of changes) {
-        writes.push(
-          ...('files' in change ? await writeQueue.prepareDocumentWrites(load, change) : [change]),
-        );
-      }
-      await writeQueue.enqueueWrites(load, writes);
+      await writeQueue.enqueueChanges(load, changes);
       return true;
     } catch {
       showStorageErrorToast();

@@ -51,6 +51,16 @@ it.each([
   expect(fileMethods.delete).toHaveBeenCalledTimes(expectedCallCount);
 });
 
+it('does not throw when a durable file cannot be deleted', () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  fileMethods.exists = true;
+  fileMethods.delete.mockImplementation(() => {
+    throw new Error('File is busy');
+  });
+
+  expect(() => deviceFiles.deleteDurableFile('pod.jpg')).not.toThrow();
+});
+
 it('rejects when the asynchronous write of a cache file fails', async () => {
   fileMethods.write.mockRejectedValue(new Error('No space left'));
 

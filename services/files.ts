@@ -13,6 +13,7 @@ export interface UploadRequest {
 export interface FileService {
   saveDurableFile(sourceUri: string, fileName: string): Promise<void>;
   getDurableUri(fileName: string): string;
+  /** Never throws, so that a failed cleanup cannot fail the write that it follows. */
   deleteDurableFile(fileName: string): void;
   hasFile(uri: string): boolean;
   /** Returns the URI of the new file, which the system may delete at any time. */
@@ -27,8 +28,12 @@ export const deviceFiles: FileService = {
     new File(sourceUri).copy(new File(Paths.document, fileName), { overwrite: true }),
   getDurableUri: (fileName) => new File(Paths.document, fileName).uri,
   deleteDurableFile(fileName) {
-    const file = new File(Paths.document, fileName);
-    if (file.exists) file.delete();
+    try {
+      const file = new File(Paths.document, fileName);
+      if (file.exists) file.delete();
+    } catch (error) {
+      console.warn(`Deleting a durable file failed: fileName=${fileName}`, error);
+    }
   },
   hasFile: (uri) => new File(uri).exists,
   async writeCacheFile(fileName, bytes) {

@@ -7,7 +7,10 @@ import { Notice } from '@/components/core/Notice';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { RefusedDocument } from '@/components/documents/RefusedDocument';
+import { PodDraftBanners } from '@/components/sync/PodDraftBanners';
+import { SignedOutWorkNotice } from '@/components/sync/SignedOutWorkNotice';
 import { WaitingLoadCard } from '@/components/sync/WaitingLoadCard';
+import { usePodDrafts } from '@/hooks/usePodDrafts';
 import { useMember } from '@/hooks/useSession';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 import { listRefusedItems } from '@/lib/sync/queueItem';
@@ -18,6 +21,7 @@ export default function UnsentRoute(): ReactElement {
   const { writeQueue } = useMember();
   const isOffline = useConnectionStore((state) => state.isOffline);
   const items = useQueueItems();
+  const hasPodDraft = Boolean(usePodDrafts().data?.length);
   const waitingItems = items.filter((item) => !item.refusalCode);
   const labelByLoadId = new Map(waitingItems.map((item) => [item.loadId, item.loadLabel]));
 
@@ -33,6 +37,8 @@ export default function UnsentRoute(): ReactElement {
       header={<ScreenHeader title="Unsent work" />}
       footer={waitingItems.length > 0 && <Button label="Send now" onPress={sendNow} />}
     >
+      <SignedOutWorkNotice />
+      <PodDraftBanners />
       {listRefusedItems(items).map((item) => (
         <Card key={item.idempotencyKey}>
           <RefusedDocument item={item} />
@@ -52,7 +58,7 @@ export default function UnsentRoute(): ReactElement {
           items={waitingItems.filter((item) => item.loadId === loadId)}
         />
       ))}
-      {items.length === 0 && (
+      {items.length === 0 && !hasPodDraft && (
         <EmptyState
           icon="cloud-done"
           tone="success"

@@ -28,7 +28,7 @@ interface PodCaptureProps {
 
 export function PodCapture({ load, pages }: PodCaptureProps): ReactElement {
   const { haptics } = useServices();
-  const { capturePage, removePage, confirmDraft } = usePodDraftActions(load);
+  const { isCapturing, capturePage, removePage, confirmDraft } = usePodDraftActions(load);
   const takePhoto = (): Promise<boolean> => capturePage('camera', pages.length);
   const chooseStoredFile = (): Promise<boolean> => capturePage('stored', pages.length);
 
@@ -40,6 +40,7 @@ export function PodCapture({ load, pages }: PodCaptureProps): ReactElement {
   }
 
   async function confirmRemoval(page: DurablePage): Promise<void> {
+    if (isCapturing) return;
     const isConfirmed = await confirmAction({
       title: 'Remove this page?',
       message: "It hasn't been sent, and you can't get it back.",
@@ -79,7 +80,7 @@ export function PodCapture({ load, pages }: PodCaptureProps): ReactElement {
           <IconButton icon="photo-library" label={STORED_FILE_LABEL} onPress={chooseStoredFile} />
         </Row>
       )}
-      <Button label="Confirm POD" icon="check" onPress={confirmPod} />
+      <Button label="Confirm POD" icon="check" isDisabled={isCapturing} onPress={confirmPod} />
     </>
   );
   const pageCards = pages.map((page, index) => (

@@ -1,16 +1,15 @@
-import { getLoadLabel } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
 import { TrackingBanner } from '@/components/driver/TrackingBanner';
-import { useCaptureRecovery, usePodDrafts } from '@/hooks/usePodDrafts';
+import { useCaptureRecovery } from '@/hooks/usePodDrafts';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { Banner } from './Banner';
+import { PodDraftBanners } from './PodDraftBanners';
 
 /** The phone-wide states that tab screens and load screens show above their content. */
 export function StatusBanners(): ReactElement {
   const { isOffline, waitingSummary, refusedSummary } = useSyncStatus();
-  const drafts = usePodDrafts()?.filter((draft) => draft.pages.length > 0);
   useCaptureRecovery();
 
   return (
@@ -23,15 +22,7 @@ export function StatusBanners(): ReactElement {
           href="/settings/unsent"
         />
       )}
-      {drafts?.map(({ load }) => (
-        <Banner
-          key={load.id}
-          tone="gold"
-          icon="assignment-late"
-          message={`Confirm the POD for ${getLoadLabel(load)}`}
-          href={`/loads/${load.id}/pod`}
-        />
-      ))}
+      <PodDraftBanners />
       {waitingSummary !== '' && (
         <Banner
           tone="neutral"

@@ -89,6 +89,30 @@ it('dates the POD by its latest photo, however late it is confirmed', async () =
   expect(phone.getVisibleLoad(load.id).deliveredAt).toBe('2027-01-08T14:05:00.000Z');
 });
 
+it('rejects the confirmation of a draft without pages', async () => {
+  await expect(drafts.confirmDraft(load)).rejects.toThrow('POD draft has no pages');
+});
+
+it('reports a queued POD as saved when its draft cannot be removed', async () => {
+  await capturePages(0, ['first']);
+  phone.disk.remainingWriteCount = 1;
+
+  await expect(drafts.confirmDraft(load)).resolves.toBeUndefined();
+});
+
+it("sends a confirmed POD without waiting for an earlier write's backoff", async () => {
+  phone.api.chooseFault = () => FAULTS.serverError;
+  await phone.enqueueEdit(load, 'edit');
+  await capturePages(0, ['first']);
+  await flushPromises();
+  phone.api.chooseFault = () => FAULTS.none;
+
+  await drafts.confirmDraft(load);
+  await flushPromises();
+
+  expect(phone.api.listMarkers(load.id)).toEqual(['edit', 'first']);
+});
+
 describe('after the process ends with the camera open', () => {
   beforeEach(async () => {
     await capturePages(0, ['first']);
@@ -140,5 +164,5 @@ it.each([
   await restartApp();
   await flushPromises();
 
-  expect(await drafts.listDrafts()).toMatchObject([{ pages: [] }]);
+  expect(await drafts.listDrafts()).toEqual([]);
 });

@@ -43,8 +43,10 @@ export class PodDrafts {
     mutexByQueue.set(writeQueue, this.mutex);
   }
 
-  listDrafts(): Promise<PodDraft[]> {
-    return this.mutex.runExclusive(() => this.readDrafts());
+  /** Returns the drafts that have at least one page. */
+  async listDrafts(): Promise<PodDraft[]> {
+    const drafts = await this.mutex.runExclusive(() => this.readDrafts());
+    return drafts.filter((draft) => draft.pages.length > 0);
   }
 
   /** Call before opening a picker, which gives Android a reason to destroy the activity. */
@@ -88,9 +90,13 @@ export class PodDrafts {
   confirmDraft(load: WriteTarget): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { pages, capturedAt } = await this.readOrCreateDraft(load);
+      if (pages.length === 0) throw new Error(`POD draft has no pages: loadId=${load.id}`);
       const writes = buildDocumentWrites(load.id, pages, { type: 'pod', capturedAt });
       await this.writeQueue.enqueueWrites(load, writes);
-      await this.writeDraft({ load, pages: [] });
+      // The driver locks the phone next, and with tracking ended no timer outlasts that.
+      void this.writeQueue.sender.forceFlush();
+      // The POD is saved. Reporting this step's failure would make the driver take it again.
+      await this.writeDraft({ load, pages: [] }).catch(() => undefined);
     });
   }
 
@@ -132,7 +138,7 @@ export class PodDrafts {
     }));
   }
 
-  /** A crash inside `confirmDraft` leaves a draft whose pages are queued, or already uploaded. */
+  /** An interrupted `confirmDraft` leaves a draft whose pages are queued, or already uploaded. */
   private isUnconfirmed(page: DurablePage): boolean {
     const { files } = this.services;
     const isQueued = findDocumentItem(this.writeQueue.storage.getItems(), page.id) !== null;

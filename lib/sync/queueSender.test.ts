@@ -127,6 +127,18 @@ describe('retries', () => {
       'POST /positions',
     ]);
   });
+
+  it('sends 120 positions in three requests, each small enough for a weak signal', async () => {
+    const writes = Array.from({ length: 120 }, (_, index) => ({
+      type: 'record_position',
+      position: { lat: 39, lng: -100, recordedAt: new Date(index).toISOString() },
+    }));
+
+    await phone.member.writeQueue.enqueueWrites(load, writes);
+    await flushPromises();
+
+    expect(countRequests('POST /positions')).toBe(3);
+  });
 });
 
 describe('refusals', () => {

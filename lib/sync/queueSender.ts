@@ -1,5 +1,3 @@
-import { MAX_POSITIONS_PER_BATCH } from '@dockmile/domain/position';
-
 import { NetworkError, TransferError } from '@/apis/errors';
 
 import { handleRefusal, isRefusal } from './handleRefusal';
@@ -9,6 +7,8 @@ import { type Batch, sendBatch, type SendDependencies } from './sendBatch';
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 const MAX_COOLDOWN_MS = 60_000;
+// About 10 kB. On a weak signal a full buffer would time out on every try, with the POD behind it.
+const POSITION_BATCH_SIZE = 50;
 
 interface LoadSendState {
   activeFlush?: Promise<void>;
@@ -83,15 +83,14 @@ export class QueueSender {
 
   /** The load's first unrefused item, with the positions that directly follow a position. */
   private getNextBatch(loadId: string): Batch | null {
-    const [first, ...rest] = this.storage
-      .getItems()
-      .filter((item) => item.loadId === loadId && !item.refusalCode);
-    if (!first || this.isStopped) return null;
-    const batch: Batch = [first];
-    if (first.write.type !== 'record_position') return batch;
-    for (const item of rest) {
-      if (item.write.type !== 'record_position' || batch.length === MAX_POSITIONS_PER_BATCH) break;
-      batch.push(item);
+    if (this.isStopped) return null;
+    let batch: Batch | null = null;
+    for (const item of this.storage.getItems()) {
+      if (item.loadId !== loadId || item.refusalCode) continue;
+      if (item.write.type !== 'record_position') return batch ?? [item];
+      if (batch) batch.push(item);
+      else batch = [item];
+      if (batch.length === POSITION_BATCH_SIZE) break;
     }
     return batch;
   }

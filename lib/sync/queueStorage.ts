@@ -5,9 +5,11 @@ import type { KeyValueStorage } from '@/services/storage';
 
 import type { QueueItem } from './queueItem';
 
+const ALL_USERS_KEY_PREFIX = 'queue:';
+
 /**
  * One user's queue items, in storage and in memory. Each item has its own key, so adding one costs
- * the same however many there are. A change shows in `store` only after it is stored.
+ * the same however many there are. An item shows in `store` only after it is stored.
  */
 export class QueueStorage {
   readonly store: StoreApi<{ items: QueueItem[] }>;
@@ -15,7 +17,7 @@ export class QueueStorage {
   private lastSequenceNumber: number;
 
   static async open(storage: KeyValueStorage, userId: string): Promise<QueueStorage> {
-    const keyPrefix = `queue:${userId}:`;
+    const keyPrefix = getKeyPrefix(userId);
     const items = await storage.listValues<QueueItem>(keyPrefix);
     items.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
     return new QueueStorage(storage, keyPrefix, items);
@@ -40,9 +42,15 @@ export class QueueStorage {
         ...item,
         sequenceNumber: ++this.lastSequenceNumber,
       }));
-      await this.storage.setValues(
-        Object.fromEntries(items.map((item) => [this.getKey(item), item])),
-      );
+      try {
+        await this.storage.setValues(
+          Object.fromEntries(items.map((item) => [this.getKey(item), item])),
+        );
+      } catch (error) {
+        // iOS keeps the values of a failed write in memory, and stores them with the next write.
+        await this.removeStoredItems(items);
+        throw error;
+      }
       this.store.setState({ items: [...this.getItems(), ...items] });
     });
   }
@@ -61,13 +69,37 @@ export class QueueStorage {
   removeItems(items: QueueItem[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const removedItems = new Set(items);
-      const storedItems = this.getItems().filter((item) => removedItems.has(item));
-      await this.storage.removeValues(storedItems.map((item) => this.getKey(item)));
+      await this.removeStoredItems(this.getItems().filter((item) => removedItems.has(item)));
       this.store.setState({ items: this.getItems().filter((item) => !removedItems.has(item)) });
     });
+  }
+
+  /**
+   * Never rejects, because a full disk must not block the items behind a sent one. An item that
+   * stays stored is sent again after a restart, which its idempotency key makes harmless.
+   */
+  private async removeStoredItems(items: QueueItem[]): Promise<void> {
+    await this.storage.removeValues(items.map((item) => this.getKey(item))).catch(() => undefined);
   }
 
   private getKey(item: QueueItem): string {
     return this.keyPrefix + item.idempotencyKey;
   }
+}
+
+/** The items that wait for another user to sign in. Without `userId`, that is all of them. */
+export async function listOtherUsersItems(
+  storage: KeyValueStorage,
+  userId?: string,
+): Promise<QueueItem[]> {
+  const [allItems, ownItems] = await Promise.all([
+    storage.listValues<QueueItem>(ALL_USERS_KEY_PREFIX),
+    userId ? storage.listValues<QueueItem>(getKeyPrefix(userId)) : [],
+  ]);
+  const ownKeys = new Set(ownItems.map((item) => item.idempotencyKey));
+  return allItems.filter((item) => !ownKeys.has(item.idempotencyKey));
+}
+
+function getKeyPrefix(userId: string): string {
+  return `${ALL_USERS_KEY_PREFIX}${userId}:`;
 }

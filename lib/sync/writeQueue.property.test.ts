@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { FAULTS } from '@/tests/support/simulatedApi';
+import { PodDrafts } from '@/lib/pod/podDrafts';
+import { FAULTS, SIMULATED_USER } from '@/tests/support/simulatedApi';
 import { createSimulatedPhone, flushPromises } from '@/tests/support/simulatedPhone';
 
 const RUN_COUNT = Number(process.env.QUEUE_TEST_RUN_COUNT ?? 300);
@@ -9,12 +10,15 @@ const TEST_TIMEOUT_MS = 60_000 + RUN_COUNT * 200;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 const writeStep = fc.record({
-  type: fc.constantFrom('edit', 'position', 'photos'),
+  type: fc.constantFrom('edit', 'position', 'photos', 'pod'),
   loadIndex: fc.nat(1),
 });
 const step = fc.oneof(
   { weight: 4, arbitrary: writeStep },
-  { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('flush', 'poll', 'restart') }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constantFrom('flush', 'poll', 'restart', 'signOut') }),
+  },
   {
     weight: 2,
     arbitrary: fc.record({
@@ -23,6 +27,13 @@ const step = fc.oneof(
     }),
   },
   fc.record({ type: fc.constant('crash'), operationCount: fc.integer({ min: 1, max: 12 }) }),
+  fc.record({
+    type: fc.constant('setDisk'),
+    disk: fc.record({
+      remainingWriteCount: fc.oneof(fc.nat(8), fc.constant(Infinity)),
+      keepsValues: fc.boolean(),
+    }),
+  }),
 );
 const schedule = fc.record({
   steps: fc.array(step, { minLength: 1, maxLength: 30, size: 'max' }),
@@ -32,30 +43,51 @@ const schedule = fc.record({
   }),
 });
 
+function openPodDrafts(phone) {
+  return new PodDrafts(phone.services, phone.member.writeQueue, SIMULATED_USER.id);
+}
+
+/** Resolves once the draft holds the photos. From then on they must reach the server. */
+async function capturePod(phone, load, markers) {
+  const drafts = openPodDrafts(phone);
+  const files = markers.map((marker) => phone.createPhoto(marker));
+  await drafts.beginCapture(load, 0);
+  await drafts.finishCapture(load, 0, files);
+  drafts.confirmDraft(load).catch(() => undefined);
+}
+
 /** Each write has unique markers, by which the API's effects name it. */
 function startWrite(phone, { type, loadIndex }, stepIndex) {
   const load = phone.api.loads[loadIndex];
   const marker = new Date(Date.UTC(2027, 0, 8, 8, stepIndex)).toISOString();
-  const markers = type === 'photos' ? [`${marker} page 1`, `${marker} page 2`] : [marker];
-  const write = { type, loadId: load.id, markers, isSaved: false };
+  const hasPhotos = type === 'photos' || type === 'pod';
+  const markers = hasPhotos ? [`${marker} page 1`, `${marker} page 2`] : [marker];
+  const write = { type, loadId: load.id, markers, hasPhotos, isSaved: false, hasFailed: false };
   const enqueueByType = {
     edit: () => phone.enqueueEdit(load, marker),
     position: () => phone.enqueuePosition(load, marker),
     photos: () => phone.enqueuePhotos(load, markers),
+    pod: () => capturePod(phone, load, markers),
   };
-  enqueueByType[type]().then(() => (write.isSaved = true));
+  enqueueByType[type]().then(
+    () => (write.isSaved = true),
+    // POD Capture rereads its draft after a failure, so the driver sees whether the photos are in it.
+    () => (write.hasFailed = type !== 'pod'),
+  );
   return write;
 }
 
-async function runControlStep(phone, { type, durationMs, operationCount }) {
+async function runControlStep(phone, { type, durationMs, operationCount, disk }) {
   if (type === 'flush') phone.member.writeQueue.sender.flushAll();
   if (type === 'poll') phone.pollMyLoads();
   if (type === 'restart') await phone.restartProcess();
+  if (type === 'signOut') phone.sessionManager.signOut();
+  if (type === 'setDisk') phone.disk = { ...disk };
   if (type === 'wait') await jest.advanceTimersByTimeAsync(durationMs);
   if (type === 'crash') phone.process.remainingOperationCount = operationCount;
 }
 
-/** Reopens the app after a crash and signs in after a 401, as the user would. */
+/** Reopens the app after a crash and signs in again, as the user would. */
 async function recoverPhone(phone) {
   await flushPromises();
   while (phone.hasCrashed || !phone.member) {
@@ -65,11 +97,23 @@ async function recoverPhone(phone) {
   }
 }
 
+/** Confirms each draft that the app still offers, with crashes and disk errors suspended. */
+async function confirmOfferedDrafts(phone) {
+  const { disk, process } = phone;
+  const { remainingOperationCount } = process;
+  phone.disk = { remainingWriteCount: Infinity };
+  process.remainingOperationCount = Infinity;
+  const drafts = openPodDrafts(phone);
+  for (const { load } of await drafts.listDrafts()) await drafts.confirmDraft(load);
+  phone.disk = disk;
+  process.remainingOperationCount = remainingOperationCount;
+}
+
 function expectSavedWritesVisible(phone, loadId, writes) {
   const load = phone.getVisibleLoad(loadId);
   // Signing out deletes the cache.
   if (!load) return;
-  const savedPhotos = writes.filter(({ type, isSaved }) => type === 'photos' && isSaved);
+  const savedPhotos = writes.filter(({ hasPhotos, isSaved }) => hasPhotos && isSaved);
   expect(load.documents.length).toBeGreaterThanOrEqual(savedPhotos.length * 2);
   const edits = writes.filter(({ type }) => type === 'edit');
   const savedEditIndex = edits.findLastIndex(({ isSaved }) => isSaved);
@@ -80,6 +124,7 @@ function expectSavedWritesVisible(phone, loadId, writes) {
 /** A write that a crash interrupted may be absent, but never partial, repeated or out of order. */
 function expectAppliedOnceInOrder(actualMarkers, writes) {
   const expectedMarkers = writes
+    .filter(({ hasFailed }) => !hasFailed)
     .filter(({ isSaved, markers }) => isSaved || actualMarkers.includes(markers[0]))
     .flatMap(({ markers }) => markers);
   expect(actualMarkers).toEqual(expectedMarkers);
@@ -96,10 +141,12 @@ async function runSchedule({ steps, faultNames }) {
     if ('loadIndex' in currentStep) writes.push(startWrite(phone, currentStep, stepIndex));
     else await runControlStep(phone, currentStep);
     await recoverPhone(phone);
+    await confirmOfferedDrafts(phone);
+    await recoverPhone(phone);
     for (const { id } of phone.api.loads) expectSavedWritesVisible(phone, id, listWrites(id));
   }
 
-  // Once the faults end, the queue's own timers must empty it: a timeout, and then a retry.
+  // Once the network faults end, a timeout and a retry must empty the queue, even on a full disk.
   faults.length = 0;
   phone.process.remainingOperationCount = Infinity;
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
@@ -116,7 +163,7 @@ async function runSchedule({ steps, faultNames }) {
 beforeAll(() => jest.useFakeTimers());
 
 it(
-  'loses, repeats and reorders no saved write, whatever the faults, crashes and restarts',
+  'loses, repeats and reorders no saved write, whatever the faults, crashes and sign-outs',
   () => fc.assert(fc.asyncProperty(schedule, runSchedule), { numRuns: RUN_COUNT, seed: SEED }),
   TEST_TIMEOUT_MS,
 );

@@ -1,5 +1,5 @@
 import { FAULTS, SLOW_RESPONSE_MS } from '@/tests/support/simulatedApi';
-import { createSimulatedPhone } from '@/tests/support/simulatedPhone';
+import { createSimulatedPhone, flushPromises } from '@/tests/support/simulatedPhone';
 
 let phone, load;
 
@@ -34,4 +34,69 @@ it('stores no cache entry for an upload that finishes after sign-out', async () 
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
   expect(Object.keys(phone.storageRecord).filter((key) => key.startsWith('cache:'))).toEqual([]);
+});
+
+describe('on a full disk', () => {
+  it('deletes the copied files when their writes cannot be stored', async () => {
+    phone.disk.remainingWriteCount = 1;
+
+    await expect(phone.enqueuePhotos(load, ['photo'])).rejects.toThrow('Disk is full');
+
+    expect(phone.listDurableContents()).toEqual([]);
+  });
+
+  it('never sends a write whose save failed, although iOS kept its value', async () => {
+    phone.disk = { remainingWriteCount: 0, keepsValues: true };
+    await expect(phone.enqueueEdit(load, 'edit')).rejects.toThrow('Disk is full');
+
+    await phone.restartProcess();
+    await flushPromises();
+
+    expect(phone.api.listMarkers(load.id)).toEqual([]);
+  });
+
+  it('uploads a photo behind a sent write that cannot be removed', async () => {
+    phone.api.chooseFault = () => FAULTS.offline;
+    await phone.enqueueEdit(load, 'edit');
+    await phone.enqueuePhotos(load, ['photo']);
+    await flushPromises();
+    phone.disk.remainingWriteCount = 0;
+    phone.api.chooseFault = () => FAULTS.none;
+
+    await phone.member.writeQueue.sender.flushAll();
+
+    expect(phone.api.listMarkers(load.id)).toEqual(['edit', 'photo']);
+  });
+
+  it('keeps the file of a document whose discard cannot be stored', async () => {
+    phone.api.chooseFault = () => FAULTS.offline;
+    await phone.enqueuePhotos(load, ['photo']);
+    phone.disk.remainingWriteCount = 0;
+
+    await expect(phone.member.writeQueue.discardDocument(phone.listItems()[0])).rejects.toThrow();
+
+    expect(phone.listDurableContents()).toEqual(['photo']);
+  });
+});
+
+describe('the upload reminder', () => {
+  beforeEach(async () => {
+    phone.notifications.isAllowed = true;
+    phone.api.chooseFault = () => FAULTS.offline;
+    await phone.enqueuePhotos(load, ['page 1', 'page 2'], 'pod');
+    await flushPromises();
+  });
+
+  it('is listed while a POD is queued', () => {
+    expect(phone.notifications.listVisibleTitles()).toEqual(['POD not uploaded yet']);
+  });
+
+  it('is dismissed when a later process uploads the POD', async () => {
+    phone.api.chooseFault = () => FAULTS.none;
+
+    await phone.restartProcess();
+    await flushPromises();
+
+    expect(phone.notifications.listVisibleTitles()).toEqual([]);
+  });
 });

@@ -8,6 +8,7 @@ import { getDurableFileName } from '../documents/documentFiles';
 import type { DocumentItem, DocumentWrite, QueueItem, Write } from './queueItem';
 import type { QueueSender } from './queueSender';
 import type { QueueStorage } from './queueStorage';
+import { startUploadReminder } from './uploadReminder';
 
 export type WriteTarget = Pick<Load, 'id' | 'referenceNumbers' | 'brokerName'>;
 
@@ -27,10 +28,12 @@ export interface Capture extends CaptureFields {
 /** The entry point for every load and document write. A resolved call survives a restart. */
 export class WriteQueue {
   constructor(
-    private readonly services: Pick<Services, 'files' | 'generateId'>,
+    private readonly services: Pick<Services, 'files' | 'generateId' | 'notifications'>,
     readonly storage: QueueStorage,
     readonly sender: QueueSender,
-  ) {}
+  ) {
+    startUploadReminder(storage, services.notifications);
+  }
 
   /** Stores `writes` together, and starts sending without waiting for the network. */
   async enqueueWrites(load: WriteTarget, writes: Write[]): Promise<void> {
@@ -45,6 +48,23 @@ export class WriteQueue {
       })),
     );
     void this.sender.flushLoad(load.id);
+  }
+
+  /** Queues all of `changes`, or rejects and leaves no copy of their files. */
+  async enqueueChanges(load: WriteTarget, changes: (Write | Capture)[]): Promise<void> {
+    const writes: Write[] = [];
+    try {
+      for (const change of changes) {
+        if ('files' in change) writes.push(...(await this.prepareDocumentWrites(load, change)));
+        else writes.push(change);
+      }
+      await this.enqueueWrites(load, writes);
+    } catch (error) {
+      for (const write of writes) {
+        if (write.type === 'add_document') this.services.files.deleteDurableFile(write.fileName);
+      }
+      throw error;
+    }
   }
 
   /** Copies the capture's files to durable storage, and returns the writes that upload them. */
@@ -80,12 +100,13 @@ export class WriteQueue {
   /** Deletes the file, and asks the server to forget the document in case it is registered. */
   async discardDocument(item: DocumentItem): Promise<void> {
     if (!this.storage.getItems().includes(item)) return;
-    this.services.files.deleteDurableFile(item.write.fileName);
     await this.storage.replaceItem(item, {
       ...item,
       refusalCode: undefined,
       write: { type: 'delete_document', documentId: item.write.input.id },
     });
+    // In the other order, a crash would leave an item that registers a document without a file.
+    this.services.files.deleteDurableFile(item.write.fileName);
     void this.sender.flushLoad(item.loadId);
   }
 }

@@ -102,6 +102,26 @@ describe('POD Capture', () => {
     expect(screen.getByText('Page 1 of 1')).toBeOnTheScreen();
   });
 
+  it('cannot be confirmed while another page is being stored', async () => {
+    const { device } = await openPodCapture();
+    await takePodPhotos(1);
+    device.picker.chooseFiles = waitForever;
+
+    await pressButton('Add page');
+
+    expect(screen.getByRole('button', { name: 'Confirm POD' })).toBeDisabled();
+  });
+
+  it('warns about an unconfirmed draft at sign-out', async () => {
+    const { device } = await openPodCapture();
+    await takePodPhotos(1);
+    await renderApp({ device, url: '/driver-settings' });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Sign out with unsent work?')).toBeOnTheScreen();
+  });
+
   it('reopens with both photos after the process ends during the second capture', async () => {
     const { device } = await openPodCapture();
     await takePodPhotos(1);
@@ -180,6 +200,17 @@ describe('POD upload', () => {
     await device.backgroundSync.runTask();
 
     expect((await getServerLoad()).documents).toEqual([]);
+  });
+
+  it("is counted under the next user's Unsent work", async () => {
+    const { admin, device } = await queuePodOffline();
+    await screen.unmount();
+    await device.runtime.sessionManager.signOut();
+    device.network.setOnline(true);
+
+    await renderApp({ client: admin, device, url: '/settings/unsent' });
+
+    expect(await screen.findByText(/1 photo from a signed-out account/)).toBeOnTheScreen();
   });
 
   it('uploads from the background task, with no screen mounted', async () => {

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { listMyLoads } from '@/apis/loads';
+import { FakeNotifications } from '@/dev/fakes/notifications';
 import { createFakeStorage, createFakeTokenStorage } from '@/dev/fakes/storage';
 import { loadQueryKeys } from '@/lib/cache/queryKeys';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/cache/queryPersistence';
@@ -32,6 +33,12 @@ class SimulatedPhone {
   contentByUri = new Map();
   /** The process dies once this many storage, file and network operations have taken effect. */
   process = { remainingOperationCount: Infinity };
+  /**
+   * After this many more writes, every write to the queue, a draft, the cache or a file rejects.
+   * With `keepsValues`, a rejected storage write still takes effect, as it does on iOS.
+   */
+  disk = { remainingWriteCount: Infinity, keepsValues: false };
+  notifications = new FakeNotifications();
   services;
   sessionManager;
   private idCount = 0;
@@ -77,10 +84,9 @@ class SimulatedPhone {
     return this.member.writeQueue.enqueueWrites(load, [write]);
   }
 
-  async enqueuePhotos(load, contents) {
-    const { writeQueue } = this.member;
-    const capture = { type: 'bol', files: contents.map((content) => this.createPhoto(content)) };
-    await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+  enqueuePhotos(load, contents, type = 'bol') {
+    const capture = { type, files: contents.map((content) => this.createPhoto(content)) };
+    return this.member.writeQueue.enqueueChanges(load, [capture]);
   }
 
   listItems() {
@@ -98,18 +104,38 @@ class SimulatedPhone {
     return applyQueueItems(this.member.loadCache.findLoad(loadId), items, SIMULATED_USER);
   }
 
+  private async writeToDisk(write, keepsValues = false) {
+    const isFull = this.disk.remainingWriteCount-- <= 0;
+    if (!isFull || keepsValues) await write();
+    if (isFull) throw new Error('Disk is full');
+  }
+
+  private createStorage() {
+    const storage = createFakeStorage(this.storageRecord);
+    const writeKeys = (keys, write) =>
+      keys.some((key) => /^(queue|podDraft|cache):/.test(key))
+        ? this.writeToDisk(write, this.disk.keepsValues)
+        : write();
+    return {
+      ...storage,
+      setValues: (values) => writeKeys(Object.keys(values), () => storage.setValues(values)),
+      removeValues: (keys) => writeKeys(keys, () => storage.removeValues(keys)),
+    };
+  }
+
   private createServices(process) {
     const { api, contentByUri } = this;
-    async function copyFile(sourceUri, uri) {
+    const copyFile = async (sourceUri, uri) => {
       if (!contentByUri.has(sourceUri)) throw new Error(`File does not exist: uri=${sourceUri}`);
-      contentByUri.set(uri, contentByUri.get(sourceUri));
+      await this.writeToDisk(() => contentByUri.set(uri, contentByUri.get(sourceUri)));
       return uri;
-    }
+    };
     return {
       apiUrl: 'https://api.test',
       generateId: () => `id-${++this.idCount}`,
       ...bindToProcess(process, { fetch: api.fetch }),
-      storage: bindToProcess(process, createFakeStorage(this.storageRecord)),
+      notifications: this.notifications,
+      storage: bindToProcess(process, this.createStorage()),
       tokenStorage: bindToProcess(process, createFakeTokenStorage(this.storageRecord)),
       files: {
         getDurableUri: (fileName) => `documents/${fileName}`,
