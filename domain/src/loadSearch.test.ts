@@ -17,6 +17,17 @@ describe('matchesSearchText', () => {
     },
   );
 
+  it.each([
+    ['jb hunt', 'J.B. Hunt'],
+    ['j.b. hunt', 'JB Hunt'],
+    ['oneil', "O'Neil Freight"],
+    ['transpro', 'Trans-Pro'],
+    ['trans pro', 'Trans-Pro'],
+    ['pena', 'Peña Logistics'],
+  ])('matches %j to the broker %j', (searchText, brokerName) => {
+    expect(matchesSearchText({ ...load, brokerName }, searchText)).toBe(true);
+  });
+
   it('requires every term', () => {
     expect(matchesSearchText(load, 'marcus omaha')).toBe(false);
   });

@@ -4,6 +4,10 @@ import type { Stop, StopKind } from './stop';
 type SearchableLoad = Pick<Load, 'brokerName' | 'referenceNumbers'> &
   Record<StopKind, Pick<Stop, 'facilityName' | 'address' | 'cityState'>>;
 
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+// The iOS keyboard types a typographic apostrophe.
+const IGNORED_PUNCTUATION_PATTERN = /[-.'’]/g;
+
 /** Every term of `searchText` must occur in the load's searchable text or in its driver's name. */
 export function matchesSearchText(
   load: SearchableLoad & Pick<Load, 'driver'>,
@@ -13,7 +17,7 @@ export function matchesSearchText(
   return splitSearchTerms(searchText).every((term) => text.includes(term));
 }
 
-function buildSearchableText({
+export function buildSearchableText({
   brokerName,
   referenceNumbers,
   pickup,
@@ -27,11 +31,12 @@ function buildSearchableText({
   return splitSearchTerms([brokerName, ...referenceNumbers, ...stopFields].join(' ')).join(' ');
 }
 
-function splitSearchTerms(text: string): string[] {
+export function splitSearchTerms(text: string): string[] {
   return [...new Set(normalizeText(text).match(/[^\s,#]+/g))];
 }
 
-function normalizeText(text: string): string {
-  // The iOS keyboard types a typographic apostrophe.
-  return text.toLowerCase().replaceAll('’', "'");
+/** Removes case, accents and the punctuation that people omit, so `jb hunt` finds `J.B. Hunt`. */
+export function normalizeText(text: string): string {
+  const unaccentedText = text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
+  return unaccentedText.toLowerCase().replace(IGNORED_PUNCTUATION_PATTERN, '');
 }

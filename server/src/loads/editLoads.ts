@@ -6,6 +6,7 @@ import {
   STOP_DATE_ORDER_ISSUE,
   type UpdateLoadInput,
 } from '@dockmile/domain/loadInput';
+import { buildSearchableText } from '@dockmile/domain/loadSearch';
 import { STOP_KINDS } from '@dockmile/domain/stop';
 import { eq } from 'drizzle-orm';
 
@@ -19,7 +20,6 @@ import { resolveEditedStop, resolveStop } from '../stops/resolveStop';
 import { assertBillingTermsEditable } from './billingTerms';
 import { lockLoad, saveLoadChange } from './loadStore';
 import { getLoad } from './readLoads';
-import { buildSearchableText } from './search';
 
 /** Repeating an `id` returns the existing load unchanged. */
 export async function createLoad(

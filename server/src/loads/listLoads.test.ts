@@ -40,6 +40,8 @@ describe('GET /loads', () => {
   it.each([
     [' SUMMIT ', ['SF-48213']],
     ['#48213', ['SF-48213']],
+    ['sf48213', ['SF-48213']],
+    ['SF-48213', ['SF-48213']],
     ['marcus', ['SF-48213']],
     ['reed denver', ['SF-48213']],
     ['dallas, tx', ['ON_7']],

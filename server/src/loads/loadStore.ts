@@ -1,4 +1,5 @@
 import type { LoadChange } from '@dockmile/domain/load';
+import { buildSearchableText } from '@dockmile/domain/loadSearch';
 import { STOP_KINDS, type StopKind } from '@dockmile/domain/stop';
 import { and, eq } from 'drizzle-orm';
 
@@ -8,7 +9,6 @@ import { STOP_SEQUENCE_NUMBERS, stops } from '../db/schema/stops';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { convertStopRows, type StoredStop } from '../stops/stopRows';
-import { buildSearchableText } from './search';
 
 export type StoredLoad = typeof loads.$inferSelect & Record<StopKind, StoredStop>;
 

@@ -1,28 +1,10 @@
-import type { Load } from '@dockmile/domain/load';
-import type { Stop, StopKind } from '@dockmile/domain/stop';
+import { normalizeText, splitSearchTerms } from '@dockmile/domain/loadSearch';
 import { and, eq, ilike, inArray, like, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
-
-type SearchableLoad = Pick<Load, 'brokerName' | 'referenceNumbers'> &
-  Record<StopKind, Pick<Stop, 'facilityName' | 'address' | 'cityState'>>;
-
-export function buildSearchableText({
-  brokerName,
-  referenceNumbers,
-  pickup,
-  delivery,
-}: SearchableLoad): string {
-  const stopFields = [pickup, delivery].flatMap((stop) => [
-    stop.facilityName,
-    stop.address,
-    stop.cityState,
-  ]);
-  return splitSearchTerms([brokerName, ...referenceNumbers, ...stopFields].join(' ')).join(' ');
-}
 
 /** Every term of `searchText` must occur in the load's searchable text or in its driver's name. */
 export async function buildSearchCondition(
@@ -71,13 +53,4 @@ function containsTerm(term: string): SQL {
 /** Returns a LIKE pattern in which the wildcards of `text` are literal characters. */
 function createSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
-function splitSearchTerms(text: string): string[] {
-  return [...new Set(normalizeText(text).match(/[^\s,#]+/g))];
-}
-
-function normalizeText(text: string): string {
-  // The iOS keyboard types a typographic apostrophe.
-  return text.toLowerCase().replaceAll('’', "'");
 }
