@@ -13,7 +13,7 @@ import type { HttpClient } from './client';
 export type LoadWrite =
   | { type: 'create_load'; input: CreateLoadInput }
   | { type: 'update_load'; input: UpdateLoadInput }
-  | { type: 'assign_driver'; driver: LoadDriver | null }
+  | { type: 'assign_driver'; driver: LoadDriver | null; previousDriverId?: string | null }
   | { type: 'accept_load' }
   | { type: 'cancel_load' }
   | { type: 'set_sub_status'; input: SetSubStatusInput }
@@ -44,7 +44,11 @@ export function sendLoadWrite(
       case 'assign_driver':
         return loadRoute.assign.$post({
           param,
-          json: { driverId: write.driver?.id ?? null, occurredAt },
+          json: {
+            driverId: write.driver?.id ?? null,
+            previousDriverId: write.previousDriverId,
+            occurredAt,
+          },
         });
       case 'accept_load':
         return loadRoute.accept.$post({ param, json: { occurredAt } });

@@ -22,7 +22,7 @@ export interface DispatchActions {
 
 /** What an admin can do with a load, apart from billing and documents. */
 export function useDispatchActions(load: Load): DispatchActions {
-  const { company } = useMember();
+  const { company, user } = useMember();
   const { sharing } = useServices();
   const saveChanges = useSaveChanges();
   const assignDriver = useAssignDriver(load);
@@ -40,6 +40,7 @@ export function useDispatchActions(load: Load): DispatchActions {
       title: 'Revoke the tracking link?',
       message: 'Anyone who opens it will see "Link expired". You can share a new link afterward.',
       confirmLabel: 'Revoke link',
+      cancelLabel: 'Keep link',
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -57,23 +58,37 @@ export function useDispatchActions(load: Load): DispatchActions {
     else if (subStatus) await saveChanges(load, { type: 'set_sub_status', input: { subStatus } });
   }
 
+  function appendDriverNote(message: string): string {
+    if (!load.driver || load.driver.id === user.id) return message;
+    return `${message}\n\n${load.driver.name} gets an email. Call them if they are on the road.`;
+  }
+
   async function confirmUnassign(): Promise<void> {
+    const effect =
+      load.status === 'in_transit'
+        ? 'The load goes back to New. Tracking stops, and its arrival and departure times are cleared.'
+        : 'The load goes back to New.';
     const isConfirmed = await confirmAction({
       title: 'Unassign the driver?',
-      message:
-        load.status === 'in_transit'
-          ? 'The load goes back to New. Tracking stops, and its arrival and departure times are cleared.'
-          : 'The load goes back to New.',
+      message: appendDriverNote(effect),
       confirmLabel: 'Unassign',
+      cancelLabel: 'Keep driver',
       isDestructive: true,
     });
-    if (isConfirmed) await saveChanges(load, { type: 'assign_driver', driver: null });
+    if (!isConfirmed) return;
+    await saveChanges(load, {
+      type: 'assign_driver',
+      driver: null,
+      previousDriverId: load.driverId,
+    });
   }
 
   async function confirmCancel(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Cancel this load?',
-      message: "It moves to Cancelled, and any tracking link stops working. This can't be undone.",
+      message: appendDriverNote(
+        "It moves to Cancelled, and any tracking link stops working. This can't be undone.",
+      ),
       confirmLabel: 'Cancel load',
       cancelLabel: 'Keep load',
       isDestructive: true,

@@ -59,7 +59,12 @@ export const listBrokersSchema = listLoadsSchema.pick({ searchText: true });
 
 export const timedActionSchema = z.object({ occurredAt: timestampSchema.optional() });
 
-export const assignDriverSchema = timedActionSchema.extend({ driverId: idSchema.nullable() });
+export const assignDriverSchema = timedActionSchema.extend({
+  driverId: idSchema.nullable(),
+  /** The driver that the admin saw on the load. The write is refused if the load has another. */
+  previousDriverId: idSchema.nullish(),
+});
+export type AssignDriverInput = z.output<typeof assignDriverSchema>;
 
 export const setSubStatusSchema = timedActionSchema.extend({
   subStatus: z.enum(STOP_SUB_STATUSES),

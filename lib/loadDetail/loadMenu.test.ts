@@ -19,6 +19,10 @@ describe('listMenuOptions', () => {
     expect(listActions({ status, driverId })).toEqual(expectedActions);
   });
 
+  it('does not offer to delete a new load that holds a POD', () => {
+    expect(listActions({ status: 'new', documents: [{ type: 'pod' }] })).not.toContain('delete');
+  });
+
   it('offers to revoke an active link', () => {
     expect(listActions({ trackingActive: true })).toContain('revoke_link');
   });

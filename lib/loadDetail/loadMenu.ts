@@ -49,7 +49,8 @@ export function listMenuOptions(load: Load, now: string): Options<LoadMenuAction
     share_link: isTrackable(load, now),
     revoke_link: load.trackingActive && isTrackable(load, now),
     cancel: canTransition(load.status, 'cancel'),
-    delete: load.status === 'new',
+    // An unassigned load is new again, but can hold its former driver's POD.
+    delete: load.status === 'new' && !load.documents.some(({ type }) => type === 'pod'),
   };
   return MENU_OPTIONS.filter(({ value }) => isAllowedByAction[value]);
 }

@@ -1,7 +1,7 @@
 import { RuleViolationError } from '@dockmile/domain/errors';
-import { getLoadLabel, type Load } from '@dockmile/domain/load';
-import { applyTransition, type Transition } from '@dockmile/domain/transitions';
-import type { User } from '@dockmile/domain/user';
+import type { Load } from '@dockmile/domain/load';
+import type { AssignDriverInput } from '@dockmile/domain/loadInput';
+import { applyTransition, canTransition, type Transition } from '@dockmile/domain/transitions';
 import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
@@ -9,9 +9,8 @@ import { users } from '../db/schema/accounts';
 import { loadAssignments } from '../db/schema/loads';
 import { type Actor, resolveActionTime } from '../http/context';
 import { createNotFoundError } from '../http/errors';
-import type { EmailMessage } from '../mail/mailer';
-import { enqueueEmail } from '../mail/outbox';
 import { lockLoad, saveLoadChange, type StoredLoad } from './loadStore';
+import { notifyDriver } from './notifyDriver';
 import { getLoad } from './readLoads';
 
 /** Assigns or reassigns the load, or unassigns it when `driverId` is null. */
@@ -19,24 +18,33 @@ export async function assignDriver(
   transaction: Transaction,
   actor: Actor,
   loadId: string,
-  { driverId, occurredAt }: { driverId: string | null; occurredAt?: string },
+  { driverId, previousDriverId, occurredAt }: AssignDriverInput,
 ): Promise<Load> {
   const load = await lockLoad(transaction, actor, loadId);
-  const isAwaitingPickup = load.status === 'new' || load.status === 'dispatched';
-  if (isAwaitingPickup && load.driverId === driverId) return getLoad(transaction, actor, loadId);
+  const isUnchanged = canTransition(load.status, 'assign') && load.driverId === driverId;
+  if (isUnchanged) return getLoad(transaction, actor, loadId);
+  if (previousDriverId !== undefined) assertCurrentDriver(load, previousDriverId);
 
   const assignedAt = resolveActionTime(actor, occurredAt);
   const transition: Transition = driverId ? { type: 'assign', driverId } : { type: 'unassign' };
   const change = applyTransition(load, transition, assignedAt);
   if (driverId) {
-    const driver = await lockAssignableDriver(transaction, actor, driverId);
+    await lockAssignableDriver(transaction, actor, driverId);
     await transaction.insert(loadAssignments).values({ loadId, driverId, assignedAt });
-    if (driver.id !== actor.user.id) {
-      await enqueueEmail(transaction, createDispatchEmail(actor, driver, load), actor.now);
-    }
   }
   await saveLoadChange(transaction, load, change, actor.now);
+  await notifyDriver(transaction, actor, load, 'unassigned');
+  await notifyDriver(transaction, actor, change.load, 'dispatched');
   return getLoad(transaction, actor, loadId);
+}
+
+/** Keeps a write that was queued offline from removing a driver whom another admin has assigned. */
+function assertCurrentDriver(load: StoredLoad, previousDriverId: string | null): void {
+  if (load.driverId === previousDriverId) return;
+  throw new RuleViolationError(
+    'invalid_status_transition',
+    `Driver has changed: loadId=${load.id}, previousDriverId=${previousDriverId}, driverId=${load.driverId}`,
+  );
 }
 
 /** The share lock makes a concurrent deactivation wait, and then find this load. */
@@ -44,7 +52,7 @@ async function lockAssignableDriver(
   transaction: Transaction,
   actor: Actor,
   driverId: string,
-): Promise<User> {
+): Promise<void> {
   const [driver] = await transaction
     .select()
     .from(users)
@@ -57,18 +65,4 @@ async function lockAssignableDriver(
       `User is not an active driver: driverId=${driverId}`,
     );
   }
-  return driver;
-}
-
-function createDispatchEmail(actor: Actor, driver: User, load: StoredLoad): EmailMessage {
-  return {
-    to: driver.email,
-    subject: `New load ${getLoadLabel(load)} from ${actor.company.name}`,
-    text: [
-      `${actor.user.name} dispatched load ${getLoadLabel(load)} to you.`,
-      `Pickup: ${load.pickup.address}`,
-      `Delivery: ${load.delivery.address}`,
-      'Open Dockmile to accept it.',
-    ].join('\n\n'),
-  };
 }

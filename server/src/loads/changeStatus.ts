@@ -8,6 +8,7 @@ import { type Actor, resolveActionTime } from '../http/context';
 import { HttpError } from '../http/errors';
 import { applySavedFacility, recordDriverLocation } from '../stops/refineLocation';
 import { lockLoad, saveLoadChange, type StoredLoad } from './loadStore';
+import { notifyDriver } from './notifyDriver';
 import { getLoad } from './readLoads';
 
 /** Locks the load, saves the change that `getChange` derives from it, and returns the result. */
@@ -43,9 +44,11 @@ export function cancelLoad(
   loadId: string,
   occurredAt?: string,
 ): Promise<Load> {
-  return changeLoad(transaction, actor, loadId, (load) =>
-    applyTransition(load, { type: 'cancel' }, resolveActionTime(actor, occurredAt)),
-  );
+  return changeLoad(transaction, actor, loadId, async (load) => {
+    const change = applyTransition(load, { type: 'cancel' }, resolveActionTime(actor, occurredAt));
+    await notifyDriver(transaction, actor, load, 'cancelled');
+    return change;
+  });
 }
 
 export function setSubStatus(

@@ -52,6 +52,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
       const load = await runIdempotentWrite(context, (transaction, actor) =>
         cancelLoad(transaction, actor, context.req.valid('param').id, occurredAt),
       );
+      void flushOutbox(context.var.dependencies);
       return context.json(load);
     },
   )
