@@ -1,4 +1,4 @@
-import type { MapLoad } from '@dockmile/domain/load';
+import type { Load } from '@dockmile/domain/load';
 import { useQuery } from '@tanstack/react-query';
 
 import { listMapLoads } from '@/apis/map';
@@ -12,7 +12,7 @@ import { usePolling } from './usePolling';
 import { useMember } from './useSession';
 
 /** The company's dispatched and in-transit loads, with queued writes applied. */
-export function useMapLoads(): QueryView<MapLoad[]> {
+export function useMapLoads(): QueryView<Load[]> {
   const { api } = useMember();
   const pendingLoads = usePendingLoads();
   const { data, error, refetch } = useQuery({

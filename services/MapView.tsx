@@ -29,6 +29,7 @@ export interface MapPin {
   height: number;
   /** The point of the pin that lies on `coordinates`, from 0 at its top to 1 at its bottom. */
   anchorY: number;
+  /** Must stay the same for one `id`, because a change makes every marker flicker on iOS. */
   zIndex: number;
   onPress: () => void;
 }

@@ -11,6 +11,7 @@ import { LoadCard } from '@/components/loads/LoadCard';
 import { palette, spacing } from '@/constants/theme';
 
 import { LoadAlertBadges } from './LoadAlertBadges';
+import { TruckProgress } from './TruckProgress';
 
 interface BoardLoadCardProps {
   load: Load;
@@ -22,6 +23,7 @@ export const BoardLoadCard = memo(function BoardLoadCard({
   const driverColor = load.driver ? 'textSecondary' : 'textMuted';
   return (
     <LoadCard load={load} onPress={() => router.navigate(`/loads/${load.id}`)}>
+      {load.status === 'in_transit' && <TruckProgress load={load} />}
       <LoadAlertBadges showsBillingStatus load={load} />
       <View style={styles.footer}>
         <Text

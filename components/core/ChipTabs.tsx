@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Pressable, ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
 import { palette, radii, sizes, spacing, tones } from '@/constants/theme';
 
@@ -17,12 +17,27 @@ export function ChipTabs<Value extends string>({
   selectedValue,
   onSelect,
 }: ChipTabsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const visibleWidth = useRef(0);
+  const centerXByValue = useRef(new Map<Value | null, number>());
+
+  // The selection can change from outside, to a tab that is scrolled out of view.
+  useEffect(() => {
+    const centerX = centerXByValue.current.get(selectedValue);
+    if (centerX === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - visibleWidth.current / 2) });
+  }, [selectedValue]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent: { layout } }) => {
+        visibleWidth.current = layout.width;
+      }}
       style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
@@ -35,6 +50,9 @@ export function ChipTabs<Value extends string>({
             aria-label={count === undefined ? label : `${label}, ${count}`}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              centerXByValue.current.set(value, layout.x + layout.width / 2);
+            }}
             style={({ pressed }) => [
               styles.chip,
               isSelected && styles.selected,

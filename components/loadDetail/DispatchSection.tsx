@@ -1,18 +1,14 @@
 import type { Load, LoadDriver } from '@dockmile/domain/load';
-import { formatPhoneNumber } from '@dockmile/domain/phoneNumber';
-import { formatPositionAge } from '@dockmile/domain/stopTimeFormat';
 import { isTrackable } from '@dockmile/domain/trackingLink';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
-import { IconButton } from '@/components/core/IconButton';
+import { CallButton } from '@/components/core/CallButton';
 import { ListRow } from '@/components/core/ListRow';
 import { ListSection } from '@/components/core/ListSection';
-import { useServices } from '@/hooks/useAppRuntime';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMember } from '@/hooks/useSession';
-import { showToast } from '@/store/toastStore';
 
 interface DispatchSectionProps {
   load: Load;
@@ -35,7 +31,7 @@ export function DispatchSection({ load, onRevokeLink }: DispatchSectionProps): R
         <ListRow
           icon="person"
           label={driver.name}
-          description={describeDriver(load, driver, now)}
+          description={describeDriver(load, driver)}
           accessory={
             driver.id !== user.id &&
             driver.phone !== null && <CallButton name={driver.name} phone={driver.phone} />
@@ -66,22 +62,7 @@ export function DispatchSection({ load, onRevokeLink }: DispatchSectionProps): R
   );
 }
 
-function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
-  const { system } = useServices();
-
-  function callDriver(): void {
-    system
-      .openUrl(`tel:${phone}`)
-      .catch(() => showToast(`The call didn't start. The number is ${formatPhoneNumber(phone)}.`));
-  }
-
-  return <IconButton icon="call" color="success" label={`Call ${name}`} onPress={callDriver} />;
-}
-
-function describeDriver(load: Load, { truckNumber }: LoadDriver, now: string): string {
+function describeDriver({ status }: Load, { truckNumber }: LoadDriver): string {
   const truck = truckNumber ? `Truck ${truckNumber}` : 'Driver';
-  if (load.status === 'dispatched') return `${truck} · Not accepted yet`;
-  if (load.status !== 'in_transit') return truck;
-  if (!load.lastPosition) return `${truck} · No position yet`;
-  return `${truck} · GPS ${formatPositionAge(load.lastPosition.recordedAt, now)}`;
+  return status === 'dispatched' ? `${truck} · Not accepted yet` : truck;
 }

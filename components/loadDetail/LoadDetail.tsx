@@ -1,6 +1,7 @@
 import { getLoadLabel, type Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
+import { TruckProgress } from '@/components/board/TruckProgress';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { Screen } from '@/components/core/Screen';
@@ -28,6 +29,7 @@ interface LoadDetailProps {
 export function LoadDetail({ load, onRefresh }: LoadDetailProps): ReactElement {
   const actions = useDispatchActions(load);
   const isDelivered = load.deliveredAt !== null;
+  const isAtStop = load.subStatus === 'at_pickup' || load.subStatus === 'at_delivery';
   return (
     <Screen
       header={
@@ -44,16 +46,21 @@ export function LoadDetail({ load, onRefresh }: LoadDetailProps): ReactElement {
     >
       <StatusBanners />
       <LoadSummaryCard load={load} />
-      {load.status === 'in_transit' && <LoadProgressStepper load={load} />}
+      {load.status === 'in_transit' && (
+        <LoadProgressStepper load={load}>
+          <TruckProgress load={load} />
+        </LoadProgressStepper>
+      )}
       <LoadBillingCard load={load} />
       {/* The POD is what a dispatcher checks before invoicing. */}
       {isDelivered && <DocumentsCard load={load} />}
       <DispatchSection load={load} onRevokeLink={actions.confirmRevokeLink} />
-      <DetentionCard load={load} />
+      {isAtStop && <DetentionCard load={load} />}
       <StopTimeline
         load={load}
         renderStopFooter={(stopKind) => <StopLocationNote load={load} stopKind={stopKind} />}
       />
+      {!isAtStop && <DetentionCard load={load} />}
       {!isDelivered && <DocumentsCard load={load} />}
       <StatusTimelineCard load={load} />
     </Screen>

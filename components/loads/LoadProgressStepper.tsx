@@ -1,7 +1,7 @@
 import type { Load } from '@dockmile/domain/load';
 import { hasReachedSubStatus, type SubStatus } from '@dockmile/domain/status';
 import { STATUS_LABELS } from '@dockmile/domain/statusLabels';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
@@ -19,7 +19,13 @@ const STEPS: { subStatus: SubStatus; icon: IconName }[] = [
   { subStatus: 'delivered', icon: 'flag' },
 ];
 
-export function LoadProgressStepper({ load }: { load: Pick<Load, 'subStatus'> }): ReactElement {
+interface LoadProgressStepperProps {
+  load: Pick<Load, 'subStatus'>;
+  /** More details below the steps. */
+  children?: ReactNode;
+}
+
+export function LoadProgressStepper({ load, children }: LoadProgressStepperProps): ReactElement {
   const stepNumber = STEPS.findIndex((step) => step.subStatus === load.subStatus) + 1;
   const isDelivered = load.subStatus === 'delivered';
   return (
@@ -52,6 +58,7 @@ export function LoadProgressStepper({ load }: { load: Pick<Load, 'subStatus'> })
           );
         })}
       </View>
+      {children}
     </Card>
   );
 }

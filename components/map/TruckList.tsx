@@ -1,4 +1,4 @@
-import type { MapLoad } from '@dockmile/domain/load';
+import type { Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
 import { QueryList } from '@/components/core/QueryList';
@@ -7,7 +7,7 @@ import type { QueryView } from '@/hooks/queryView';
 import { NoTrucksState } from './NoTrucksState';
 import { TruckCard } from './TruckCard';
 
-export function TruckList({ query }: { query: QueryView<MapLoad[]> }): ReactElement {
+export function TruckList({ query }: { query: QueryView<Load[]> }): ReactElement {
   return (
     <QueryList
       query={query}

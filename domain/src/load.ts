@@ -66,12 +66,18 @@ export interface AdminOnlyLoadFields {
   detentionHourlyRateCents: number | null;
 }
 
+interface LastPosition extends Position {
+  /** `Limon, CO`. The server adds it while the load is in transit. */
+  nearestCity?: string | null;
+}
+
 export interface Load extends LoadProgress, AdminOnlyLoadFields {
   companyId: string;
   brokerName: string;
   referenceNumbers: string[];
   currency: 'USD';
   driver: LoadDriver | null;
+  lastPosition: LastPosition | null;
   trackingActive: boolean;
   /** Overrides the company default. */
   detentionFreeMinutes: number | null;
@@ -89,11 +95,6 @@ export interface LoadPage {
   loads: Load[];
   countsByStatus: Record<LoadStatus, number>;
   nextCursor: string | null;
-}
-
-export interface MapLoad extends Load {
-  /** `Limon, CO`, for `lastPosition`. */
-  nearestCity: string | null;
 }
 
 export interface BrokerSuggestion {

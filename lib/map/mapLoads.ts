@@ -1,5 +1,5 @@
 import type { Coordinates } from '@dockmile/domain/geometry';
-import { getCurrentStopKind, type Load, type MapLoad } from '@dockmile/domain/load';
+import { getCurrentStopKind, type Load } from '@dockmile/domain/load';
 import { isRecordedAfter, type Position } from '@dockmile/domain/position';
 import { getCoordinates } from '@dockmile/domain/stop';
 
@@ -14,14 +14,10 @@ export interface Truck {
 
 /** The active loads with queued writes applied: in transit by acceptance time, then dispatched. */
 export function listActiveLoads(
-  confirmedLoads: readonly MapLoad[],
+  confirmedLoads: readonly Load[],
   pendingLoads: readonly PendingLoad[],
-): MapLoad[] {
-  const cityByLoadId = new Map(confirmedLoads.map((load) => [load.id, load.nearestCity]));
-  const loads = mergePendingLoads(confirmedLoads, pendingLoads, () => true).map((load) => ({
-    ...load,
-    nearestCity: cityByLoadId.get(load.id) ?? null,
-  }));
+): Load[] {
+  const loads = mergePendingLoads(confirmedLoads, pendingLoads, () => true);
   return [
     ...loads.filter((load) => load.status === 'in_transit').sort(compareAcceptedAt),
     ...loads.filter((load) => load.status === 'dispatched'),

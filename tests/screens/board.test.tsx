@@ -1,8 +1,11 @@
+import { shiftDate } from '@dockmile/domain/time';
 import { screen } from '@testing-library/react-native';
 
+import { sendPositions } from '../support/driving';
 import {
   createDeliveredLoad,
   createDispatchedLoad,
+  createInTransitLoad,
   createTestCarrier,
   createTestLoad,
 } from '../support/factories';
@@ -42,6 +45,22 @@ describe('cards', () => {
     await pressTab('Dispatched, 1');
 
     expect(await screen.findByText('Running late')).toBeOnTheScreen();
+  });
+
+  it('marks an in-transit load whose ETA is after its appointment as running late', async () => {
+    const carrier = await createTestCarrier(server);
+    const tomorrow = shiftDate(new Date().toISOString().slice(0, 10), 1);
+    const load = await createInTransitLoad(carrier, {
+      pickup: { address: 'Miami, FL', localDate: tomorrow },
+    });
+    await sendPositions(carrier.driver, load, [[0, { lat: 47.6, lng: -122.3 }]]);
+    await renderApp({ client: carrier.admin });
+
+    await pressTab('In transit, 1');
+
+    expect(await screen.findByRole('button', { name: /Summit/ })).toHaveTextContent(
+      /Near Seattle, WA.*Pickup ETA.*Running late/,
+    );
   });
 
   it('shows the invoice state of a delivered load', async () => {

@@ -67,6 +67,16 @@ describe('content', () => {
     expect(screen.getAllByRole('listitem').at(-1)).toHaveTextContent(/^At pickup.*GPS$/);
   });
 
+  it("shows an in-transit truck's nearest city and ETA", async () => {
+    const carrier = await createTestCarrier(server);
+    const load = await createInTransitLoad(carrier);
+    await sendPositions(carrier.driver, load, [[0, { lat: 39.27, lng: -103.7 }]]);
+
+    await openLoad(carrier.admin, load);
+
+    expect(screen.root).toHaveTextContent(/Near Limon, CO · .*Pickup ETA .* M[SD]T/);
+  });
+
   it('offers the invoice as the next step of a delivered load', async () => {
     const carrier = await createTestCarrier(server);
 
@@ -94,6 +104,30 @@ describe('driver', () => {
     await pressDialogButton('Unassign the driver?', 'Unassign');
 
     await expectServerLoad(context, { status: 'new', driverId: null });
+  });
+
+  it("refuses an offline unassignment after another admin's reassignment", async () => {
+    const carrier = await createTwoDriverCarrier(server);
+    const context = await openLoad(carrier.admin, await createDispatchedLoad(carrier));
+    const driverId = carrier.secondDriver.user.id;
+    await setOnline(context.device, false);
+    await chooseMenuAction('Unassign driver');
+    await pressDialogButton('Unassign the driver?', 'Unassign');
+    await carrier.admin.post(`/loads/${context.load.id}/assign`, { driverId });
+
+    await setOnline(context.device, true);
+
+    await screen.findByText(/your change wasn't applied/);
+    await expectServerLoad(context, { driverId });
+  });
+
+  it('assigns the load to an admin who chooses "I also drive"', async () => {
+    const context = await openNewLoad();
+
+    await pressButton('Assign driver');
+    await pressDialogButton('No drivers yet', 'I also drive');
+
+    await expectServerLoad(context, { status: 'dispatched', driverId: context.admin.user.id });
   });
 
   it('leads to the Drivers tab when the company has no driver', async () => {

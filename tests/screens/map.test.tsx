@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { palette } from '@/constants/theme';
 
@@ -63,6 +63,17 @@ describe('pins', () => {
 
     await screen.findByText(/Near Seattle, WA/);
     expect(screen.getByLabelText(/^Pickup of load/)).toHaveStyle(initialStyle);
+  });
+
+  it('centers the map on the truck whose card is swiped to', async () => {
+    await openMap((await createMovingTruck()).admin);
+
+    await fireEvent.scroll(await screen.findByTestId('truck-carousel'), {
+      nativeEvent: { contentOffset: { x: 0 } },
+    });
+
+    // The fake map is 360 wide, and a truck pin 160.
+    await waitFor(() => expect(screen.getByLabelText(/^Truck 12,/)).toHaveStyle({ left: 100 }));
   });
 
   it("links to OpenStreetMap's copyright", async () => {

@@ -9,6 +9,7 @@ import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { findRecentPositions } from '../positions/recentPositions';
+import { findNearestCity } from '../stops/nearestCity';
 import { convertStopRows, omitInternalFields } from '../stops/stopRows';
 
 const REDACTED_ADMIN_FIELDS: Record<keyof AdminOnlyLoadFields, null> = {
@@ -68,6 +69,7 @@ export async function findLoads(
       invoice,
       invoiceId: invoice?.id ?? null,
       trackingActive: row.trackingToken !== null && isTrackable(row, actor.now),
+      lastPosition: getLastPosition(row),
       eta: calculateEta(storedLoad, recentPositionsByLoadId.get(row.id) ?? []),
     };
     return actor.user.role === 'admin' ? load : redactForDriver(load, actor);
@@ -82,6 +84,14 @@ export async function getLoad(
   const [load] = await findLoads(executor, actor, eq(loads.id, loadId));
   if (!load) throw createNotFoundError('Load', loadId);
   return load;
+}
+
+function getLastPosition({
+  status,
+  lastPosition,
+}: Pick<Load, 'status' | 'lastPosition'>): Load['lastPosition'] {
+  if (status !== 'in_transit' || !lastPosition) return lastPosition;
+  return { ...lastPosition, nearestCity: findNearestCity(lastPosition) };
 }
 
 function redactForDriver(load: Load, { company }: Actor): Load {

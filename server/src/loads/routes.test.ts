@@ -230,8 +230,7 @@ describe('dispatching', () => {
 
     expect(loads.find(({ id }) => id === load.id)).toMatchObject({
       subStatus: 'en_route',
-      lastPosition: position,
-      nearestCity: 'Limon, CO',
+      lastPosition: { ...position, nearestCity: 'Limon, CO' },
       eta: expect.any(String),
     });
   });

@@ -35,6 +35,8 @@ header { display: grid; gap: 4px; margin-bottom: 4px; }
   border-top: 2px solid;
   opacity: 0.5;
 }
+/* One word a line, so that neighboring labels do not run together. */
+@media (max-width: 420px) { .progress li { word-spacing: 100vw; } }
 .progress .complete { color: var(--success); }
 .progress .complete::before { content: '✓'; }
 .progress [aria-current] { color: var(--gold); font-weight: 600; }
