@@ -37,6 +37,32 @@ const privacyManifests = {
   ),
 };
 
+// Gradle merges these in from the template and from the dependencies of Expo's modules.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from expo-notifications' ShortcutBadger.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** expo-task-manager always adds the `fetch` background mode, which no task here uses. */
 const withoutBackgroundFetch: ConfigPlugin = (config) =>
   withInfoPlist(config, (plistConfig) => {
@@ -59,6 +85,7 @@ export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
   return withoutBackgroundFetch({
     ...(config as ExpoConfig),
     ios: { ...config.ios, privacyManifests },
+    android: { ...config.android, blockedPermissions: UNUSED_ANDROID_PERMISSIONS },
     plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
     extra: { hasAndroidGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   });

@@ -77,6 +77,16 @@ describe('Android', () => {
     ]);
   });
 
+  it.each([
+    'android.permission.RECORD_AUDIO',
+    'android.permission.READ_APP_BADGE',
+    'com.google.android.c2dm.permission.RECEIVE',
+  ])('removes %s from the merged manifest', (permission) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': permission, 'tools:node': 'remove' },
+    });
+  });
+
   it('tells the app that it has no Google Maps key by default', () => {
     expect(configuration.extra.hasAndroidGoogleMapsKey).toBe(false);
   });
