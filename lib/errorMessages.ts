@@ -14,6 +14,7 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   // Accounts
   invalid_code: 'Invalid code',
   rate_limited: 'Too many tries. Wait 15 minutes and try again.',
+  daily_limit_reached: 'Too many codes were sent to this email today. Try again tomorrow.',
   mail_unavailable: "We couldn't send the email. Try again in a minute.",
   unauthenticated: 'You were signed out. Sign in again to continue.',
   forbidden: 'Only a dispatcher can do that.',

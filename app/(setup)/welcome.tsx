@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AuthHeading } from '@/components/auth/AuthHeading';
+import { DeactivatedNotice } from '@/components/auth/DeactivatedNotice';
 import { SetupChoiceCard } from '@/components/auth/SetupChoiceCard';
 import { Button } from '@/components/core/Button';
+import { Row } from '@/components/core/Row';
 import { Screen } from '@/components/core/Screen';
 import { useSessionState } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -14,6 +16,7 @@ export default function WelcomeRoute(): ReactElement {
   return (
     <Screen hasGlow>
       <AuthHeading title="Welcome to Dockmile" subtitle={`Signed in as ${session?.email}`} />
+      {session?.isDeactivated && <DeactivatedNotice />}
       <SetupChoiceCard
         icon="business"
         tone="gold"
@@ -28,7 +31,15 @@ export default function WelcomeRoute(): ReactElement {
         description="For drivers and dispatchers with an invite code."
         onPress={() => router.push('/join-company')}
       />
-      <Button variant="text" label="Sign out" onPress={signOut} />
+      <Row isSpread canWrap>
+        <Button isCompact variant="text" label="Sign out" onPress={signOut} />
+        <Button
+          isCompact
+          variant="text"
+          label="Delete account"
+          onPress={() => router.push('/delete-account')}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -40,8 +40,9 @@ export function AuthHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, paddingTop: 56, paddingBottom: spacing.lg },
+  heading: { gap: spacing.sm, paddingTop: 56, paddingBottom: spacing.lg },
   badge: {
+    alignSelf: 'center',
     width: 88,
     height: 88,
     marginBottom: spacing.sm,

@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/core/FormTextField';
 import { EMAIL_INPUT } from '@/components/core/inputPresets';
 import { Notice } from '@/components/core/Notice';
 import { Screen } from '@/components/core/Screen';
+import { useServices } from '@/hooks/useAppRuntime';
 import { useRequestSignInCode } from '@/hooks/useAuth';
 import { getErrorMessage } from '@/lib/errorMessages';
 
@@ -19,6 +20,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { apiUrl, system } = useServices();
   const { mutate: requestCode, error, isPending } = useRequestSignInCode();
   const form = useForm({
     resolver: zodResolver(requestCodeSchema),
@@ -50,6 +52,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onSubmitEditing={() => void submitEmail()}
       />
       {error && <Notice tone="error" icon="error-outline" message={getErrorMessage(error)} />}
+      <Button
+        isCompact
+        variant="text"
+        label="Privacy policy"
+        onPress={() => system.openUrl(`${apiUrl}/privacy`)}
+      />
     </Screen>
   );
 }

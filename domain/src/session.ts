@@ -9,6 +9,8 @@ export interface Session {
   email: string;
   user: User | null;
   company: Company | null;
+  /** True when `user` is null because a company deactivated this person. */
+  isDeactivated?: boolean;
 }
 
 export const oneTimeCodeSchema = z

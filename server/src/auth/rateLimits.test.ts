@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@dockmile/domain/time';
+import { lt } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { ApiClient, signIn } from '@/dev/apiClient';
@@ -58,6 +60,17 @@ describe('rate limits', () => {
     await database.update(rateLimits).set({ expire: Date.now() - 1 });
 
     expect((await requestCode(email)).status).toBe(204);
+  });
+
+  it('limits the sign-in codes of one email to four windows a day', async () => {
+    const email = generateEmail();
+
+    const statuses = await collectStatuses(9, async () => {
+      await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now() + HOUR_MS));
+      return requestCode(email);
+    });
+
+    expect(statuses.indexOf(429)).toBe(4 * LIMITS.perEmail);
   });
 
   it('limits code verification per client address', async () => {

@@ -7,13 +7,44 @@ import { rateLimits } from '../db/schema/auth';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
 
-const WINDOW_SECONDS = 15 * 60;
+interface RateLimit {
+  key: string;
+  limit: number;
+  windowSeconds: number;
+  errorCode: string;
+}
 
-/** Counts one request against `key`, and throws 429 once the window holds more than `limit`. */
-export async function enforceRateLimit(
-  { database }: Dependencies,
+/** Counts one request against `key`, and throws 429 after `limit` requests in 15 minutes. */
+export function enforceRateLimit(
+  dependencies: Dependencies,
   key: string,
   limit: number,
+): Promise<void> {
+  return countRequest(dependencies, {
+    key,
+    limit,
+    windowSeconds: 15 * 60,
+    errorCode: 'rate_limited',
+  });
+}
+
+/** Counts one request against `key`, and throws 429 after `limit` requests in 24 hours. */
+export function enforceDailyRateLimit(
+  dependencies: Dependencies,
+  key: string,
+  limit: number,
+): Promise<void> {
+  return countRequest(dependencies, {
+    key: `daily-${key}`,
+    limit,
+    windowSeconds: 24 * 60 * 60,
+    errorCode: 'daily_limit_reached',
+  });
+}
+
+async function countRequest(
+  { database }: Dependencies,
+  { key, limit, windowSeconds, errorCode }: RateLimit,
 ): Promise<void> {
   const limiter = new RateLimiterPostgres({
     storeClient: database.$client,
@@ -22,7 +53,7 @@ export async function enforceRateLimit(
     tableCreated: true,
     clearExpiredByTimeout: false,
     points: limit,
-    duration: WINDOW_SECONDS,
+    duration: windowSeconds,
   });
   try {
     await limiter.consume(hash('sha256', key));
@@ -30,7 +61,7 @@ export async function enforceRateLimit(
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new HttpError(
       429,
-      'rate_limited',
+      errorCode,
       `Rate limit exceeded: limit=${limit}, retryAfterMs=${error.msBeforeNext}`,
     );
   }

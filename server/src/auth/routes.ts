@@ -2,14 +2,16 @@ import { requestCodeSchema, verifyCodeSchema } from '@dockmile/domain/session';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
-import { redactCompany } from '../companies/redactCompany';
 import { getClientAddress } from '../http/clientAddress';
 import type { AppEnvironment } from '../http/context';
 import { rejectInvalid } from '../http/validation';
 import { requireSession } from './middleware';
 import { consumeOneTimeCode, sendOneTimeCode } from './oneTimeCodes';
-import { enforceRateLimit } from './rateLimits';
-import { createSession, deleteSession } from './sessions';
+import { enforceDailyRateLimit, enforceRateLimit } from './rateLimits';
+import { buildSessionResponse, createSession, deleteSession } from './sessions';
+
+// The 15-minute limit alone allows enough guesses to find a 6-digit code within about a year.
+const DAILY_LIMIT_FACTOR = 4;
 
 export const authRoutes = new Hono<AppEnvironment>()
   .post('/auth/code', zValidator('json', requestCodeSchema, rejectInvalid), async (context) => {
@@ -19,6 +21,7 @@ export const authRoutes = new Hono<AppEnvironment>()
     const clientAddress = getClientAddress(context, dependencies.settings.trustedProxyCount);
     await enforceRateLimit(dependencies, `code-address:${clientAddress}`, perClientAddress);
     await enforceRateLimit(dependencies, `code-email:${email}`, perEmail);
+    await enforceDailyRateLimit(dependencies, `code-email:${email}`, perEmail * DAILY_LIMIT_FACTOR);
     await sendOneTimeCode(dependencies, email, 'sign_in');
     return context.body(null, 204);
   })
@@ -32,9 +35,9 @@ export const authRoutes = new Hono<AppEnvironment>()
     const token = await createSession(dependencies.database, email, dependencies.getCurrentTime());
     return context.json({ token });
   })
-  .get('/auth/session', requireSession, (context) => {
-    const { email, user, company } = context.var.session;
-    return context.json({ email, user, company: user && company && redactCompany(company, user) });
+  .get('/auth/session', requireSession, async (context) => {
+    const { dependencies, session } = context.var;
+    return context.json(await buildSessionResponse(dependencies.database, session));
   })
   .delete('/auth/session', requireSession, async (context) => {
     await deleteSession(context.var.dependencies.database, context.var.sessionToken);

@@ -4,10 +4,12 @@ import type { Session } from '@dockmile/domain/session';
 import { calculateElapsedMs, DAY_MS, HOUR_MS } from '@dockmile/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { redactCompany } from '../companies/redactCompany';
 import type { Database, Transaction } from '../db/database';
 import { definePreparedStatement } from '../db/preparedStatements';
 import { companies, users } from '../db/schema/accounts';
 import { sessions } from '../db/schema/auth';
+import { findMembersByEmail } from '../team/memberStore';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Updating lastUsedAt on every request would turn each read into a write.
@@ -58,6 +60,16 @@ export async function findSession(
       .where(eq(sessions.tokenHash, tokenHash));
   }
   return session;
+}
+
+export async function buildSessionResponse(
+  database: Database,
+  { email, user, company }: Session,
+): Promise<Session> {
+  if (user && company) return { email, user, company: redactCompany(company, user) };
+  const members = await findMembersByEmail(database, email);
+  if (members.length === 0) return { email, user, company };
+  return { email, user, company, isDeactivated: true };
 }
 
 export async function deleteSession(database: Database, token: string): Promise<void> {

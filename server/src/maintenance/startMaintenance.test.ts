@@ -22,7 +22,7 @@ async function resetRows(table) {
 
 describe.each([
   { name: 'one-time codes', table: oneTimeCodes, lifetimeMs: 10 * MINUTE_MS },
-  { name: 'rate limits', table: rateLimits, lifetimeMs: 15 * MINUTE_MS },
+  { name: 'rate limits', table: rateLimits, lifetimeMs: DAY_MS },
   { name: 'invites', table: invites, lifetimeMs: 7 * DAY_MS },
   { name: 'sessions', table: sessions, lifetimeMs: 90 * DAY_MS },
   { name: 'idempotency keys', table: idempotencyKeys, lifetimeMs: 120 * DAY_MS },

@@ -60,7 +60,11 @@ describe('POST /users/:id/deactivate', () => {
 
     const client = await signIn(server, driver.user.email);
 
-    expect(await client.get('/auth/session')).toMatchObject({ user: null, company: null });
+    expect(await client.get('/auth/session')).toMatchObject({
+      user: null,
+      company: null,
+      isDeactivated: true,
+    });
   });
 
   it.each([

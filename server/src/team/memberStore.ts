@@ -42,6 +42,11 @@ export async function lockMember(
   return member;
 }
 
+/** Returns the users with `email` in every company, deactivated ones included, by company id. */
+export function findMembersByEmail(executor: QueryExecutor, email: string): Promise<User[]> {
+  return executor.select().from(users).where(eq(users.email, email)).orderBy(users.companyId);
+}
+
 export function findActiveAdmins(executor: QueryExecutor, companyId: string): Promise<User[]> {
   return executor
     .select()
