@@ -35,22 +35,25 @@ export function useVerifySignInCode(): UseMutationResult<void, Error, VerifyCode
   });
 }
 
-export function useCreateCompany(): UseMutationResult<void, Error, CreateCompanyInput> {
+export function useCreateCompany(): UseMutationResult<Membership, Error, CreateCompanyInput> {
   return useMembershipMutation(createCompany);
 }
 
-export function useRedeemInvite(): UseMutationResult<void, Error, RedeemInviteInput> {
+export function useRedeemInvite(): UseMutationResult<Membership, Error, RedeemInviteInput> {
   return useMembershipMutation(redeemInvite);
 }
 
 function useMembershipMutation<Input>(
   requestMembership: (api: HttpClient, input: Input) => Promise<Membership>,
-): UseMutationResult<void, Error, Input> {
+): UseMutationResult<Membership, Error, Input> {
   const { sessionManager } = useAppRuntime();
   const { api } = useSessionState();
   return useMutation({
-    mutationFn: async (input) =>
-      sessionManager.updateSession(api, await requestMembership(api, input)),
+    mutationFn: async (input) => {
+      const membership = await requestMembership(api, input);
+      await sessionManager.updateSession(api, membership);
+      return membership;
+    },
     onError: async (error) => {
       // A refusal can mean that an earlier attempt succeeded and its response was lost.
       if (error instanceof ApiError) await sessionManager.refreshSession().catch(() => undefined);

@@ -1,5 +1,5 @@
 import { getLoadLabel } from '@dockmile/domain/load';
-import type { TeamMember } from '@dockmile/domain/team';
+import type { ActiveLoadSummary, TeamMember } from '@dockmile/domain/team';
 import { router } from 'expo-router';
 
 import { deactivateMember, reactivateMember } from '@/apis/team';
@@ -19,10 +19,11 @@ export function useMemberMenu(member: TeamMember, onEdit: () => void): () => Pro
   const reactivation = useTeamMutation(reactivateMember);
 
   async function handleDeactivate(): Promise<void> {
+    if (member.currentLoad) return offerActiveLoad(member.name, member.currentLoad);
     const isConfirmed = await confirmAction({
       title: `Deactivate ${member.name}?`,
       message:
-        "They'll be signed out and lose access to your company. Their past loads stay, and you can reactivate them later.",
+        "They'll be signed out and can't send any photos still on their phone, so check that their last POD has arrived. Their past loads stay, and you can reactivate them later.",
       confirmLabel: 'Deactivate',
       isDestructive: true,
     });
@@ -74,4 +75,14 @@ export function useMemberMenu(member: TeamMember, onEdit: () => void): () => Pro
       await showTeamError(error);
     }
   };
+}
+
+async function offerActiveLoad(driverName: string, load: ActiveLoadSummary): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'This driver has an active load',
+    message: `Deliver or unassign load ${getLoadLabel(load)} before you deactivate ${driverName}.`,
+    confirmLabel: 'Open load',
+    cancelLabel: 'Not now',
+  });
+  if (isConfirmed) router.push(`/loads/${load.id}`);
 }

@@ -32,6 +32,12 @@ export function PlanChooser({
   const { mutateAsync: restorePurchases } = useRestorePurchases();
   const selectedOffer = findSelectedOffer(offers, entitlement, chosenPlan);
 
+  function selectPlan(plan: Plan): void {
+    if (purchase.isPending) return;
+    purchase.reset();
+    setChosenPlan(plan);
+  }
+
   function purchasePlan(plan: Plan): void {
     // Without a choice, the next larger plan would be selected as soon as this one is active.
     setChosenPlan(plan);
@@ -85,7 +91,7 @@ export function PlanChooser({
             plan={plan}
             entitlement={entitlement}
             isSelected={plan === selectedOffer?.plan}
-            onSelect={() => setChosenPlan(plan)}
+            onSelect={() => selectPlan(plan)}
           />
         ))}
       </ListSection>

@@ -6,6 +6,8 @@ import type * as z from 'zod';
 import { FormTextField } from '@/components/core/FormTextField';
 import { IDENTIFIER_INPUT } from '@/components/core/inputPresets';
 
+import { PhoneField } from './PhoneField';
+
 /** Phone and truck number, inside a FormProvider whose values include `memberFieldsSchema`. */
 export function MemberFields({ hasDriverRole }: { hasDriverRole: boolean }): ReactElement {
   const { control } = useFormContext<z.input<typeof memberFieldsSchema>>();
@@ -20,14 +22,7 @@ export function MemberFields({ hasDriverRole }: { hasDriverRole: boolean }): Rea
           placeholder="Optional"
         />
       )}
-      <FormTextField
-        control={control}
-        name="phone"
-        label="Phone"
-        placeholder="Optional"
-        keyboardType="phone-pad"
-        autoComplete="tel"
-      />
+      <PhoneField />
     </>
   );
 }

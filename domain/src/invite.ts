@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { personNameSchema, type Role, ROLES } from './user';
+import { memberFieldsSchema, personNameSchema, type Role, ROLES } from './user';
 
 export const INVITE_CODE_LENGTH = 8;
 
@@ -19,5 +19,9 @@ export const inviteCodeSchema = z
 
 export const createInviteSchema = z.object({ role: z.enum(ROLES) });
 
-export const redeemInviteSchema = z.object({ code: inviteCodeSchema, name: personNameSchema });
+export const redeemInviteSchema = z.object({
+  code: inviteCodeSchema,
+  name: personNameSchema,
+  phone: memberFieldsSchema.shape.phone.optional(),
+});
 export type RedeemInviteInput = z.output<typeof redeemInviteSchema>;

@@ -15,3 +15,8 @@ export function createInviteMessage(
     `It works once, and expires ${formatFullDate(expiresAt)}.`,
   ].join('\n\n');
 }
+
+/** Reduces a pasted invite message to its code, because messaging apps copy a message whole. */
+export function extractInviteCode(text: string): string {
+  return /this code: (\w{8})/i.exec(text)?.[1] ?? text;
+}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { signIn } from '@/dev/apiClient';
+import { createInviteMessage } from '@/lib/team/teamText';
 
 import {
   createTestAdmin,
@@ -16,6 +17,7 @@ import {
   setOnline,
 } from '../support/renderApp';
 import { requestCodeOnScreen, signInOnScreen } from '../support/signInOnScreen';
+import { createCarrierWithInactiveDriver } from '../support/teamFactories';
 import { createTestDevice, server, signInDevice } from '../support/testDevice';
 
 async function listTabLabels() {
@@ -45,15 +47,76 @@ describe('sign-in', () => {
     expect(await screen.findByText('Invalid code')).toBeOnTheScreen();
   });
 
-  it('opens My Loads after joining with an invite code typed in lowercase', async () => {
-    const admin = await createTestAdmin(server);
-    const { code } = await admin.post('/invites', { role: 'driver' });
-    await renderApp({ client: await signIn(server, generateEmail()) });
+  it('opens the privacy policy before an account exists', async () => {
+    const { externalApps } = await renderApp();
 
+    await pressButton('Privacy policy');
+
+    expect(externalApps.requests).toEqual([{ type: 'open_url', url: `${server.apiUrl}/privacy` }]);
+  });
+});
+
+describe('joining a company', () => {
+  async function renderJoinForm() {
+    const admin = await createTestAdmin(server);
+    const invite = await admin.post('/invites', { role: 'driver' });
+    await renderApp({ client: await signIn(server, generateEmail()) });
     await pressButton(/Join a company/);
     await fillField('Your name', 'Marcus Reed');
-    await fillField('Invite code', ` ${code.toLowerCase()} `);
+    return { admin, invite };
+  }
+
+  it('reduces a pasted invite message to its code', async () => {
+    const { admin, invite } = await renderJoinForm();
+
+    await fillField('Invite code', createInviteMessage(invite, admin.company.name));
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue(invite.code);
+  });
+
+  it("gives the dispatcher the driver's phone number", async () => {
+    const { admin, invite } = await renderJoinForm();
+    await fillField('Invite code', invite.code);
+    await fillField('Phone', '303 555 0142');
+
     await pressButton('Join company');
+
+    await screen.findByText('You joined Blue Mesa Trucking LLC.');
+    expect((await admin.get('/users')).users).toContainEqual(
+      expect.objectContaining({ name: 'Marcus Reed', phone: '+13035550142' }),
+    );
+  });
+
+  it('opens My Loads after joining with an invite code typed in lowercase', async () => {
+    const { invite } = await renderJoinForm();
+    await fillField('Invite code', ` ${invite.code.toLowerCase()} `);
+
+    await pressButton('Join company');
+
+    expect(await screen.findByRole('heading', { name: 'My Loads' })).toBeOnTheScreen();
+  });
+});
+
+describe('a deactivated driver', () => {
+  async function renderDeactivatedDriver() {
+    const carrier = await createCarrierWithInactiveDriver(server);
+    await renderApp({ client: await signIn(server, carrier.driver.user.email) });
+    return carrier;
+  }
+
+  it('is told about the deactivation after signing in', async () => {
+    await renderDeactivatedDriver();
+
+    expect(await screen.findByText(/Your company deactivated your account/)).toBeOnTheScreen();
+  });
+
+  it('returns to My Loads after a reactivation, without a new code', async () => {
+    const { admin, driver } = await renderDeactivatedDriver();
+    await pressButton('Check again');
+    await screen.findByText("You haven't been reactivated yet.");
+    await admin.post(`/users/${driver.user.id}/reactivate`);
+
+    await pressButton('Check again');
 
     expect(await screen.findByRole('heading', { name: 'My Loads' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createUpgradeRequestBilling } from '@/services/billing';
 
@@ -85,11 +85,12 @@ describe('members', () => {
     const carrier = await createTestCarrier(server);
     await createDispatchedLoad(carrier);
     await renderDrivers(carrier.admin);
+
     await chooseDriverAction('Deactivate');
 
-    await pressDialogButton('Deactivate Marcus Reed?', 'Deactivate');
-
-    expect(await screen.findByText(/This driver has an active load/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/unassign load SF-48213 before you deactivate/),
+    ).toBeOnTheScreen();
   });
 
   it('gives a reactivated driver a seat', async () => {
@@ -183,6 +184,16 @@ describe('plans', () => {
 
     await screen.findByText(expectedText);
     expect((await admin.get('/billing/entitlement')).plan).toBe(expectedPlan);
+  });
+
+  it('clears the outcome of a purchase when another plan is selected', async () => {
+    await renderPlans(await createTestAdmin(server), 'cancelled');
+    await pressButton('Upgrade to Starter');
+    await screen.findByText(/Purchase cancelled/);
+
+    await fireEvent.press(screen.getByRole('radio', { name: /Growth/ }));
+
+    await waitFor(() => expect(screen.queryByText(/Purchase cancelled/)).toBeNull());
   });
 
   it('returns to Drivers with more seats after an upgrade from the prompt', async () => {

@@ -46,7 +46,6 @@ export async function deactivateMember(
     throw new RuleViolationError('last_admin', `User is the last active admin: userId=${userId}`);
   }
   await assertNoActiveLoad(transaction, userId);
-  // An admin has seen the open invite codes, and could regain the role with one.
   if (member.role === 'admin') await revokeAdminInvites(transaction, actor);
   await deleteSessionsByEmail(transaction, member.email);
   return saveMemberChanges(transaction, userId, { active: false });

@@ -126,6 +126,15 @@ describe('POST /invites/redeem', () => {
     expect(user).toEqual(driver.user);
   });
 
+  it('keeps the phone of a returning member who gives none', async () => {
+    const { admin, driver } = await createCarrierWithInactiveDriver(server);
+    await admin.patch(`/users/${driver.user.id}`, { phone: '303-555-0142' });
+
+    const { user } = await joinTestCompany(admin, driver.user.email);
+
+    expect(user.phone).toBe('+13035550142');
+  });
+
   it("gives a returning admin the invite's role", async () => {
     const admin = await createTestAdmin(server);
     const formerAdmin = await createTestMember(admin, { role: 'admin' });

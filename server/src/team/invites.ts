@@ -19,6 +19,8 @@ import { assertWithinPlanLimit, isOpenInvite } from './seats';
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
+type NewMember = Pick<User, 'companyId' | 'email' | 'role' | 'name' | 'phone'>;
+
 export async function createInvite(
   transaction: Transaction,
   actor: Actor,
@@ -41,7 +43,7 @@ export async function createInvite(
 export function redeemInvite(
   { database, getCurrentTime }: Dependencies,
   email: string,
-  { code, name }: RedeemInviteInput,
+  { code, name, phone = null }: RedeemInviteInput,
 ): Promise<{ user: User; company: Company }> {
   const now = getCurrentTime();
   return database.transaction(async (transaction) => {
@@ -49,7 +51,7 @@ export function redeemInvite(
     const company = await lockCompany(transaction, companyId);
     // A concurrent redemption may have used the invite before the lock was granted.
     const { role } = await getOpenInvite(transaction, code, now);
-    const user = await admitMember(transaction, { companyId, role, name, email });
+    const user = await admitMember(transaction, { companyId, role, name, email, phone });
     await transaction.update(invites).set({ usedBy: user.id }).where(eq(invites.code, code));
     await assertWithinPlanLimit(transaction, company, now);
     return { user, company };
@@ -69,6 +71,7 @@ export async function revokeInvite(
   if (deletion.rowCount === 0) throw createInvalidInviteError();
 }
 
+/** A departing admin has seen the open invite codes, and could regain the role with one. */
 export async function revokeAdminInvites(
   transaction: Transaction,
   { company, now }: Actor,
@@ -81,15 +84,18 @@ export async function revokeAdminInvites(
 /** A returning member keeps their id, and with it their past loads and their unsent photos. */
 async function admitMember(
   transaction: Transaction,
-  { companyId, email, role, name }: Pick<User, 'companyId' | 'email' | 'role' | 'name'>,
+  { companyId, email, role, name, phone }: NewMember,
 ): Promise<User> {
   const fields = { role, name, hasDriverRole: role === 'driver', active: true };
   const [formerMember] = await transaction
     .select()
     .from(users)
     .where(and(eq(users.companyId, companyId), eq(users.email, email), eq(users.active, false)));
-  if (formerMember) return saveMemberChanges(transaction, formerMember.id, fields);
-  return insertMember(transaction, { companyId, email, ...fields });
+  if (!formerMember) return insertMember(transaction, { ...fields, companyId, email, phone });
+  return saveMemberChanges(transaction, formerMember.id, {
+    ...fields,
+    phone: phone ?? formerMember.phone,
+  });
 }
 
 async function getOpenInvite(transaction: Transaction, code: string, now: string): Promise<Invite> {
