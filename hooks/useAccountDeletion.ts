@@ -24,10 +24,10 @@ export function useRequestDeletionCode(): () => Promise<void> {
   return () => requestDeletionCode(api);
 }
 
-export function useDeleteAccount(): (input: DeleteAccountInput) => Promise<void> {
+export function useDeleteAccount(userIds: string[]): (input: DeleteAccountInput) => Promise<void> {
   const runtime = useAppRuntime();
   return async (input) => {
-    await deleteAccountAndLocalData(runtime, input);
+    await deleteAccountAndLocalData(runtime, input, userIds);
     showToast('Your account was deleted.', 'success');
   };
 }

@@ -9,5 +9,5 @@ export function DeleteAccountScreen(): ReactElement {
   // The preview that the user read. A later refetch must not confirm a company's deletion for them.
   const [acceptedPreview, setAcceptedPreview] = useState<AccountDeletionPreview | null>(null);
   if (!acceptedPreview) return <DeletionReviewStep onCodeSent={setAcceptedPreview} />;
-  return <DeletionCodeStep willDeleteCompany={acceptedPreview.willDeleteCompany} />;
+  return <DeletionCodeStep {...acceptedPreview} />;
 }

@@ -1,4 +1,4 @@
-import { deleteAccountSchema } from '@dockmile/domain/accountDeletion';
+import { type AccountDeletionPreview, deleteAccountSchema } from '@dockmile/domain/accountDeletion';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,12 +16,11 @@ import { showToast } from '@/store/toastStore';
 
 export function DeletionCodeStep({
   willDeleteCompany,
-}: {
-  willDeleteCompany: boolean;
-}): ReactElement {
+  userIds,
+}: AccountDeletionPreview): ReactElement {
   const { session } = useSessionState();
   const requestCode = useRequestDeletionCode();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useDeleteAccount(userIds);
   const form = useForm({
     resolver: zodResolver(deleteAccountSchema),
     defaultValues: { code: '', isCompanyDeletionConfirmed: willDeleteCompany },

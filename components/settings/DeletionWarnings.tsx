@@ -12,6 +12,7 @@ import { UnsentWorkWarning } from './UnsentWorkWarning';
 export function DeletionWarnings({
   willDeleteCompany,
   activeLoadCount,
+  userIds,
 }: AccountDeletionPreview): ReactElement {
   const { member, session } = useSessionState();
   return (
@@ -44,16 +45,22 @@ export function DeletionWarnings({
           label="Your location history"
           description="Every position your phone shared"
         />
+        <ListRow
+          icon="cloud-off"
+          tone="error"
+          label="Your unsent work"
+          description="Any photos and updates that are only on this phone"
+        />
         {willDeleteCompany && (
           <ListRow
             icon="business"
             tone="error"
             label="The whole company"
-            description="All its people, loads, PODs and invoices, paid or not"
+            description="All its people, loads, PODs and invoices, paid or not. Export your records from Revenue first."
           />
         )}
       </ListSection>
-      {!willDeleteCompany && (
+      {!willDeleteCompany && userIds.length > 0 && (
         <ListSection title="What stays">
           <ListRow
             icon="business"

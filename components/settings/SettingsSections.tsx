@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import appConfig from '@/app.json';
 import { ListRow } from '@/components/core/ListRow';
 import { ListSection } from '@/components/core/ListSection';
+import { Text } from '@/components/core/Text';
 import { PermissionsSection } from '@/components/driver/PermissionsSection';
 import { useMember } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useSharingState } from '@/hooks/useTracking';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 
 import { CompanySection } from './CompanySection';
@@ -15,6 +18,7 @@ import { ProfileCard } from './ProfileCard';
 export function SettingsSections(): ReactElement {
   const { user, company } = useMember();
   const hasUnsentItems = useQueueItems().length > 0;
+  const isSharingLocation = useSharingState().noticeTitle !== null;
   const signOut = useSignOut();
   return (
     <>
@@ -36,7 +40,13 @@ export function SettingsSections(): ReactElement {
           label="Privacy"
           onPress={() => router.push('/settings/privacy')}
         />
-        <ListRow icon="logout" tone="neutral" label="Sign out" onPress={signOut} />
+        <ListRow
+          icon="logout"
+          tone="neutral"
+          label="Sign out"
+          description={isSharingLocation ? 'Stops sharing your location' : undefined}
+          onPress={signOut}
+        />
         <ListRow
           icon="delete-forever"
           tone="error"
@@ -44,6 +54,9 @@ export function SettingsSections(): ReactElement {
           onPress={() => router.push('/settings/delete-account')}
         />
       </ListSection>
+      <Text variant="small" color="textMuted" isCentered>
+        Dockmile {appConfig.expo.version}
+      </Text>
     </>
   );
 }

@@ -8,6 +8,8 @@ export interface AccountDeletionPreview {
   willDeleteCompany: boolean;
   /** The user's dispatched and in-transit loads, which lose their driver. */
   activeLoadCount: number;
+  /** The person's user in each company, deactivated ones included. */
+  userIds: string[];
 }
 
 export const deleteAccountSchema = z.object({

@@ -28,7 +28,7 @@ export const PRIVACY_POLICY_SECTIONS: PrivacyPolicySection[] = [
     title: 'Who sees it',
     paragraphs: [
       "Your company's owners and dispatchers see its loads, documents, money, people and truck locations. Drivers see only their own loads, without rates or invoices.",
-      "Anyone with a tracking link sees that load's status, estimated arrival and last location, but not the driver's name or phone number. The link stops working when the load is cancelled, when a dispatcher turns it off, or 48 hours after delivery.",
+      "Anyone with a tracking link sees that load's status, stops, arrival and departure times, estimated arrival and last location, but not the driver's name or phone number. The link stops working when the load is cancelled, when a dispatcher turns it off, or 48 hours after delivery.",
       "Brokers and factoring companies see the invoices and documents your company sends them. Our email provider handles the emails we send you, and the map providers (Mapbox, Apple or Google) see which map area you're viewing.",
       "Documents are read on Dockmile's own server. We don't sell your information or use it for ads.",
     ],

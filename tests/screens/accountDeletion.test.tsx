@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { getLatestCode, signIn } from '@/dev/apiClient';
+import { PodDrafts } from '@/lib/pod/podDrafts';
 
 import {
   createInTransitLoad,
@@ -27,6 +28,18 @@ async function renderDriverWithUnsentPod() {
   const { writeQueue } = await signInDevice(device, carrier.driver);
   const writes = await writeQueue.prepareDocumentWrites(load, { type: 'pod', files: [PHOTO] });
   await writeQueue.enqueueWrites(load, writes);
+  await renderApp({ device, url: DELETION_URL });
+  return { ...carrier, device, load };
+}
+
+/** A driver who has taken a POD photo and has not confirmed it. */
+async function renderDriverWithPodDraft() {
+  const carrier = await createTestCarrier(server);
+  const load = await createInTransitLoad(carrier);
+  const device = createTestDevice();
+  const { writeQueue } = await signInDevice(device, carrier.driver);
+  const podDrafts = new PodDrafts(device.services, writeQueue, carrier.driver.user.id);
+  await podDrafts.finishCapture(load, 0, [PHOTO]);
   await renderApp({ device, url: DELETION_URL });
   return { ...carrier, device };
 }
@@ -98,6 +111,28 @@ describe('deletion', () => {
     expect(listLocalData(device)).toEqual([]);
   });
 
+  it('leaves no unconfirmed POD photo on the phone', async () => {
+    const { driver, device } = await renderDriverWithPodDraft();
+    await fillEmailedCode(driver);
+
+    await confirmDeletion();
+
+    expect(listLocalData(device)).toEqual([]);
+  });
+
+  it('leaves no photo that was queued before a deactivation', async () => {
+    const { admin, driver, device, load } = await renderDriverWithUnsentPod();
+    await admin.post(`/loads/${load.id}/cancel`);
+    await admin.post(`/users/${driver.user.id}/deactivate`);
+    const client = await signIn(server, driver.user.email);
+    await renderApp({ device, client, url: '/delete-account' });
+    await fillEmailedCode(driver);
+
+    await confirmDeletion();
+
+    expect(listLocalData(device)).toEqual([]);
+  });
+
   it('clears the phone when the deletion succeeds and its response is lost', async () => {
     const { driver, device } = await renderDriverWithUnsentPod();
     await fillEmailedCode(driver);
@@ -149,7 +184,8 @@ describe('deletion', () => {
 
   it('deletes the account of a deactivated driver, who has no company', async () => {
     const { admin, driver } = await createCarrierWithInactiveDriver(server);
-    await renderApp({ client: await signIn(server, driver.user.email), url: '/delete-account' });
+    await renderApp({ client: await signIn(server, driver.user.email) });
+    await pressButton('Delete account');
     await fillEmailedCode(driver);
 
     await confirmDeletion();

@@ -146,6 +146,16 @@ describe("deletion of a member's account", () => {
     expect(await findTablesContaining([email])).toEqual([]);
   });
 
+  it('revokes the open admin invites that a deleted admin could have seen', async () => {
+    const admin = await createTestAdmin(server);
+    const secondAdmin = await createTestMember(admin, { role: 'admin' });
+    await secondAdmin.post('/invites', { role: 'admin' });
+
+    await deleteTestAccount(secondAdmin);
+
+    expect((await admin.get('/users')).openInvites).toEqual([]);
+  });
+
   it('keeps a company that has another admin, even with the confirmation', async () => {
     const admin = await createTestAdmin(server);
     const secondAdmin = await createTestMember(admin, { role: 'admin' });

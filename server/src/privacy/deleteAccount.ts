@@ -1,6 +1,6 @@
 import type { AccountDeletionPreview } from '@dockmile/domain/accountDeletion';
 import { RuleViolationError } from '@dockmile/domain/errors';
-import type { User } from '@dockmile/domain/user';
+import type { Session } from '@dockmile/domain/session';
 import { and, eq } from 'drizzle-orm';
 
 import { deleteSessionsByEmail } from '../auth/sessions';
@@ -11,7 +11,7 @@ import { oneTimeCodes } from '../db/schema/auth';
 import { loads } from '../db/schema/loads';
 import { outboxEmails } from '../db/schema/outbox';
 import { findDriverActiveLoads } from '../team/activeLoads';
-import { isLastAdmin } from '../team/memberStore';
+import { findMembersByEmail, isLastAdmin } from '../team/memberStore';
 import { deleteMember } from './deleteMember';
 
 interface AccountDeletion {
@@ -22,12 +22,14 @@ interface AccountDeletion {
 
 export async function previewAccountDeletion(
   database: Database,
-  user: User | null,
+  { email, user }: Session,
 ): Promise<AccountDeletionPreview> {
-  if (!user) return { willDeleteCompany: false, activeLoadCount: 0 };
+  const userIds = (await findMembersByEmail(database, email)).map((member) => member.id);
+  if (!user) return { willDeleteCompany: false, activeLoadCount: 0, userIds };
   return {
     willDeleteCompany: await isLastAdmin(database, user),
     activeLoadCount: (await findDriverActiveLoads(database, user.id)).length,
+    userIds,
   };
 }
 
@@ -41,11 +43,7 @@ export function deleteAccount(
 ): Promise<number> {
   return database.transaction(async (transaction) => {
     // The fixed order of company locks prevents a deadlock between two deletions.
-    const members = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.email, email))
-      .orderBy(users.companyId);
+    const members = await findMembersByEmail(transaction, email);
     for (const member of members) {
       const company = await lockCompany(transaction, member.companyId);
       if (await isLastAdmin(transaction, member)) {

@@ -12,6 +12,7 @@ import { lockLoad, saveLoadChange } from '../loads/loadStore';
 import type { EmailMessage } from '../mail/mailer';
 import { enqueueEmail } from '../mail/outbox';
 import { findDriverActiveLoads } from '../team/activeLoads';
+import { revokeAdminInvites } from '../team/invites';
 import { findActiveAdmins, lockMember } from '../team/memberStore';
 
 /** Deletes `actor.user` from the locked company, which keeps its loads, documents and invoices. */
@@ -33,6 +34,7 @@ export async function deleteMember(transaction: Transaction, actor: Actor): Prom
       updatedAt: now,
     })
     .where(isOwnLoad);
+  if (user.active && user.role === 'admin') await revokeAdminInvites(transaction, actor);
   await deleteStoredResponses(transaction, actor);
   // Cascades to the user's positions, assignments and idempotency keys.
   await transaction.delete(users).where(eq(users.id, user.id));

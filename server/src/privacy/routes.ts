@@ -24,7 +24,7 @@ export const privacyRoutes = new Hono<AppEnvironment>()
   })
   .get('/account/deletion', requireSession, async (context) => {
     const { dependencies, session } = context.var;
-    return context.json(await previewAccountDeletion(dependencies.database, session.user));
+    return context.json(await previewAccountDeletion(dependencies.database, session));
   })
   .post('/account/deletion/code', requireSession, async (context) => {
     const { dependencies, session } = context.var;
@@ -38,12 +38,12 @@ export const privacyRoutes = new Hono<AppEnvironment>()
     requireSession,
     zValidator('json', deleteAccountSchema, rejectInvalid),
     async (context) => {
-      const { dependencies } = context.var;
+      const { dependencies, session } = context.var;
       const { database, getCurrentTime } = dependencies;
-      const { email, user } = context.var.session;
+      const { email } = session;
       const { code, isCompanyDeletionConfirmed } = context.req.valid('json');
       // deleteAccount repeats this check under a lock. Refusing here leaves the code usable.
-      const { willDeleteCompany } = await previewAccountDeletion(database, user);
+      const { willDeleteCompany } = await previewAccountDeletion(database, session);
       if (willDeleteCompany) assertCompanyDeletionConfirmed(isCompanyDeletionConfirmed);
 
       await consumeOneTimeCode(dependencies, email, 'delete_account', code);
