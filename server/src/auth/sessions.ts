@@ -5,8 +5,8 @@ import { calculateElapsedMs, DAY_MS, HOUR_MS } from '@dockmile/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { redactCompany } from '../companies/redactCompany';
+import { defineBatchedQuery } from '../db/batchedQuery';
 import type { Database, Transaction } from '../db/database';
-import { definePreparedStatement } from '../db/preparedStatements';
 import { companies, users } from '../db/schema/accounts';
 import { sessions } from '../db/schema/auth';
 import { findMembersByEmail } from '../team/memberStore';
@@ -15,20 +15,20 @@ export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Updating lastUsedAt on every request would turn each read into a write.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
-const getSessionStatement = definePreparedStatement((database) =>
-  database
-    .select({
-      email: sessions.email,
-      lastUsedAt: sessions.lastUsedAt,
-      user: users,
-      company: companies,
-    })
+const findSessionRow = defineBatchedQuery((database) => {
+  const statement = database
+    .select({ session: sessions, user: users, company: companies })
     .from(sessions)
     .leftJoin(users, and(eq(users.email, sessions.email), users.active))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
-);
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions');
+
+  return async (tokenHashes: readonly string[]) => {
+    const rows = await statement.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.session.tokenHash === tokenHash));
+  };
+});
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
@@ -47,11 +47,11 @@ export async function findSession(
   now: string,
 ): Promise<Session | null> {
   const tokenHash = hashToken(token);
-  const [row] = await getSessionStatement(database).execute({ tokenHash });
+  const row = await findSessionRow(database, tokenHash);
   if (!row) return null;
 
-  const { lastUsedAt, ...session } = row;
-  const idleMs = calculateElapsedMs(lastUsedAt, now);
+  const { session, user, company } = row;
+  const idleMs = calculateElapsedMs(session.lastUsedAt, now);
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
   if (idleMs >= LAST_USED_RESOLUTION_MS) {
     await database
@@ -59,7 +59,7 @@ export async function findSession(
       .set({ lastUsedAt: now })
       .where(eq(sessions.tokenHash, tokenHash));
   }
-  return session;
+  return { email: session.email, user, company };
 }
 
 export async function buildSessionResponse(
