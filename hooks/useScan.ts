@@ -38,7 +38,7 @@ export function useScan(form: LoadFormMethods): Scan {
   const { api } = useMember();
   const pickFiles = usePickFiles();
   const [pages, setPages] = useState<ScanPage[]>([]);
-  // A reading outlasts the render that started it, and with it that render's `pages`.
+  // readFiles continues across renders, so the `pages` in its closure become stale.
   const latestPages = useRef(pages);
   const [chosenType, setChosenType] = useState<ScanDocumentType | null>(null);
   const [isReading, setIsReading] = useState(false);
@@ -59,6 +59,8 @@ export function useScan(form: LoadFormMethods): Scan {
       showToast(`A document can have at most ${MAX_PAGE_COUNT} pages.`, 'error');
       return;
     }
+    // Drivers can open a BOL, and the user chose that type before adding these pages.
+    if (chosenType === 'bol') setChosenType(null);
     updatePages([...latestPages.current, ...files.map((file) => ({ file }))]);
     void readFiles(files);
   }

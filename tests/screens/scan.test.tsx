@@ -188,6 +188,18 @@ describe('pages', () => {
     expect(await screen.findByText('Another page says $1,850.00.')).toBeOnTheScreen();
   });
 
+  it('resets a chosen BOL type when a page with a rate is added', async () => {
+    await scanPhoto(FIRST_PAGE, SECOND_PAGE);
+    await pressButton('Document type');
+    await pressButton('Bill of lading');
+
+    await pressButton('Add page');
+    await pressButton('Take a photo');
+
+    await screen.findByDisplayValue('$1,850.00');
+    expect(getSelectedText('Document type')).toBe('Rate confirmation');
+  });
+
   it('clears the fields that were read from a removed page', async () => {
     await scanPhoto(SECOND_PAGE);
 
