@@ -9,9 +9,10 @@ const DRIVE_STEP_COUNT = 4;
 
 /** Moves a fake GPS receiver. Its clock runs ahead of the real one, within the server's limit. */
 export class TruckSimulator {
-  private lastReadingTimeMs = 0;
-
-  constructor(private readonly location: FakeLocation) {}
+  constructor(
+    private readonly location: FakeLocation,
+    public lastReadingTimeMs = 0,
+  ) {}
 
   async driveTo(destination: Coordinates): Promise<void> {
     const origin = this.location.currentCoordinates;
@@ -37,7 +38,11 @@ export class TruckSimulator {
   }
 }
 
-export function interpolateCoordinates(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
+export function interpolateCoordinates(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,

@@ -1,10 +1,10 @@
 import { getEtaStopKind } from '@dockmile/domain/eta';
-import { getCurrentStopKind, type Load } from '@dockmile/domain/load';
+import type { Load } from '@dockmile/domain/load';
 import { router } from 'expo-router';
 
 import { buildDirectionsUrl } from '@/lib/tracking/directionsUrl';
 import { hasPreciseLocation } from '@/lib/tracking/locationAccess';
-import { listManualSteps, type ManualStep } from '@/lib/tracking/manualSteps';
+import { canDetectNextStep, listManualSteps, type ManualStep } from '@/lib/tracking/manualSteps';
 import { chooseOption, confirmAction } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 
@@ -42,7 +42,7 @@ export function useDriveActions(load: Load): DriveActions {
 
   async function markSubStatus(subStatus: ManualStep['value']): Promise<void> {
     if (subStatus === 'delivered') return router.navigate(`/loads/${load.id}/pod`);
-    const input = { subStatus, position: tracker.findFreshReading(load.id) };
+    const input = { subStatus, position: tracker.findArrivalPosition(load.id) };
     if (await saveChanges(load, { type: 'set_sub_status', input })) haptics.playSuccess();
   }
 
@@ -66,8 +66,6 @@ export function useDriveActions(load: Load): DriveActions {
   }
 
   const needsManualStatus =
-    hasFailed ||
-    (access !== null && !hasPreciseLocation(access)) ||
-    load[getCurrentStopKind(load)].locationPrecision === 'unknown';
+    hasFailed || (access !== null && !hasPreciseLocation(access)) || !canDetectNextStep(load);
   return { needsManualStatus, navigateToNextStop, markSubStatus, confirmStep, chooseSubStatus };
 }

@@ -1,6 +1,6 @@
 import type { Position } from '@dockmile/domain/position';
 import { focusManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Services } from '@/services/services';
 import { setOffline, useConnectionStore } from '@/store/connectionStore';
@@ -25,6 +25,13 @@ export function startAppRuntime(services: Services): AppRuntime {
     await member?.writeQueue.sender.flushAll();
   }
 
+  async function runPeriodicTask(): Promise<void> {
+    const { member } = await sessionManager.restoreSession();
+    // Android does not run the location task when location is turned off, so this reports it.
+    await member?.tracker.sharing.refreshIfAccessChanged();
+    await flushWriteQueue();
+  }
+
   async function handleReadings(readings: Position[]): Promise<void> {
     // A failed keychain read rejects here, which leaves the updates running for the next reading.
     const { member } = await sessionManager.restoreSession();
@@ -43,15 +50,24 @@ export function startAppRuntime(services: Services): AppRuntime {
   }
 
   services.location.defineTask(handleReadings);
-  services.backgroundSync.defineTask(flushWriteQueue);
+  services.backgroundSync.defineTask(runPeriodicTask);
   services.backgroundSync.scheduleTask().catch(console.warn);
 
+  // iOS renders the screens in a background launch too, and they must not poll.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     if (appState !== 'active') return;
     synchronizeWithServer();
     void sessionManager.store.getState().member?.tracker.sharing.refreshUpdates();
   });
+  // Android's quick settings switch location on and off while the app stays active.
+  const focusSubscription =
+    Platform.OS === 'android'
+      ? AppState.addEventListener('focus', () => {
+          void sessionManager.store.getState().member?.tracker.sharing.refreshIfAccessChanged();
+        })
+      : null;
   const removeConnectivityListener = services.connectivity.addListener((isConnected) => {
     if (isConnected) synchronizeWithServer();
     else setOffline(true);
@@ -66,6 +82,7 @@ export function startAppRuntime(services: Services): AppRuntime {
     sessionManager,
     stopRuntime() {
       appStateSubscription.remove();
+      focusSubscription?.remove();
       removeConnectivityListener();
       removeConnectionListener();
       const { member } = sessionManager.store.getState();

@@ -47,9 +47,9 @@ function listWaitingUploads(loads: Load[], items: QueueItem[]): WaitingUpload[] 
   );
   const labelByLoadId = new Map(documentItems.map((item) => [item.loadId, item.loadLabel]));
   return [...labelByLoadId].map(([loadId, loadLabel]) => ({
-      loadId,
-      loadLabel,
-      load: loads.find(({ id }) => id === loadId),
-      items: documentItems.filter((item) => item.loadId === loadId),
+    loadId,
+    loadLabel,
+    load: loads.find(({ id }) => id === loadId),
+    items: documentItems.filter((item) => item.loadId === loadId),
   }));
 }

@@ -79,7 +79,11 @@ describe('startUpdates', () => {
       activityType: Location.ActivityType.AutomotiveNavigation,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: 'Title', notificationBody: 'Body', killServiceOnDestroy: false },
+      foregroundService: {
+        notificationTitle: 'Title',
+        notificationBody: 'Body',
+        killServiceOnDestroy: false,
+      },
     });
   });
 });
@@ -97,11 +101,36 @@ describe('stopUpdates', () => {
   });
 });
 
+describe('defineTask', () => {
+  async function listDeliveredTimes(locations) {
+    const handleReadings = jest.fn();
+    deviceLocation.defineTask(handleReadings);
+    for (const entry of locations)
+      await runDefinedTask({ data: { locations: [entry] }, error: null });
+    return handleReadings.mock.calls.map(([[reading]]) => reading.recordedAt);
+  }
+
+  it('delivers one reading in 5 s when the system reports every second', async () => {
+    const locations = Array.from({ length: 12 }, (_, index) => buildLocationAtPickup(index));
+
+    expect(await listDeliveredTimes(locations)).toEqual([0, 5, 10].map(getTripTime));
+  });
+
+  it('discards a location with a negative accuracy', async () => {
+    const [first, second] = [0, 1].map(buildLocationAtPickup);
+    const invalidLocation = { ...first, coords: { ...first.coords, accuracy: -1 } };
+
+    expect(await listDeliveredTimes([invalidLocation, second])).toEqual([getTripTime(1)]);
+  });
+});
+
 describe('openServicesSettings', () => {
   it("opens Android's location page, or the app's page on iOS", async () => {
     await deviceLocation.openServicesSettings();
 
-    expect(Platform.select({ ios: Linking.openSettings, android: Linking.sendIntent })).toHaveBeenCalled();
+    expect(
+      Platform.select({ ios: Linking.openSettings, android: Linking.sendIntent }),
+    ).toHaveBeenCalled();
   });
 });
 
@@ -141,7 +170,10 @@ describe('the location task in a new process with nothing rendered', () => {
   it('sends readings that set at_pickup on the server', async () => {
     const { fetchLoad } = await relaunchWithRealAdapter();
 
-    await runDefinedTask({ data: { locations: [0, 60, 120].map(buildLocationAtPickup) }, error: null });
+    await runDefinedTask({
+      data: { locations: [0, 60, 120].map(buildLocationAtPickup) },
+      error: null,
+    });
 
     expect((await fetchLoad()).subStatus).toBe('at_pickup');
   });

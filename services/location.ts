@@ -31,6 +31,8 @@ export interface LocationService {
 
 const TASK_NAME = 'record-positions';
 const READING_INTERVAL_MS = 15_000;
+// A jump from 300 m to 500 m within this interval still exceeds the geofence's plausible speed.
+const MIN_READING_INTERVAL_MS = 5000;
 const CURRENT_POSITION_TIMEOUT_MS = 20_000;
 
 export const deviceLocation: LocationService = {
@@ -44,11 +46,7 @@ export const deviceLocation: LocationService = {
       ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : Linking.openSettings(),
   getCurrentPosition,
-  defineTask(handleReadings) {
-    TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, ({ data, error }) =>
-      handleReadings(error ? [] : data.locations.map(convertToPosition)),
-    );
-  },
+  defineTask,
   startUpdates: ({ title, body }) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {
       accuracy: Location.Accuracy.High,
@@ -80,6 +78,27 @@ async function getAccess(): Promise<LocationAccess> {
   if (!granted) return 'denied';
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'foreground';
+}
+
+function defineTask(handleReadings: (readings: Position[]) => Promise<void>): void {
+  let lastTimestampMs = 0;
+
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async (task) => {
+    if (task.error) return handleReadings([]);
+    const readings: Position[] = [];
+    for (const location of task.data.locations.filter(hasValidCoordinates)) {
+      // iOS ignores timeInterval, and can report every second.
+      if (Math.abs(location.timestamp - lastTimestampMs) < MIN_READING_INTERVAL_MS) continue;
+      lastTimestampMs = location.timestamp;
+      readings.push(convertToPosition(location));
+    }
+    if (readings.length > 0) await handleReadings(readings);
+  });
+}
+
+/** iOS marks invalid coordinates with a negative accuracy. */
+function hasValidCoordinates({ coords }: Location.LocationObject): boolean {
+  return (coords.accuracy ?? 0) >= 0;
 }
 
 function getCurrentPosition(): Promise<Position> {

@@ -5,7 +5,10 @@ import { deviceNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -15,7 +18,13 @@ jest.mock('expo-notifications', () => ({
 
 const notifications = jest.mocked(Notifications);
 const [{ handleNotification }] = notifications.setNotificationHandler.mock.lastCall;
-const QUESTION = { id: 'question', title: 'Title', body: 'Body', isSilent: false };
+const QUESTION = {
+  id: 'question',
+  loadId: 'load-1',
+  title: 'Title',
+  body: 'Body',
+  isSilent: false,
+};
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -29,7 +38,7 @@ it('shows a notification at once under its own id', async () => {
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'question',
     content: expect.objectContaining({ title: 'Title', body: 'Body', sound: true }),
-    trigger: Platform.OS === 'android' ? { channelId: 'arrivals' } : null,
+    trigger: Platform.OS === 'android' ? { channelId: 'load-updates' } : null,
   });
 });
 
@@ -44,17 +53,25 @@ it('shows nothing without the permission', async () => {
 it.each([
   [true, false],
   [false, true],
-])('with isSilent=%s, sets shouldShowBanner=%s in the foreground', async (isSilent, shouldShowBanner) => {
-  await deviceNotifications.showNotification({ ...QUESTION, isSilent });
-  const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
+])(
+  'with isSilent=%s, sets shouldShowBanner=%s in the foreground',
+  async (isSilent, shouldShowBanner) => {
+    await deviceNotifications.showNotification({ ...QUESTION, isSilent });
+    const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
 
-  expect(await handleNotification({ request })).toMatchObject({ shouldShowBanner, shouldShowList: true });
-});
+    expect(await handleNotification({ request })).toMatchObject({
+      shouldShowBanner,
+      shouldShowList: true,
+    });
+  },
+);
 
 it('creates a channel for the permission prompt only on Android', async () => {
   await deviceNotifications.requestPermission();
 
-  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.select({ android: 1, ios: 0 }),
+  );
 });
 
 it('resolves with false when the permission is refused', async () => {
@@ -65,4 +82,32 @@ it('dismisses a notification by its id', async () => {
   await deviceNotifications.dismissNotification('question');
 
   expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith('question');
+});
+
+describe('addTapListener', () => {
+  async function createTapResponse() {
+    await deviceNotifications.showNotification(QUESTION);
+    const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
+    return { notification: { request } };
+  }
+
+  it('reports the load of a tapped notification', async () => {
+    const listener = jest.fn();
+    deviceNotifications.addTapListener(listener);
+    const [emitResponse] = notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+    emitResponse(await createTapResponse());
+
+    expect(listener.mock.calls).toEqual([['load-1']]);
+  });
+
+  it('reports and clears the tap that launched the app', async () => {
+    notifications.getLastNotificationResponse.mockReturnValueOnce(await createTapResponse());
+    const listener = jest.fn();
+
+    deviceNotifications.addTapListener(listener);
+
+    expect(listener).toHaveBeenCalledWith('load-1');
+    expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });

@@ -9,6 +9,8 @@ export interface NotificationContent {
 export interface LocalNotification extends NotificationContent {
   /** A notification replaces an earlier one that has the same id. */
   id: string;
+  /** The load that a tap opens. */
+  loadId?: string;
   /** Lists the notification without a sound or a banner. */
   isSilent: boolean;
 }
@@ -19,9 +21,11 @@ export interface NotificationService {
   requestPermission(): Promise<boolean>;
   showNotification(notification: LocalNotification): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that removes the listener. */
+  addTapListener(listener: (loadId: string) => void): () => void;
 }
 
-const CHANNEL_ID = 'arrivals';
+const CHANNEL_ID = 'load-updates';
 
 // In the foreground, the default handler shows a banner for a silent notification too.
 Notifications.setNotificationHandler({
@@ -40,7 +44,7 @@ export const deviceNotifications: NotificationService = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-  async showNotification({ id, title, body, isSilent }) {
+  async showNotification({ id, loadId, title, body, isSilent }) {
     // iOS rejects a notification from an app that lacks the permission.
     if (!(await hasPermission())) return;
     await createChannel();
@@ -49,7 +53,7 @@ export const deviceNotifications: NotificationService = {
       content: {
         title,
         body,
-        data: { isSilent },
+        data: { isSilent, ...(loadId && { loadId }) },
         sound: !isSilent,
         interruptionLevel: isSilent ? 'passive' : 'active',
       },
@@ -57,6 +61,19 @@ export const deviceNotifications: NotificationService = {
     });
   },
   dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+  addTapListener(listener) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      const loadId = response?.notification.request.content.data?.loadId;
+      if (typeof loadId !== 'string') return;
+      // The library keeps the last response, and would report it to the next listener too.
+      Notifications.clearLastNotificationResponse();
+      listener(loadId);
+    }
+
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
 };
 
 async function hasPermission(): Promise<boolean> {
@@ -66,7 +83,7 @@ async function hasPermission(): Promise<boolean> {
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Arrival questions',
+    name: 'Load updates',
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { createTabOptions, useTabBarOptions } from '@/components/navigation/tabOptions';
 import { useMyLoads } from '@/hooks/useLoads';
 import { useMember } from '@/hooks/useSession';
+import { useNotificationNavigation } from '@/hooks/useTracking';
 
 export default function TabsLayout(): ReactElement {
   const { user } = useMember();
   const dispatchedCount = useMyLoads().data?.filter((load) => load.status === 'dispatched').length;
   const isAdmin = user.role === 'admin';
+  useNotificationNavigation();
   return (
     <Tabs screenOptions={useTabBarOptions()}>
       <Tabs.Protected guard={isAdmin} redirectTo="my-loads">

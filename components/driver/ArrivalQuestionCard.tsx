@@ -1,4 +1,4 @@
-import { listConfirmedChanges } from '@dockmile/domain/arrivalQuestion';
+import { type ArrivalQuestion, listConfirmedChanges } from '@dockmile/domain/arrivalQuestion';
 import type { Load } from '@dockmile/domain/load';
 import { formatStopTime } from '@dockmile/domain/stopTimeFormat';
 import type { ReactElement } from 'react';
@@ -10,17 +10,18 @@ import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';
 import { spacing, tones } from '@/constants/theme';
 import { useMember } from '@/hooks/useSession';
-import { useArrivalQuestion } from '@/hooks/useTracking';
 import { useSaveChanges } from '@/hooks/useWriteQueue';
 import type { Write } from '@/lib/sync/queueItem';
 import { formatQuestionTitle } from '@/lib/tracking/questionNotification';
 
-export function ArrivalQuestionCard({ load }: { load: Load }): ReactElement | null {
-  const { tracker } = useMember();
-  const question = useArrivalQuestion(load.id);
-  const saveChanges = useSaveChanges();
-  if (!question) return null;
+interface ArrivalQuestionCardProps {
+  load: Load;
+  question: ArrivalQuestion;
+}
 
+export function ArrivalQuestionCard({ load, question }: ArrivalQuestionCardProps): ReactElement {
+  const { tracker } = useMember();
+  const saveChanges = useSaveChanges();
   const stop = load[question.stopKind];
   const writes = listConfirmedChanges(question).map((input): Write => ({
     type: 'set_sub_status',
@@ -30,7 +31,7 @@ export function ArrivalQuestionCard({ load }: { load: Load }): ReactElement | nu
     <Card style={styles.card}>
       <View style={styles.text}>
         <Text role="heading" variant="section" color="goldTint">
-          {formatQuestionTitle(question.stopKind)}
+          {formatQuestionTitle(question)}
         </Text>
         <Text variant="small" color="textSecondary">
           You stopped {formatStopTime(question.arrival.recordedAt, stop)}. Answer Yes if that was at{' '}
@@ -41,7 +42,7 @@ export function ArrivalQuestionCard({ load }: { load: Load }): ReactElement | nu
         <Button
           label="No"
           variant="secondary"
-          onPress={() => tracker.dismissQuestion(load.id)}
+          onPress={() => tracker.dismissQuestion(load.id, question.stopKind)}
           style={styles.button}
         />
         <Button label="Yes" onPress={() => saveChanges(load, ...writes)} style={styles.button} />

@@ -13,7 +13,7 @@ import { StopTimeline } from '@/components/loads/StopTimeline';
 import { StatusBanners } from '@/components/sync/StatusBanners';
 import { useMember } from '@/hooks/useSession';
 
-import { ArrivalQuestionCard } from './ArrivalQuestionCard';
+import { ArrivalQuestions } from './ArrivalQuestions';
 import { CopyAddressButton } from './CopyAddressButton';
 import { DriveFooter } from './DriveFooter';
 import { LoadFactsCard } from './LoadFactsCard';
@@ -30,6 +30,7 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
   const isOwnLoad = load.driverId === user.id;
   const isDriving = isOwnLoad && load.status === 'in_transit';
   const canAccept = isOwnLoad && load.status === 'dispatched';
+  const isCancelled = load.status === 'cancelled';
   const header = (
     <ScreenHeader title={`Load ${getLoadLabel(load)}`} subtitle={load.brokerName}>
       {user.role === 'admin' && (
@@ -51,12 +52,9 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
       <StatusBanners />
       {!isOwnLoad && <Notice tone="neutral" message="This load isn't assigned to you." />}
       {isDriving && <LocationAccessNotice />}
-      <ArrivalQuestionCard load={load} />
-      {load.status === 'cancelled' ? (
-        <Notice tone="error" icon="block" message="This load was cancelled." />
-      ) : (
-        <LoadProgressStepper load={load} />
-      )}
+      <ArrivalQuestions load={load} />
+      {isCancelled && <Notice tone="error" icon="block" message="This load was cancelled." />}
+      {!isCancelled && load.acceptedAt !== null && <LoadProgressStepper load={load} />}
       <StopTimeline
         load={load}
         renderStopFooter={(stopKind) => (

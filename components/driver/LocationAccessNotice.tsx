@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { Notice } from '@/components/core/Notice';
 import { useChangeLocationAccess } from '@/hooks/usePermissions';
 import { useMember } from '@/hooks/useSession';
 import { useSharingState } from '@/hooks/useTracking';
+import { ALWAYS_OPTION_LABEL } from '@/lib/tracking/locationDisclosure';
 import type { LocationAccess } from '@/services/location';
-
-const ALWAYS_OPTION = Platform.OS === 'ios' ? 'Always' : 'Allow all the time';
 
 const MESSAGE_BY_ACCESS: Record<Exclude<LocationAccess, 'always'>, string> = {
   services_off: "Location is off on this phone, so dispatch can't see your truck.",
@@ -15,7 +13,7 @@ const MESSAGE_BY_ACCESS: Record<Exclude<LocationAccess, 'always'>, string> = {
   undetermined: 'Allow location, and your status updates by itself.',
   approximate:
     "Your location is approximate, so arrivals aren't detected. Turn on precise location.",
-  foreground: `Location is allowed only while using the app, so sharing can stop when it's closed. Choose “${ALWAYS_OPTION}”.`,
+  foreground: `Location is allowed only while using the app, so sharing can stop when it's closed. Choose “${ALWAYS_OPTION_LABEL}”.`,
 };
 
 /** Says what limits the tracking of an in-transit load, and leads to the fix. */

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 
 import { LoadCard } from '@/components/loads/LoadCard';
 
-import { ArrivalQuestionCard } from './ArrivalQuestionCard';
+import { ArrivalQuestions } from './ArrivalQuestions';
 import { NextActionButton } from './NextActionButton';
 
 export function MyLoadCard({ load }: { load: Load }): ReactElement {
   return (
     <>
-      <ArrivalQuestionCard load={load} />
+      <ArrivalQuestions load={load} />
       <LoadCard
         load={load}
         onPress={() => router.navigate(`/loads/${load.id}/drive`)}

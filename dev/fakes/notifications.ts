@@ -7,6 +7,7 @@ export class FakeNotifications implements NotificationService {
   /** Every notification that was shown, including the dismissed ones. */
   readonly history: LocalNotification[] = [];
   private readonly visibleById = new Map<string, LocalNotification>();
+  private readonly tapListeners = new Set<(loadId: string) => void>();
 
   async hasPermission(): Promise<boolean> {
     return this.isAllowed;
@@ -25,6 +26,17 @@ export class FakeNotifications implements NotificationService {
 
   async dismissNotification(id: string): Promise<void> {
     this.visibleById.delete(id);
+  }
+
+  addTapListener(listener: (loadId: string) => void): () => void {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  tapNotification(title: string): void {
+    const loadId = this.history.findLast((notification) => notification.title === title)?.loadId;
+    if (!loadId) return;
+    for (const listener of this.tapListeners) listener(loadId);
   }
 
   listVisibleTitles(): string[] {

@@ -4,74 +4,97 @@ import { buildLoad, buildStop } from '@/tests/support/buildLoad';
 import { offsetNorth, PICKUP_COORDINATES } from '@/tests/support/locations';
 import { buildReadings, getTripTime } from '@/tests/support/readings';
 
-import { advanceDwell, INITIAL_DWELL_STATE, listConfirmedChanges, removeObsoleteQuestion } from './arrivalQuestion';
+import {
+  advanceDwell,
+  INITIAL_DWELL_STATE,
+  listConfirmedChanges,
+  removeObsoleteQuestions,
+  removeQuestion,
+} from './arrivalQuestion';
 
 const LOAD = buildLoad({
   pickup: buildStop({ locationPrecision: 'approximate' }),
-  delivery: buildStop({ ...offsetNorth(PICKUP_COORDINATES, 100_000), locationPrecision: 'approximate' }),
+  delivery: buildStop({
+    ...offsetNorth(PICKUP_COORDINATES, 100_000),
+    locationPrecision: 'approximate',
+  }),
 });
 
 function applyTrack(track, loadOverrides = {}, initialState = INITIAL_DWELL_STATE) {
   const load = { ...LOAD, ...loadOverrides };
-  return buildReadings(track).reduce((state, reading) => advanceDwell(state, load, reading), initialState);
+  return buildReadings(track).reduce(
+    (state, reading) => advanceDwell(state, load, reading),
+    initialState,
+  );
 }
 
-/** The state after 300 s at 2,000 m from the pickup's centroid. */
-function buildAskedState() {
-  return applyTrack([[0, 2000], [300, 2000]]);
+function buildDwell(startSeconds, distanceMeters) {
+  return [0, 300].map((elapsedSeconds) => [startSeconds + elapsedSeconds, distanceMeters]);
 }
+
+const ASKED_STATE = applyTrack(buildDwell(0, 2000));
+const DISMISSED_STATE = removeQuestion(ASKED_STATE, 'pickup');
 
 // prettier-ignore
 describe('advanceDwell', () => {
   it("asks about an approximate pickup after 300 s, with the dwell's first reading", () => {
-    const { question } = applyTrack([[0, 5000], [100, 2000], [220, 2010], [400, 2005]]);
+    const { questions } = applyTrack([[0, 5000], [100, 2000], [220, 2010], [400, 2005]]);
 
-    expect(question).toEqual({ stopKind: 'pickup', arrival: buildReadings([[100, 2000]])[0], departedAt: null });
+    const [arrival] = buildReadings([[100, 2000]]);
+    expect(questions).toEqual([{ stopKind: 'pickup', arrival, departedAt: null }]);
   });
 
   it.each([
     ['after 299 s', [[0, 2000], [299, 2000]], {}],
-    ['more than 15 km from the stop', [[0, 15_100], [600, 15_100]], {}],
+    ['more than 15 km from the stop', buildDwell(0, 15_100), {}],
     ['in slow traffic', [[0, 2000], [150, 2200], [300, 2400], [450, 2600]], {}],
-    ['near a precise pickup', [[0, 2000], [600, 2000]], { pickup: buildStop() }],
-    ['after the arrival is logged', [[0, 2000], [600, 2000]], { subStatus: 'at_pickup' }],
-    ['near the delivery before the truck was near the pickup', [[0, 98_000], [600, 98_000]], {}],
+    ['near a precise pickup', buildDwell(0, 2000), { pickup: buildStop() }],
+    ['after the arrival is logged', buildDwell(0, 2000), { subStatus: 'at_pickup' }],
+    ['near the delivery before the truck was near the pickup', buildDwell(0, 98_000), {}],
   ])('asks nothing %s', (_, track, loadOverrides) => {
-    expect(applyTrack(track, loadOverrides).question).toBeNull();
+    expect(applyTrack(track, loadOverrides).questions).toEqual([]);
   });
 
   it('continues a dwell across a single outlier', () => {
-    const { question } = applyTrack([[0, 2000], [200, 2718], [212, 2000], [300, 2000]]);
+    const { questions } = applyTrack([[0, 2000], [200, 2718], [212, 2000], [300, 2000]]);
 
-    expect(question.arrival.recordedAt).toBe(getTripTime(0));
+    expect(questions).toMatchObject([{ arrival: { recordedAt: getTripTime(0) } }]);
   });
 
   it('does not repeat a dismissed question while the truck moves within the yard', () => {
-    const dismissedState = { ...buildAskedState(), question: null };
+    const { questions } = applyTrack(buildDwell(400, 2300), {}, DISMISSED_STATE);
 
-    const state = applyTrack([[400, 2300], [500, 2300], [1500, 2300]], {}, dismissedState);
-
-    expect(state.question).toBeNull();
+    expect(questions).toEqual([]);
   });
 
-  it('asks again at the next dwell', () => {
-    const dismissedState = { ...buildAskedState(), question: null };
+  it.each([
+    ['dismissed', DISMISSED_STATE],
+    ['unanswered', ASKED_STATE],
+  ])('asks only about the next dwell near a stop whose question is %s', (_, state) => {
+    const { questions } = applyTrack(buildDwell(600, 4000), {}, state);
 
-    const { question } = applyTrack([[600, 4000], [900, 4000]], {}, dismissedState);
-
-    expect(question.arrival.recordedAt).toBe(getTripTime(600));
+    expect(questions).toMatchObject([{ arrival: { recordedAt: getTripTime(600) } }]);
   });
 
   it('asks about an approximate delivery once the truck is loaded', () => {
-    const { question } = applyTrack([[0, 98_000], [300, 98_000]], { subStatus: 'loaded' });
+    const { questions } = applyTrack(buildDwell(0, 98_000), { subStatus: 'loaded' });
 
-    expect(question.stopKind).toBe('delivery');
+    expect(questions).toMatchObject([{ stopKind: 'delivery' }]);
   });
 
-  it('asks about the delivery when the pickup was passed without a dwell', () => {
-    const { question } = applyTrack([[0, 2000], [5000, 98_000], [5300, 98_000]]);
+  it.each([
+    'en_route',
+    'at_pickup',
+  ])('asks about the delivery when the truck passed the pickup and is still %s', (subStatus) => {
+    const { questions } = applyTrack([[0, 2000], ...buildDwell(5000, 98_000)], { subStatus });
 
-    expect(question.stopKind).toBe('delivery');
+    expect(questions).toMatchObject([{ stopKind: 'delivery' }]);
+  });
+
+  it("keeps the pickup's unanswered question when it asks about the delivery", () => {
+    const { questions } = applyTrack(buildDwell(5000, 98_000), {}, ASKED_STATE);
+
+    expect(questions).toMatchObject([{ stopKind: 'pickup' }, { stopKind: 'delivery' }]);
   });
 
   it('asks nothing about a nearby delivery while the loaded truck is still at the pickup', () => {
@@ -81,26 +104,26 @@ describe('advanceDwell', () => {
       delivery: buildStop({ locationPrecision: 'approximate' }),
     };
 
-    expect(applyTrack([[0, 0], [600, 0]], loadOverrides).question).toBeNull();
+    expect(applyTrack(buildDwell(0, 0), loadOverrides).questions).toEqual([]);
   });
 });
 
 // prettier-ignore
 describe('listConfirmedChanges', () => {
   it('adds the departure when the truck left before the answer', () => {
-    const { question } = applyTrack([[3600, 2600], [3615, 2900], [5000, 30_000]], {}, buildAskedState());
+    const { questions } = applyTrack([[3600, 2600], [3615, 2900], [5000, 30_000]], {}, ASKED_STATE);
 
-    expect(listConfirmedChanges(question)).toMatchObject([
+    expect(listConfirmedChanges(questions[0])).toMatchObject([
       { subStatus: 'at_pickup', occurredAt: getTripTime(0) },
       { subStatus: 'loaded', occurredAt: getTripTime(3600) },
     ]);
   });
 });
 
-describe('removeObsoleteQuestion', () => {
-  it('removes the question once the load has reached its stop', () => {
-    const state = removeObsoleteQuestion(buildAskedState(), { ...LOAD, subStatus: 'at_pickup' });
+describe('removeObsoleteQuestions', () => {
+  it('removes a question once the load has reached its stop', () => {
+    const { questions } = removeObsoleteQuestions(ASKED_STATE, { ...LOAD, subStatus: 'at_pickup' });
 
-    expect(state.question).toBeNull();
+    expect(questions).toEqual([]);
   });
 });

@@ -30,7 +30,8 @@ export interface DwellState {
   unconfirmedExit: Position | null;
   hasAsked: boolean;
   wasNearPickup: boolean;
-  question: ArrivalQuestion | null;
+  /** The unanswered questions, at most one for each stop. */
+  questions: ArrivalQuestion[];
 }
 
 export const INITIAL_DWELL_STATE: DwellState = {
@@ -38,10 +39,10 @@ export const INITIAL_DWELL_STATE: DwellState = {
   unconfirmedExit: null,
   hasAsked: false,
   wasNearPickup: false,
-  question: null,
+  questions: [],
 };
 
-/** Applies an accurate reading, and raises a question once per dwell near a stop that GPS cannot detect. */
+/** Applies an accurate reading, and asks once per dwell near a stop that GPS cannot detect. */
 export function advanceDwell(
   previousState: DwellState,
   load: LoadProgress,
@@ -55,14 +56,25 @@ export function advanceDwell(
 
   const stopKind = findStopToConfirm(load, start, wasNearPickup);
   if (!stopKind) return state;
-  return { ...state, hasAsked: true, question: { stopKind, arrival: start, departedAt: null } };
+  const { questions } = removeQuestion(state, stopKind);
+  return {
+    ...state,
+    hasAsked: true,
+    questions: [...questions, { stopKind, arrival: start, departedAt: null }],
+  };
 }
 
-/** Removes a question that GPS, a manual button or the dispatcher has answered meanwhile. */
-export function removeObsoleteQuestion(state: DwellState, load: LoadProgress): DwellState {
-  const { question } = state;
-  const isObsolete = question && hasReachedSubStatus(load.subStatus, `at_${question.stopKind}`);
-  return isObsolete ? { ...state, question: null } : state;
+export function removeQuestion(state: DwellState, stopKind: StopKind): DwellState {
+  const questions = state.questions.filter((question) => question.stopKind !== stopKind);
+  return { ...state, questions };
+}
+
+/** Removes the questions that GPS, a manual button or the dispatcher has answered meanwhile. */
+export function removeObsoleteQuestions(state: DwellState, load: LoadProgress): DwellState {
+  const questions = state.questions.filter(
+    ({ stopKind }) => !hasReachedSubStatus(load.subStatus, `at_${stopKind}`),
+  );
+  return { ...state, questions };
 }
 
 /** The sub-status changes that the answer "Yes" stands for. */
@@ -86,7 +98,7 @@ export function isNearStop(stop: StopLocation, position: Coordinates): boolean {
 }
 
 function updateDwellStart(state: DwellState, reading: Position): DwellState {
-  const { start, unconfirmedExit, hasAsked, question } = state;
+  const { start, unconfirmedExit, hasAsked, questions } = state;
   if (!start) return { ...state, start: reading };
   // Moving from the gate to a dock must not repeat the question.
   const radiusMeters = hasAsked ? DEPARTURE_RADIUS_METERS : DWELL_RADIUS_METERS;
@@ -101,10 +113,9 @@ function updateDwellStart(state: DwellState, reading: Position): DwellState {
     start: isParkedAtExit ? unconfirmedExit : reading,
     unconfirmedExit: null,
     hasAsked: false,
-    question:
-      question?.departedAt === null
-        ? { ...question, departedAt: unconfirmedExit.recordedAt }
-        : question,
+    questions: questions.map((question) =>
+      question.departedAt ? question : { ...question, departedAt: unconfirmedExit.recordedAt },
+    ),
   };
 }
 
@@ -117,13 +128,14 @@ function findStopToConfirm(
     const isStillAtPickup = pickup.departedAt !== null && dwellStart.recordedAt < pickup.departedAt;
     return !isStillAtPickup && isNearApproximateStop(delivery, dwellStart) ? 'delivery' : null;
   }
-  if (subStatus !== 'en_route') return null;
-  if (isNearApproximateStop(pickup, dwellStart)) return 'pickup';
+  if (subStatus !== 'en_route' && subStatus !== 'at_pickup') return null;
+  if (subStatus === 'en_route' && isNearApproximateStop(pickup, dwellStart)) return 'pickup';
 
-  const hasMissedPickup =
+  // GPS missed the arrival at the pickup, or the departure from a pickup that has no geofence.
+  const hasPassedPickup =
     wasNearPickup &&
     calculateDistanceToStop(delivery, dwellStart) < calculateDistanceToStop(pickup, dwellStart);
-  return hasMissedPickup && isNearStop(delivery, dwellStart) ? 'delivery' : null;
+  return hasPassedPickup && isNearStop(delivery, dwellStart) ? 'delivery' : null;
 }
 
 function isNearApproximateStop(stop: StopLocation, position: Coordinates): boolean {

@@ -30,7 +30,8 @@ export function selectPositionsToDrop(
   const awayFromStops = withoutCrossings.filter((position) => !isAtAnyStop(stops, position));
   // Crossings fill the buffer only when a truck is parked on a geofence's edge.
   const candidates =
-    [awayFromStops, withoutCrossings].find(({ length }) => length >= MIN_CANDIDATE_COUNT) ?? droppable;
+    [awayFromStops, withoutCrossings].find(({ length }) => length >= MIN_CANDIDATE_COUNT) ??
+    droppable;
   return candidates.filter((_, index) => index % 2 === 0);
 }
 

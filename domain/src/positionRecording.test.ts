@@ -54,7 +54,9 @@ describe('selectPositionsToRecord', () => {
   it('records the reading that confirms an implausibly fast departure', () => {
     const track = [[0, 10], [12, 718], [13, 730], [14, 745]];
 
-    expect(listRecordedTimes(track, { subStatus: 'at_pickup' })).toEqual([0, 12, 13].map(getTripTime));
+    const recordedTimes = listRecordedTimes(track, { subStatus: 'at_pickup' });
+
+    expect(recordedTimes).toEqual([0, 12, 13].map(getTripTime));
   });
 
   it('records inaccurate readings by time only', () => {
@@ -88,6 +90,8 @@ describe('isNewReading', () => {
     ['dated an hour ahead', { recordedAt: getTripTime(3800) }],
     ['with latitude 999', { lat: 999 }],
   ])('rejects a reading %s', (_, overrides) => {
-    expect(isNewReading({ load, previousReading: null }, { ...reading, ...overrides }, now)).toBe(false);
+    expect(isNewReading({ load, previousReading: null }, { ...reading, ...overrides }, now)).toBe(
+      false,
+    );
   });
 });

@@ -89,7 +89,7 @@ export class SessionManager {
       onUnauthenticated: () => {
         if (this.store.getState().api !== api) return;
         showToast('You were signed out. Sign in again to continue.');
-        void this.endSession(api);
+        this.endSession(api).catch(console.warn);
       },
     });
     return api;

@@ -31,7 +31,8 @@ function isPositionItem(item: QueueItem): item is PositionItem {
 }
 
 function findMostBufferedLoadId(items: PositionItem[]): string | undefined {
-  const countItems = (loadId: string): number => items.filter((item) => item.loadId === loadId).length;
+  const countItems = (loadId: string): number =>
+    items.filter((item) => item.loadId === loadId).length;
   const loadIds = [...new Set(items.map(({ loadId }) => loadId))];
   return loadIds.sort((left, right) => countItems(right) - countItems(left))[0];
 }

@@ -60,8 +60,10 @@ export class LocationSharing {
     return this.mutex.runExclusive(() => undefined);
   }
 
+  /** For a change of access that can happen without a foregrounding. Never rejects. */
   async refreshIfAccessChanged(): Promise<void> {
-    const access = await this.dependencies.services.location.getAccess();
+    await this.waitUntilIdle();
+    const access = await this.dependencies.services.location.getAccess().catch(() => null);
     if (access !== this.store.getState().access) await this.refreshUpdates();
   }
 

@@ -1,4 +1,4 @@
-import type { Load } from '@dockmile/domain/load';
+import { getCurrentStopKind, type Load } from '@dockmile/domain/load';
 import { hasReachedSubStatus, type StopSubStatus } from '@dockmile/domain/status';
 
 import type { IconName } from '@/constants/icons';
@@ -30,4 +30,12 @@ const MANUAL_STEPS: ManualStep[] = [
 /** The steps that `load` has not reached, in order. */
 export function listManualSteps(load: Load): ManualStep[] {
   return MANUAL_STEPS.filter(({ value }) => !hasReachedSubStatus(load.subStatus, value));
+}
+
+/** Whether a geofence or an arrival question leads to the load's next sub-status. */
+export function canDetectNextStep(load: Load): boolean {
+  const { locationPrecision } = load[getCurrentStopKind(load)];
+  // An arrival that was logged without a position leaves no geofence for the departure.
+  if (load.subStatus === 'at_pickup') return locationPrecision === 'precise';
+  return locationPrecision !== 'unknown';
 }

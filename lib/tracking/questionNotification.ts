@@ -1,23 +1,24 @@
+import type { ArrivalQuestion } from '@dockmile/domain/arrivalQuestion';
 import { getLoadLabel, type Load } from '@dockmile/domain/load';
-import type { StopKind } from '@dockmile/domain/stop';
 
 import type { NotificationService } from '@/services/notifications';
 
 import type { TrackedLoad } from './trackedLoads';
 
-export function formatQuestionTitle(stopKind: StopKind): string {
-  return `Are you at the ${stopKind}?`;
+export function formatQuestionTitle({ stopKind, departedAt }: ArrivalQuestion): string {
+  return departedAt ? `Were you at the ${stopKind}?` : `Are you at the ${stopKind}?`;
 }
 
 export function showQuestionNotification(
   notifications: NotificationService,
   load: Load,
-  stopKind: StopKind,
+  question: ArrivalQuestion,
 ): Promise<void> {
   return notifications.showNotification({
-    id: getNotificationId(load.id),
-    title: formatQuestionTitle(stopKind),
-    body: `Open Dockmile to confirm your arrival for load ${getLoadLabel(load)}.`,
+    id: getNotificationId(load, question),
+    loadId: load.id,
+    title: formatQuestionTitle(question),
+    body: `Tap to confirm your arrival for load ${getLoadLabel(load)}.`,
     isSilent: false,
   });
 }
@@ -35,11 +36,11 @@ export function dismissClosedQuestions(
 }
 
 function listNotificationIds(entries: TrackedLoad[]): string[] {
-  return entries
-    .filter(({ dwell }) => dwell.question)
-    .map(({ load }) => getNotificationId(load.id));
+  return entries.flatMap(({ load, dwell }) =>
+    dwell.questions.map((question) => getNotificationId(load, question)),
+  );
 }
 
-function getNotificationId(loadId: string): string {
-  return `arrival-question:${loadId}`;
+function getNotificationId(load: Load, { stopKind }: ArrivalQuestion): string {
+  return `arrival-question:${load.id}:${stopKind}`;
 }

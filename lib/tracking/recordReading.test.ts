@@ -1,7 +1,14 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { PICKUP_ADDRESS, PICKUP_COORDINATES } from '@/tests/support/locations';
 import { buildReadings, buildTrack, getTripTime } from '@/tests/support/readings';
 import { launchRuntime } from '@/tests/support/testDevice';
-import { driveTrack, getMember, startHeadlessTrip } from '@/tests/support/trackingDevice';
+import {
+  driveTrack,
+  enqueuePod,
+  getMember,
+  startHeadlessTrip,
+} from '@/tests/support/trackingDevice';
 
 const ARRIVAL_TRACK = buildTrack(10, [{ count: 8, intervalSeconds: 15 }]);
 // About 900 positions to the pickup, 200 at it, and 900 away from it.
@@ -10,7 +17,9 @@ const OUTAGE_TRACK = buildTrack(-468_000, [
   { count: 400, intervalSeconds: 60 },
   { count: 1800, intervalSeconds: 10, stepMeters: 260 },
 ]);
-const APPROXIMATE_PICKUP = { pickup: { address: PICKUP_ADDRESS, ...PICKUP_COORDINATES, locationPrecision: 'approximate' } };
+const APPROXIMATE_PICKUP = {
+  pickup: { address: PICKUP_ADDRESS, ...PICKUP_COORDINATES, locationPrecision: 'approximate' },
+};
 
 async function driveWithRestarts(device, track) {
   for (const entry of track) {
@@ -29,7 +38,6 @@ function listSentTimes(fetchSpy) {
     .flatMap(([, init]) => JSON.parse(init.body).positions.map(({ recordedAt }) => recordedAt));
 }
 
-// prettier-ignore
 describe.each([
   ['in one process', driveTrack],
   ['with a restart before each reading', driveWithRestarts],
@@ -39,15 +47,24 @@ describe.each([
 
     await emitTrack(device, [...ARRIVAL_TRACK, [200, 10], [212, 718], [224, 10]]);
 
-    expect(await fetchLoad()).toMatchObject({ subStatus: 'at_pickup', lastPosition: { recordedAt: getTripTime(224) } });
+    expect(await fetchLoad()).toMatchObject({
+      subStatus: 'at_pickup',
+      lastPosition: { recordedAt: getTripTime(224) },
+    });
   });
 
   it('dates the arrival before and the departure after a position gap of 3 hours', async () => {
     const { device, fetchLoad } = await startHeadlessTrip();
 
-    await emitTrack(device, [[0, 10], [10_800, 600]]);
+    await emitTrack(device, [
+      [0, 10],
+      [10_800, 600],
+    ]);
 
-    expect((await fetchLoad()).pickup).toMatchObject({ arrivedAt: getTripTime(0), departedAt: getTripTime(10_800) });
+    expect((await fetchLoad()).pickup).toMatchObject({
+      arrivedAt: getTripTime(0),
+      departedAt: getTripTime(10_800),
+    });
   });
 
   it('notifies once during a dwell of 20 minutes near an approximate pickup', async () => {
@@ -55,7 +72,9 @@ describe.each([
 
     await emitTrack(device, buildTrack(2000, [{ count: 20, intervalSeconds: 60 }]));
 
-    expect(device.notifications.history.filter(({ isSilent }) => !isSilent)).toMatchObject([{ title: 'Are you at the pickup?' }]);
+    expect(device.notifications.history.filter(({ isSilent }) => !isSilent)).toMatchObject([
+      { title: 'Are you at the pickup?' },
+    ]);
   });
 });
 
@@ -68,6 +87,51 @@ describe('raw readings in one task run', () => {
     await device.location.emitReadings(buildReadings(track));
 
     expect(listSentTimes(fetchSpy)).toEqual([0, 120, 240].map(getTripTime));
+  });
+});
+
+describe('position batches', () => {
+  /** Collects the server's answers to `POST /positions`, and loses the first `lostCount` of them. */
+  function collectBatchResults(device, lostCount = 0) {
+    const results = [];
+    device.network.interceptor = async ({ url }, forwardRequest) => {
+      const response = await forwardRequest();
+      if (!url.endsWith('/positions')) return response;
+      results.push(await response.clone().json());
+      if (results.length <= lostCount) throw new TypeError('Network request failed');
+      return response;
+    };
+    return results;
+  }
+
+  it('stores each row and each StatusEvent once when a lost response repeats a batch', async () => {
+    const { device, fetchLoad } = await startHeadlessTrip();
+    device.network.setOnline(false);
+    await driveTrack(device, ARRIVAL_TRACK);
+    const results = collectBatchResults(device, 1);
+
+    device.network.setOnline(true);
+
+    await waitFor(() => expect(results).toMatchObject([{ storedCount: 2 }, { storedCount: 0 }]));
+    const { statusEvents } = await fetchLoad();
+    expect(statusEvents.filter(({ source }) => source === 'gps')).toHaveLength(1);
+  });
+
+  it('stores the positions on both sides of latitude 999, and the POD after them', async () => {
+    const trip = await startHeadlessTrip();
+    const results = collectBatchResults(trip.device);
+    const [first, second, third] = buildReadings(ARRIVAL_TRACK);
+    const writes = [first, { ...second, lat: 999 }, third].map((position) => ({
+      type: 'record_position',
+      position,
+    }));
+
+    await getMember(trip.device).writeQueue.enqueueWrites(trip.load, writes);
+    await enqueuePod(trip);
+    await flushQueue(trip.device);
+
+    expect(results).toMatchObject([{ storedCount: 2, rejectedCount: 1 }]);
+    expect((await trip.fetchLoad()).documents).toMatchObject([{ type: 'pod', uploaded: true }]);
   });
 });
 
@@ -87,7 +151,9 @@ describe('2,000 positions during an outage that spans the pickup, then a restart
   it('buffers at most 500 positions', async () => {
     const { device } = await startOutage();
     const itemCounts = [];
-    getMember(device).writeQueue.storage.store.subscribe(({ items }) => itemCounts.push(items.length));
+    getMember(device).writeQueue.storage.store.subscribe(({ items }) =>
+      itemCounts.push(items.length),
+    );
 
     await driveTrack(device, OUTAGE_TRACK);
 
@@ -97,7 +163,9 @@ describe('2,000 positions during an outage that spans the pickup, then a restart
   it('sends the buffered positions in order', async () => {
     const { device } = await startOutage();
     await driveTrack(device, OUTAGE_TRACK);
-    const bufferedTimes = getMember(device).writeQueue.storage.getItems().map(({ write }) => write.position.recordedAt);
+    const bufferedTimes = getMember(device)
+      .writeQueue.storage.getItems()
+      .map(({ write }) => write.position.recordedAt);
     const fetchSpy = jest.spyOn(device.services, 'fetch');
 
     await restartOnline(device);

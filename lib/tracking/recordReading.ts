@@ -31,9 +31,11 @@ export async function recordReading(
     await trackedLoads.saveEntries();
   }
 
-  const question = trackedLoads.findEntry(loadId)?.dwell.question;
-  if (question && question.arrival !== entry.dwell.question?.arrival) {
-    await showQuestionNotification(services.notifications, entry.load, question.stopKind);
-  }
+  const newQuestion = trackedLoads
+    .findEntry(loadId)
+    ?.dwell.questions.find(({ arrival }) =>
+      entry.dwell.questions.every((previous) => previous.arrival !== arrival),
+    );
+  if (newQuestion) await showQuestionNotification(services.notifications, entry.load, newQuestion);
   return positions.length;
 }

@@ -1,7 +1,7 @@
 import {
   type DwellState,
   INITIAL_DWELL_STATE,
-  removeObsoleteQuestion,
+  removeObsoleteQuestions,
 } from '@dockmile/domain/arrivalQuestion';
 import type { Load } from '@dockmile/domain/load';
 import type { RecordingState } from '@dockmile/domain/positionRecording';
@@ -48,7 +48,7 @@ export class TrackedLoads {
     const entries = loads.map((load) => {
       const entry = this.findEntry(load.id);
       if (!entry) return { load, previousReading: null, dwell: INITIAL_DWELL_STATE };
-      return { ...entry, load, dwell: removeObsoleteQuestion(entry.dwell, load) };
+      return { ...entry, load, dwell: removeObsoleteQuestions(entry.dwell, load) };
     });
     this.store.setState({ entries });
   }

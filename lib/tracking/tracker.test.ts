@@ -1,17 +1,41 @@
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
 import { getTripTime } from '@/tests/support/readings';
 import { launchRuntime } from '@/tests/support/testDevice';
-import { createDeviceWithAccess, createTripLoad, driveTrack, enqueuePod, fetchMyLoads, getMember, startHeadlessTrip } from '@/tests/support/trackingDevice';
+import {
+  createDeviceWithAccess,
+  createTripLoad,
+  driveTrack,
+  enqueuePod,
+  fetchMyLoads,
+  getMember,
+  startHeadlessTrip,
+} from '@/tests/support/trackingDevice';
 
 const NOTICE_TITLE = 'Sharing location for load SF-48213';
 const ONE_READING = [[60, 50_000]];
 
+function emitAppStateEvent(eventType, appState = undefined) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  calls.findLast(([type]) => type === eventType)?.[1](appState);
+}
+
+function listAlertTitles(device) {
+  return device.notifications.history.filter(({ isSilent }) => !isSilent).map(({ title }) => title);
+}
+
+function unassignDriver({ admin, load }) {
+  return admin.post(`/loads/${load.id}/assign`, { driverId: null });
+}
+
+function cancelLoad({ admin, load }) {
+  return admin.post(`/loads/${load.id}/cancel`);
+}
+
 async function returnToForeground(device) {
-  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  listener('active');
-  await getMember(device).tracker.sharing.waitUntilIdle();
+  emitAppStateEvent('change', 'active');
   await device.backgroundSync.runTask();
 }
 
@@ -33,7 +57,9 @@ describe('starting', () => {
   it('posts the notice as a notification only on iOS', async () => {
     const { device } = await startHeadlessTrip();
 
-    expect(device.notifications.listVisibleTitles()).toEqual(Platform.select({ ios: [NOTICE_TITLE], android: [] }));
+    expect(device.notifications.listVisibleTitles()).toEqual(
+      Platform.select({ ios: [NOTICE_TITLE], android: [] }),
+    );
   });
 
   it('records each reading for both of two in-transit loads', async () => {
@@ -58,13 +84,35 @@ describe('starting', () => {
 });
 
 describe('location status', () => {
-  it.each(['denied', 'services_off'])('reports location off when access becomes %s', async (access) => {
-    const { device, fetchLoad } = await startHeadlessTrip();
-    device.location.access = access;
+  it.each(['denied', 'services_off'])(
+    'reports location off when access becomes %s',
+    async (access) => {
+      const { device, fetchLoad } = await startHeadlessTrip();
+      device.location.access = access;
 
-    await returnToForeground(device);
+      await returnToForeground(device);
+
+      expect((await fetchLoad()).isLocationOff).toBe(true);
+    },
+  );
+
+  it('reports location off from the periodic task, with no foregrounding', async () => {
+    const { device, fetchLoad } = await startHeadlessTrip();
+    device.location.access = 'services_off';
+
+    await device.backgroundSync.runTask();
 
     expect((await fetchLoad()).isLocationOff).toBe(true);
+  });
+
+  it('starts updates when quick settings close, which only Android reports as focus', async () => {
+    const { device } = await startHeadlessTrip({}, createDeviceWithAccess('services_off'));
+    device.location.access = 'always';
+
+    emitAppStateEvent('focus');
+
+    const expectedTitle = Platform.select({ android: NOTICE_TITLE });
+    await waitFor(() => expect(device.location.notice?.title).toBe(expectedTitle));
   });
 
   it('reports location on when access returns', async () => {
@@ -78,6 +126,13 @@ describe('location status', () => {
 });
 
 describe('a launch for the location task', () => {
+  beforeEach(() => {
+    AppState.currentState = 'background';
+  });
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
   it('records although Android refuses a start from the background', async () => {
     const { device, fetchLoad } = await startHeadlessTrip();
     jest.spyOn(device.location, 'startUpdates').mockRejectedValue(new Error('Start not allowed'));
@@ -86,6 +141,12 @@ describe('a launch for the location task', () => {
     await driveTrack(device, ONE_READING);
 
     expect((await fetchLoad()).lastPosition.recordedAt).toBe(getTripTime(60));
+  });
+
+  it('leaves polling paused', () => {
+    launchRuntime(createDeviceWithAccess());
+
+    expect(focusManager.isFocused()).toBe(false);
   });
 
   it('keeps recording when the cache is absent', async () => {
@@ -121,10 +182,6 @@ describe('a launch for the location task', () => {
 });
 
 describe('stopping', () => {
-  function unassignDriver({ admin, load }) {
-    return admin.post(`/loads/${load.id}/assign`, { driverId: null });
-  }
-
   it('stops when a POD is captured offline', async () => {
     const trip = await startHeadlessTrip();
     trip.device.network.setOnline(false);
@@ -135,12 +192,23 @@ describe('stopping', () => {
   });
 
   it('stops at the first position after a cancellation', async () => {
-    const { admin, device, load } = await startHeadlessTrip();
-    await admin.post(`/loads/${load.id}/cancel`);
+    const trip = await startHeadlessTrip();
+    await cancelLoad(trip);
 
-    await driveTrack(device, ONE_READING);
+    await driveTrack(trip.device, ONE_READING);
 
-    await expectUpdatesStopped(device);
+    await expectUpdatesStopped(trip.device);
+  });
+
+  it('repeats a failed stop at the next reading', async () => {
+    const trip = await startHeadlessTrip();
+    jest.spyOn(trip.device.location, 'stopUpdates').mockRejectedValueOnce(new Error('Stop failed'));
+    trip.device.network.setOnline(false);
+    await enqueuePod(trip);
+
+    await driveTrack(trip.device, ONE_READING);
+
+    await expectUpdatesStopped(trip.device);
   });
 
   it('stops on reconnecting after the driver was unassigned while offline', async () => {
@@ -197,5 +265,38 @@ describe('stopping', () => {
     await device.runtime.sessionManager.signOut();
 
     expect(await device.services.storage.listValues('tracking:')).toEqual([]);
+  });
+});
+
+describe('the notification that a load was withdrawn', () => {
+  it.each([
+    ['a cancellation', cancelLoad],
+    ['an unassignment', unassignDriver],
+  ])('follows the first position after %s', async (_, withdrawLoad) => {
+    const trip = await startHeadlessTrip();
+    await withdrawLoad(trip);
+
+    await driveTrack(trip.device, ONE_READING);
+
+    await waitFor(() =>
+      expect(listAlertTitles(trip.device)).toEqual(['Load SF-48213 was cancelled or reassigned']),
+    );
+  });
+
+  it.each([
+    ['a delivery', enqueuePod],
+    [
+      "the user's own cancellation",
+      ({ device, load }) =>
+        getMember(device).writeQueue.enqueueWrites(load, [{ type: 'cancel_load' }]),
+    ],
+  ])('does not follow %s', async (_, endTrip) => {
+    const trip = await startHeadlessTrip();
+    trip.device.network.setOnline(false);
+
+    await endTrip(trip);
+    await trip.device.backgroundSync.runTask();
+
+    expect(listAlertTitles(trip.device)).toEqual([]);
   });
 });

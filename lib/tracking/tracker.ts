@@ -1,4 +1,7 @@
+import { removeQuestion } from '@dockmile/domain/arrivalQuestion';
+import type { Load } from '@dockmile/domain/load';
 import { type Position, sortByRecordedAt } from '@dockmile/domain/position';
+import type { StopKind } from '@dockmile/domain/stop';
 import { calculateElapsedMs, MINUTE_MS } from '@dockmile/domain/time';
 import { Mutex } from 'async-mutex';
 
@@ -9,10 +12,12 @@ import { formatNoticeTitle, LocationSharing } from './locationSharing';
 import { dismissClosedQuestions } from './questionNotification';
 import { recordReading } from './recordReading';
 import type { TrackedLoads } from './trackedLoads';
+import { listWithdrawnLoads, showWithdrawalNotification } from './withdrawnLoads';
 
 // Android ends a location task after 15 s.
 const SEND_TIMEOUT_MS = 10_000;
 const MAX_FRESH_READING_AGE_MS = MINUTE_MS;
+const MAX_YARD_SPEED_MPS = 5;
 
 /** Tracks one user's in-transit loads. It follows the cache and the write queue, not a screen. */
 export class Tracker {
@@ -55,6 +60,9 @@ export class Tracker {
   /** The body of the location task: it stores first, and then sends for a limited time. */
   async handleReadings(readings: Position[]): Promise<void> {
     const recordedCount = await this.mutex.runExclusive(() => this.recordReadings(readings));
+    // Readings without a tracked load mean that an earlier stop failed.
+    if (this.trackedLoads.listLoads().length === 0) return this.sharing.refreshUpdates();
+
     const hasTaskFailed = readings.length === 0;
     if (hasTaskFailed || !canReadLocation(this.sharing.store.getState().access)) {
       await this.sharing.refreshIfAccessChanged();
@@ -64,16 +72,18 @@ export class Tracker {
     }
   }
 
-  /** Returns the latest accurate reading, unless it is too old to say where the truck is now. */
-  findFreshReading(loadId: string): Position | undefined {
+  /** Returns the latest accurate reading, unless it is too old or too fast to be at a stop. */
+  findArrivalPosition(loadId: string): Position | undefined {
     const reading = this.trackedLoads.findEntry(loadId)?.previousReading;
-    if (!reading) return undefined;
+    if (!reading || (reading.speedMps ?? 0) > MAX_YARD_SPEED_MPS) return undefined;
     const ageMs = calculateElapsedMs(reading.recordedAt, new Date().toISOString());
     return ageMs <= MAX_FRESH_READING_AGE_MS ? reading : undefined;
   }
 
-  dismissQuestion(loadId: string): Promise<void> {
-    this.trackedLoads.updateEntry(loadId, ({ dwell }) => ({ dwell: { ...dwell, question: null } }));
+  dismissQuestion(loadId: string, stopKind: StopKind): Promise<void> {
+    this.trackedLoads.updateEntry(loadId, ({ dwell }) => ({
+      dwell: removeQuestion(dwell, stopKind),
+    }));
     return this.trackedLoads.saveEntries();
   }
 
@@ -88,6 +98,7 @@ export class Tracker {
   }
 
   private updateLoads(): void {
+    const previousLoads = this.trackedLoads.listLoads();
     const loads = listInTransitLoads(this.dependencies);
     this.trackedLoads.setLoads(loads);
 
@@ -95,7 +106,15 @@ export class Tracker {
     if (sharedLoadsKey === this.sharedLoadsKey) return;
     this.sharedLoadsKey = sharedLoadsKey;
     this.trackedLoads.saveEntries().catch(console.warn);
-    void this.sharing.refreshUpdates();
+    this.refreshSharing(listWithdrawnLoads(this.dependencies, previousLoads)).catch(console.warn);
+  }
+
+  private async refreshSharing(withdrawnLoads: Load[]): Promise<void> {
+    await this.sharing.refreshUpdates();
+    // A list response that predates an accept removes its load until LoadCache corrects the list.
+    for (const load of withdrawnLoads.filter(({ id }) => !this.trackedLoads.findEntry(id))) {
+      await showWithdrawalNotification(this.dependencies.services.notifications, load);
+    }
   }
 }
 

@@ -10,6 +10,11 @@ it('acceptance check 5: accepting and granting location puts the truck on the ma
   await device.location.emitReadings([await device.location.getCurrentPosition()]);
 
   expect((await admin.get('/map')).loads).toMatchObject([
-    { id: load.id, status: 'in_transit', subStatus: 'en_route', lastPosition: device.location.currentCoordinates },
+    {
+      id: load.id,
+      status: 'in_transit',
+      subStatus: 'en_route',
+      lastPosition: device.location.currentCoordinates,
+    },
   ]);
 });

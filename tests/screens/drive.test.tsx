@@ -1,23 +1,36 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { fetchSyncedLoad, renderTrip } from '../support/driverScreens';
 import { createTestAdmin } from '../support/factories';
-import { DELIVERY_ADDRESS, DELIVERY_COORDINATES, offsetNorth, PICKUP_ADDRESS, PICKUP_COORDINATES } from '../support/locations';
+import { saveNewLoad } from '../support/loadForm';
+import {
+  DELIVERY_ADDRESS,
+  DELIVERY_COORDINATES,
+  offsetNorth,
+  PICKUP_ADDRESS,
+  PICKUP_COORDINATES,
+} from '../support/locations';
+import { takePodPhotos } from '../support/podScenarios';
 import { getTripTime } from '../support/readings';
 import { pressButton, pressDialogButton, renderApp, setOnline } from '../support/renderApp';
-import { server } from '../support/testDevice';
-import { createTripLoad, driveTrack, enqueuePod, fetchMyLoads, startHeadlessTrip } from '../support/trackingDevice';
+import { createTestDevice, server } from '../support/testDevice';
+import {
+  createDeviceWithAccess,
+  createTripLoad,
+  driveTrack,
+  fetchMyLoads,
+  startHeadlessTrip,
+} from '../support/trackingDevice';
 
-const ADDRESS_ONLY_STOPS = { pickup: { address: PICKUP_ADDRESS }, delivery: { address: DELIVERY_ADDRESS } };
+const ADDRESS_ONLY_STOPS = {
+  pickup: { address: PICKUP_ADDRESS },
+  delivery: { address: DELIVERY_ADDRESS },
+};
 
 function parkAt(device, coordinates, startSeconds) {
   const track = [0, 150, 300].map((seconds) => [startSeconds + seconds, 0]);
   return driveTrack(device, track, coordinates);
-}
-
-function leavePickup(device) {
-  return driveTrack(device, [[400, 600]]);
 }
 
 async function markStep(label, confirmationTitle) {
@@ -142,7 +155,11 @@ describe('sub-status', () => {
     await markStep('Mark arrived', 'At the delivery?');
 
     await screen.findByRole('button', { name: 'Capture POD' });
-    expect(await listStopEvents(trip)).toEqual(['at_pickup manual', 'loaded manual', 'at_delivery manual']);
+    expect(await listStopEvents(trip)).toEqual([
+      'at_pickup manual',
+      'loaded manual',
+      'at_delivery manual',
+    ]);
   });
 
   it('reaches POD Capture although GPS detected no stop', async () => {
@@ -165,14 +182,30 @@ describe('sub-status', () => {
     expect((await fetchSyncedLoad(trip)).pickup).toMatchObject(dock);
   });
 
-  it('keeps the pin when the latest position is stale', async () => {
+  it.each([
+    ['stale', { recordedAt: getTripTime(0) }],
+    ['from a moving truck', { speedMps: 20 }],
+  ])('keeps the pin when the latest position is %s', async (_, overrides) => {
     const trip = await renderTrip({ access: 'approximate' });
-    await driveTrack(trip.device, [[0, 2000]]);
+    const reading = {
+      ...offsetNorth(PICKUP_COORDINATES, 2000),
+      recordedAt: new Date().toISOString(),
+    };
+    await trip.device.location.emitReadings([{ ...reading, ...overrides }]);
 
     await markStep('Mark arrived', 'At the pickup?');
 
     await screen.findByText('At pickup');
     expect((await fetchSyncedLoad(trip)).pickup).toMatchObject(PICKUP_COORDINATES);
+  });
+
+  it('makes Mark loaded the main action at a pickup that has no geofence', async () => {
+    const { admin, device, load } = await startHeadlessTrip(ADDRESS_ONLY_STOPS);
+    await admin.post(`/loads/${load.id}/sub-status`, { subStatus: 'at_pickup' });
+
+    await renderApp({ device, url: `/loads/${load.id}/drive` });
+
+    expect(await screen.findByRole('button', { name: 'Mark loaded' })).toBeOnTheScreen();
   });
 });
 
@@ -184,27 +217,17 @@ describe('approximate stops', () => {
     return trip;
   }
 
-  async function deliverWithConfirmations() {
-    const trip = await renderPickupQuestion();
-    await pressButton('Yes');
-    await screen.findByText('At pickup');
-    await leavePickup(trip.device);
-    await parkAt(trip.device, DELIVERY_COORDINATES, 40_000);
-    await screen.findByText('Are you at the delivery?');
-    await pressButton('Yes');
-    await screen.findByRole('button', { name: 'Capture POD' });
-    await enqueuePod(trip);
-    await trip.device.backgroundSync.runTask();
-    return trip;
-  }
-
   it("logs Yes as an arrival with the dwell's start time and position", async () => {
     const trip = await renderPickupQuestion();
 
     await pressButton('Yes');
 
     await screen.findByText('At pickup');
-    expect((await fetchSyncedLoad(trip)).pickup).toMatchObject({ ...PICKUP_COORDINATES, locationPrecision: 'precise', arrivedAt: getTripTime(0) });
+    expect((await fetchSyncedLoad(trip)).pickup).toMatchObject({
+      ...PICKUP_COORDINATES,
+      locationPrecision: 'precise',
+      arrivedAt: getTripTime(0),
+    });
   });
 
   it('removes the card and the notification after No', async () => {
@@ -224,26 +247,112 @@ describe('approximate stops', () => {
     expect(await screen.findByText('Are you at the pickup?')).toBeOnTheScreen();
   });
 
-  it('takes a load from accept to POD with two confirmations', async () => {
-    const trip = await deliverWithConfirmations();
+  it("logs the pickup's times when the driver answers only at the delivery", async () => {
+    const trip = await renderPickupQuestion();
+    await driveTrack(trip.device, [[9000, 600]]);
+    await parkAt(trip.device, DELIVERY_COORDINATES, 40_000);
+    await screen.findByText('Were you at the pickup?');
+    await screen.findByText('Are you at the delivery?');
 
-    expect(await listStopEvents(trip)).toEqual(['at_pickup manual', 'loaded gps', 'at_delivery manual']);
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Yes' })[0]);
+
+    await screen.findByText('Loaded');
+    expect((await fetchSyncedLoad(trip)).pickup).toMatchObject({
+      arrivedAt: getTripTime(0),
+      departedAt: getTripTime(9000),
+    });
+  });
+});
+
+describe('a scanned load with two approximate stops, with no map keys', () => {
+  async function startScannedTrip() {
+    const owner = await createTestAdmin(server, { hasDriverRole: true });
+    const device = createTestDevice({ hasMap: false });
+    device.location.access = 'always';
+    device.pickedPaths = ['tests/fixtures/documents/rate-confirmation.pdf'];
+    await renderApp({ client: owner, device, url: '/loads/scan' });
+    await pressButton('Choose a file');
+    const load = await saveNewLoad(owner, 1);
+    await owner.post(`/loads/${load.id}/assign`, { driverId: owner.user.id });
+    await owner.post(`/loads/${load.id}/accept`, { occurredAt: getTripTime(0) });
+    await fetchMyLoads(device);
+    await renderApp({ device, url: `/loads/${load.id}/drive` });
+    // Each dock is 2 km from its ZIP centroid.
+    const docks = {
+      pickup: offsetNorth(load.pickup, 2000),
+      delivery: offsetNorth(load.delivery, 2000),
+    };
+    return { admin: owner, driver: owner, device, load, docks };
+  }
+
+  async function driveBetweenDocks({ device, docks }, handleStop = async (_stopKind) => {}) {
+    await parkAt(device, docks.pickup, 0);
+    await handleStop('pickup');
+    await driveTrack(device, [[400, 600]], docks.pickup);
+    await parkAt(device, docks.delivery, 40_000);
+    await handleStop('delivery');
+  }
+
+  async function confirmQuestion(stopKind) {
+    await screen.findByText(`Are you at the ${stopKind}?`);
+    await pressButton('Yes');
+    await screen.findByText(`At ${stopKind}`);
+  }
+
+  async function deliverWithConfirmations(trip) {
+    await driveBetweenDocks(trip, confirmQuestion);
+    await pressButton('Capture POD');
+    await takePodPhotos(1);
+    await pressButton('Confirm POD');
+    await waitFor(async () => expect((await fetchSyncedLoad(trip)).status).toBe('delivered'));
+  }
+
+  it('goes from accept to POD with two confirmations', async () => {
+    const trip = await startScannedTrip();
+
+    await deliverWithConfirmations(trip);
+
+    expect(await listStopEvents(trip)).toEqual([
+      'at_pickup manual',
+      'loaded gps',
+      'at_delivery manual',
+    ]);
   });
 
   it('needs no confirmation on the next load between the same facilities', async () => {
-    const trip = await deliverWithConfirmations();
-    const load = await createTripLoad(trip, ADDRESS_ONLY_STOPS);
+    const trip = await startScannedTrip();
+    await deliverWithConfirmations(trip);
+    const load = await createTripLoad(trip, {
+      pickup: { address: trip.load.pickup.address },
+      delivery: { address: trip.load.delivery.address },
+    });
     await fetchMyLoads(trip.device);
 
-    await parkAt(trip.device, PICKUP_COORDINATES, 0);
-    await leavePickup(trip.device);
-    await parkAt(trip.device, DELIVERY_COORDINATES, 40_000);
+    await driveBetweenDocks(trip);
 
-    expect(await listStopEvents({ ...trip, load })).toEqual(['at_pickup gps', 'loaded gps', 'at_delivery gps']);
+    expect(await listStopEvents({ ...trip, load })).toEqual([
+      'at_pickup gps',
+      'loaded gps',
+      'at_delivery gps',
+    ]);
   });
 });
 
 describe('an owner-operator', () => {
+  it('reaches the arrival question from the Load Board by tapping its notification', async () => {
+    const owner = await createTestAdmin(server, { hasDriverRole: true });
+    await createTripLoad({ admin: owner, driver: owner }, ADDRESS_ONLY_STOPS);
+    const device = await renderApp({ client: owner, device: createDeviceWithAccess() });
+    await screen.findByText('Sharing location for load SF-48213');
+    await parkAt(device, PICKUP_COORDINATES, 0);
+
+    await act(() => device.notifications.tapNotification('Are you at the pickup?'));
+
+    expect(
+      await screen.findByRole('heading', { name: 'Are you at the pickup?' }),
+    ).toBeOnTheScreen();
+  });
+
   it("opens the admin's Load Detail from the drive screen", async () => {
     const owner = await createTestAdmin(server, { hasDriverRole: true });
     const load = await createTripLoad({ admin: owner, driver: owner });

@@ -30,12 +30,17 @@ describe('accepting', () => {
     await acceptOnScreen();
 
     await screen.findByText(/Location is off for Dockmile/);
-    expect(await fetchSyncedLoad(trip)).toMatchObject({ status: 'in_transit', isLocationOff: true });
+    expect(await fetchSyncedLoad(trip)).toMatchObject({
+      status: 'in_transit',
+      isLocationOff: true,
+    });
   });
 
   it('accepts when the permission request fails', async () => {
     const trip = await renderDispatchedLoad();
-    jest.spyOn(trip.device.location, 'requestForegroundPermission').mockRejectedValue(new Error('No activity'));
+    jest
+      .spyOn(trip.device.location, 'requestForegroundPermission')
+      .mockRejectedValue(new Error('No activity'));
 
     await acceptOnScreen();
 
@@ -82,7 +87,9 @@ describe('sections', () => {
     await renderApp({ device: trip.device });
 
     await screen.findByText('Waiting to upload');
-    expect(screen.getByRole('button', { name: /SF-48213.*0 of 1 uploaded.*pending upload/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /SF-48213.*0 of 1 uploaded.*pending upload/ }),
+    ).toBeOnTheScreen();
   });
 
   it('lists a waiting POD whose load the server no longer returns', async () => {
@@ -94,7 +101,9 @@ describe('sections', () => {
 
     await renderApp({ device: trip.device });
 
-    expect(await screen.findByRole('button', { name: /SF-48213.*1 photo on this phone/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /SF-48213.*1 photo on this phone/ }),
+    ).toBeOnTheScreen();
   });
 
   it('offers a POD page and a receipt on a recent delivery', async () => {

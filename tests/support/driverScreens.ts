@@ -24,7 +24,10 @@ export async function acceptOnScreen() {
 export async function renderTrip({ access = 'always', ...loadOverrides } = {}) {
   const carrier = await createTestCarrier(server);
   const load = await createTripLoad(carrier, loadOverrides);
-  const device = await renderApp({ client: carrier.driver, device: createDeviceWithAccess(access) });
+  const device = await renderApp({
+    client: carrier.driver,
+    device: createDeviceWithAccess(access),
+  });
   await pressButton(/Summit Freight/);
   await screen.findByText('Stops');
   return { ...carrier, load, device };

@@ -36,6 +36,8 @@ export function getMember(device) {
 /** Fills the cache as the My Loads screen does, and waits for the tracker to follow. */
 export async function fetchMyLoads(device) {
   const { api, queryClient, tracker } = getMember(device);
+  // fetchQuery would otherwise join a request that predates the test's changes.
+  await queryClient.cancelQueries({ queryKey: loadQueryKeys.myLoads });
   await queryClient.fetchQuery({
     queryKey: loadQueryKeys.myLoads,
     queryFn: () => listMyLoads(api),
@@ -50,8 +52,8 @@ export async function driveTrack(device, track, origin = undefined) {
 }
 
 export async function enqueuePod({ device, load }) {
-    const { writeQueue } = getMember(device);
-    const uri = await device.files.copyToCache('tests/fixtures/photo.jpg', 'pod.jpg');
-    const capture = { type: 'pod', files: [{ uri, mime: 'image/jpeg' }] };
-    await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
-  }
+  const { writeQueue } = getMember(device);
+  const uri = await device.files.copyToCache('tests/fixtures/photo.jpg', 'pod.jpg');
+  const capture = { type: 'pod', files: [{ uri, mime: 'image/jpeg' }] };
+  await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+}

@@ -9,7 +9,13 @@ import type { FakeDevice } from '../../fakes/device';
 import { interpolateCoordinates, TruckSimulator } from '../../truckSimulator';
 
 const READING_INTERVAL_MS = 3000;
-const ACCESS_OPTIONS: LocationAccess[] = ['always', 'foreground', 'approximate', 'denied', 'services_off'];
+const ACCESS_OPTIONS: LocationAccess[] = [
+  'always',
+  'foreground',
+  'approximate',
+  'denied',
+  'services_off',
+];
 
 interface TruckPanelProps {
   device: FakeDevice;
@@ -18,7 +24,7 @@ interface TruckPanelProps {
 
 export function TruckPanel({ device, server }: TruckPanelProps): ReactElement {
   const { location } = device;
-  const [truck] = useState(() => new TruckSimulator(location));
+  const [truck] = useState(() => restoreTruck(device));
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState('');
   const [, rerenderPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -39,7 +45,8 @@ export function TruckPanel({ device, server }: TruckPanelProps): ReactElement {
     const load = loads.find(({ status }) => status === 'in_transit');
     const pickup = load && getCoordinates(load.pickup);
     const delivery = load && getCoordinates(load.delivery);
-    if (!pickup || !delivery) throw new Error('The server has no in-transit load with located stops');
+    if (!pickup || !delivery)
+      throw new Error('The server has no in-transit load with located stops');
     await truck.driveTo(interpolateCoordinates(pickup, delivery, fraction));
   }
 
@@ -62,22 +69,45 @@ export function TruckPanel({ device, server }: TruckPanelProps): ReactElement {
       <h3>Truck</h3>
       <label>
         Location permission{' '}
-        <select onChange={(event) => setAccess(device, event.target.value as LocationAccess)}>
+        <select
+          defaultValue={location.promptAnswer}
+          onChange={(event) => setAccess(device, event.target.value as LocationAccess)}
+        >
           {ACCESS_OPTIONS.map((access) => (
             <option key={access}>{access}</option>
           ))}
         </select>
       </label>
       {Object.entries(actions).map(([label, action]) => (
-        <button key={label} disabled={isBusy || !location.notice} onClick={() => void runAction(action)}>
+        <button
+          key={label}
+          disabled={isBusy || !location.notice}
+          onClick={() => void runAction(action)}
+        >
           {label}
         </button>
       ))}
       <pre>
-        {[location.notice?.title ?? 'Not tracking', ...device.notifications.listVisibleTitles(), errorMessage].join('\n')}
+        {[
+          location.notice?.title ?? 'Not tracking',
+          ...device.notifications.listVisibleTitles(),
+          errorMessage,
+        ].join('\n')}
       </pre>
     </section>
   );
+}
+
+/** A reload restarts the app. The phone keeps its permission, its position and its clock. */
+function restoreTruck({ location }: FakeDevice): TruckSimulator {
+  const truck = new TruckSimulator(location, Number(sessionStorage.getItem('truckTimeMs')));
+  Object.assign(location, JSON.parse(sessionStorage.getItem('fakeLocation') ?? '{}'));
+  window.addEventListener('pagehide', () => {
+    const { access, promptAnswer, currentCoordinates } = location;
+    sessionStorage.fakeLocation = JSON.stringify({ access, promptAnswer, currentCoordinates });
+    sessionStorage.truckTimeMs = String(truck.lastReadingTimeMs);
+  });
+  return truck;
 }
 
 /** Sets the answer to the first prompt. After that prompt, it acts as a change in Settings. */
