@@ -9,13 +9,12 @@ import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { DetentionCard } from '@/components/detention/DetentionCard';
 import { DocumentsCard } from '@/components/documents/DocumentsCard';
 import { LoadProgressStepper } from '@/components/loads/LoadProgressStepper';
-import { StopTimeline } from '@/components/loads/StopTimeline';
 import { StatusBanners } from '@/components/sync/StatusBanners';
 import { useMember } from '@/hooks/useSession';
 
 import { ArrivalQuestions } from './ArrivalQuestions';
-import { CopyAddressButton } from './CopyAddressButton';
 import { DriveFooter } from './DriveFooter';
+import { DriverStopsCard } from './DriverStopsCard';
 import { LoadFactsCard } from './LoadFactsCard';
 import { LocationAccessNotice } from './LocationAccessNotice';
 
@@ -30,6 +29,7 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
   const isOwnLoad = load.driverId === user.id;
   const isDriving = isOwnLoad && load.status === 'in_transit';
   const canAccept = isOwnLoad && load.status === 'dispatched';
+  const isDelivered = load.deliveredAt !== null;
   const isCancelled = load.status === 'cancelled';
   const header = (
     <ScreenHeader title={`Load ${getLoadLabel(load)}`} subtitle={load.brokerName}>
@@ -55,15 +55,12 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
       <ArrivalQuestions load={load} />
       {isCancelled && <Notice tone="error" icon="block" message="This load was cancelled." />}
       {!isCancelled && load.acceptedAt !== null && <LoadProgressStepper load={load} />}
-      <StopTimeline
-        load={load}
-        renderStopFooter={(stopKind) => (
-          <CopyAddressButton stopKind={stopKind} address={load[stopKind].address} />
-        )}
-      />
+      {/* After the delivery, the POD's upload status is what the driver checks. */}
+      {isDelivered && <DocumentsCard load={load} />}
+      <DriverStopsCard load={load} />
       <LoadFactsCard load={load} />
       <DetentionCard load={load} />
-      <DocumentsCard load={load} />
+      {!isDelivered && <DocumentsCard load={load} />}
     </Screen>
   );
 }

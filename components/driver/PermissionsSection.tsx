@@ -32,7 +32,7 @@ export function PermissionsSection(): ReactElement {
       <ListRow
         icon="notifications"
         label="Notifications"
-        description={isAllowed ? 'On' : 'Off. You may miss arrival questions.'}
+        description={isAllowed ? 'On' : 'Off. You may miss arrival questions and cancellations.'}
         tone={isAllowed ? 'success' : 'gold'}
         onPress={() => void changePermission().catch(showErrorToast)}
       />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/core/Notice';
+import { Banner } from '@/components/sync/Banner';
 import { useSharingState } from '@/hooks/useTracking';
 
 export function TrackingBanner(): ReactElement | null {
   const { noticeTitle } = useSharingState();
   if (!noticeTitle) return null;
-  return <Notice tone="success" icon="my-location" message={noticeTitle} />;
+  return <Banner tone="success" icon="my-location" message={noticeTitle} />;
 }

@@ -14,11 +14,17 @@ import { StopRow } from './StopRow';
 
 interface StopTimelineProps {
   load: Load;
+  /** Reduces the pickup to its name, so that the delivery fits on a small screen. */
+  isPickupCollapsed?: boolean;
   /** Adds notes or actions below a stop. */
   renderStopFooter?: (stopKind: StopKind) => ReactNode;
 }
 
-export function StopTimeline({ load, renderStopFooter }: StopTimelineProps): ReactElement {
+export function StopTimeline({
+  load,
+  isPickupCollapsed,
+  renderStopFooter,
+}: StopTimelineProps): ReactElement {
   const currentStopKind = load.status === 'in_transit' ? getCurrentStopKind(load) : null;
   return (
     <Card title="Stops">
@@ -33,10 +39,16 @@ export function StopTimeline({ load, renderStopFooter }: StopTimelineProps): Rea
               )
             }
           >
-            <View style={styles.details}>
-              <StopDetails load={load} stopKind={stopKind} />
-              {renderStopFooter?.(stopKind)}
-            </View>
+            {stopKind === 'pickup' && isPickupCollapsed ? (
+              <Text variant="small" color="textSecondary" numberOfLines={1}>
+                {load.pickup.facilityName ?? load.pickup.address}
+              </Text>
+            ) : (
+              <View style={styles.details}>
+                <StopDetails load={load} stopKind={stopKind} />
+                {renderStopFooter?.(stopKind)}
+              </View>
+            )}
           </StopRow>
         ))}
       </View>

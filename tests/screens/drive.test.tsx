@@ -53,6 +53,32 @@ function expectDirectionsTo(device, destination) {
   return waitFor(() => expect(device.externalApps.requests).toEqual([{ type: 'open_url', url }]));
 }
 
+describe('stops', () => {
+  it("shows an appointment in the stop's time zone", async () => {
+    const delivery = {
+      address: DELIVERY_ADDRESS,
+      localDate: '2027-07-09',
+      localStartTime: '08:00',
+    };
+
+    await renderTrip({ delivery });
+
+    expect(screen.getByText(/Jul 9.*8:00.AM.CDT/)).toBeOnTheScreen();
+  });
+
+  it('lists every reference number', async () => {
+    await renderTrip({ referenceNumbers: ['SF-48213', 'PO 4500912837'] });
+
+    expect(screen.getByText('SF-48213 PO 4500912837')).toBeOnTheScreen();
+  });
+
+  it('says that the driver confirms the arrival only at a stop without a pin', async () => {
+    await renderTrip({ delivery: { address: DELIVERY_ADDRESS } });
+
+    expect(screen.getAllByText(/you confirm this arrival/)).toHaveLength(1);
+  });
+});
+
 describe('Navigate', () => {
   it("opens the maps app at the pickup's coordinates", async () => {
     const { device } = await renderTrip();
