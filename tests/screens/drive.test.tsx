@@ -311,12 +311,12 @@ describe('a scanned load with two approximate stops, with no map keys', () => {
     return { admin: owner, driver: owner, device, load, docks };
   }
 
-  async function driveBetweenDocks({ device, docks }, handleStop = async (_stopKind) => {}) {
+  async function driveBetweenDocks({ device, docks }, handleStop = undefined) {
     await parkAt(device, docks.pickup, 0);
-    await handleStop('pickup');
+    await handleStop?.('pickup');
     await driveTrack(device, [[400, 600]], docks.pickup);
     await parkAt(device, docks.delivery, 40_000);
-    await handleStop('delivery');
+    await handleStop?.('delivery');
   }
 
   async function confirmQuestion(stopKind) {
