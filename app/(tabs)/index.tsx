@@ -16,6 +16,8 @@ export default function LoadBoardRoute(): ReactElement {
   const board = useLoadBoard(filter);
   // Keeps the driver list on the phone, so that a load can be assigned offline.
   useTeam();
+  // A new key returns the list to its top when the tab changes, or a search starts or ends.
+  const listKey = filter.searchText === '' ? status : `search:${status}`;
 
   return (
     <TabScreen
@@ -32,7 +34,7 @@ export default function LoadBoardRoute(): ReactElement {
         </>
       }
     >
-      <BoardList key={status} board={board} filter={filter} onSelectStatus={setStatus} />
+      <BoardList key={listKey} board={board} filter={filter} onSelectStatus={setStatus} />
     </TabScreen>
   );
 }

@@ -45,7 +45,8 @@ export function TruckCarousel({ loads, onSelect }: TruckCarouselProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
+  // Leaves room for the map when the system text is large.
+  scrollView: { flexGrow: 0, maxHeight: '55%' },
   cards: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   card: { width: CARD_WIDTH },
 });

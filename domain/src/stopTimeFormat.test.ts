@@ -38,7 +38,7 @@ describe('formatAppointment', () => {
     ['08:00', '08:00', 'Jan 8, 8:00 AM MST'],
     ['00:00', '12:30', 'Jan 8, 12:00 AM – 12:30 PM MST'],
     [null, '14:00', 'Jan 8, by 2:00 PM MST'],
-    ['22:00', '02:00', 'Jan 8, 10:00 PM MST – Jan 9, 2:00 AM'],
+    ['22:00', '02:00', 'Jan 8, 10:00 PM MST – Jan\u00a09,\u00a02:00\u00a0AM'],
   ])('formats %s to %s as %s', (localStartTime, localEndTime, expected) => {
     const stop = buildStop({ localDate: '2027-01-08', localStartTime, localEndTime });
 
@@ -57,7 +57,7 @@ describe('formatAppointment', () => {
       windowEnd: '2027-03-14T11:00:00.000Z',
     });
 
-    expect(formatAppointment(stop)).toBe('Mar 14, 1:00 AM MST – Mar 14, 5:00 AM');
+    expect(formatAppointment(stop)).toBe('Mar 14, 1:00 AM MST – Mar\u00a014,\u00a05:00\u00a0AM');
   });
 });
 

@@ -9,6 +9,8 @@ type ZoneOffset = Pick<Stop, 'utcOffsetMinutes' | 'timeZoneAbbreviation'>;
 type Appointment = ZoneOffset &
   Pick<Stop, 'localDate' | 'localStartTime' | 'localEndTime' | 'windowEnd'>;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns `Jan 8, 8:00 AM MST`. A stop that has no zone yet uses the device's offset. */
 export function formatStopTime(timestamp: string, zone: ZoneOffset): string {
   const offsetMinutes = zone.utcOffsetMinutes ?? -new Date(timestamp).getTimezoneOffset();
@@ -29,8 +31,10 @@ export function formatAppointment(stop: Appointment): string | null {
 
   const endDate = localEndTime < localStartTime ? shiftDate(localDate, 1) : localDate;
   if (endDate !== localDate || hasOffsetChange(stop)) {
+    // A narrow card wraps this text after the dash, and not before the last `AM`.
+    const end = formatDateTime(endDate, localEndTime).replaceAll(' ', NO_BREAK_SPACE);
     // timeZoneAbbreviation is the one in force at windowStart, and may not apply at windowEnd.
-    return `${appendAbbreviation(start, stop)} – ${formatDateTime(endDate, localEndTime)}`;
+    return `${appendAbbreviation(start, stop)} – ${end}`;
   }
   return appendAbbreviation(`${start} – ${formatTime(localEndTime)}`, stop);
 }
