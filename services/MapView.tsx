@@ -34,7 +34,7 @@ export interface MapPin {
   onPress: () => void;
 }
 
-export interface MapLine {
+interface MapLine {
   id: string;
   points: Coordinates[];
 }
