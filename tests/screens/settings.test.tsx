@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createDispatchedLoad, createTestAdmin, createTestCarrier } from '../support/factories';
 import { fillField, pressButton, renderApp, setOnline } from '../support/renderApp';
@@ -30,8 +30,14 @@ async function saveForm(client) {
   return client.get('/auth/session');
 }
 
-async function setSwitch(name: string, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+// Role queries do not recognize AndroidSwitch, whose value is in its `on` prop.
+async function setSwitch(label: string, value: boolean) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+function getSwitchValue(label: string) {
+  const { props } = screen.getByLabelText(label);
+  return props.on ?? props.value;
 }
 
 describe('profile', () => {
@@ -73,9 +79,7 @@ describe('profile', () => {
     await setSwitch('I also drive', false);
 
     await screen.findByText(/You have an active load/);
-    expect(
-      await screen.findByRole('switch', { name: 'I also drive', checked: true }),
-    ).toBeOnTheScreen();
+    await waitFor(() => expect(getSwitchValue('I also drive')).toBe(true));
   });
 });
 
