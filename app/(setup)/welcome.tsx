@@ -7,6 +7,7 @@ import { SetupChoiceCard } from '@/components/auth/SetupChoiceCard';
 import { Button } from '@/components/core/Button';
 import { Row } from '@/components/core/Row';
 import { Screen } from '@/components/core/Screen';
+import { SignedOutWorkNotice } from '@/components/sync/SignedOutWorkNotice';
 import { useSessionState } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -17,6 +18,7 @@ export default function WelcomeRoute(): ReactElement {
     <Screen hasGlow>
       <AuthHeading title="Welcome to Dockmile" subtitle={`Signed in as ${session?.email}`} />
       {session?.isDeactivated && <DeactivatedNotice />}
+      <SignedOutWorkNotice />
       <SetupChoiceCard
         icon="business"
         tone="gold"

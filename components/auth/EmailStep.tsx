@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/core/FormTextField';
 import { EMAIL_INPUT } from '@/components/core/inputPresets';
 import { Notice } from '@/components/core/Notice';
 import { Screen } from '@/components/core/Screen';
+import { SignedOutWorkNotice } from '@/components/sync/SignedOutWorkNotice';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useRequestSignInCode } from '@/hooks/useAuth';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -52,6 +53,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onSubmitEditing={() => void submitEmail()}
       />
       {error && <Notice tone="error" icon="error-outline" message={getErrorMessage(error)} />}
+      <SignedOutWorkNotice />
       <Button
         isCompact
         variant="text"

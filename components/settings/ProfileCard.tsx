@@ -36,12 +36,14 @@ export function ProfileCard(): ReactElement {
           onPress={() => router.push('/settings/profile')}
         />
       </Row>
+      <Text variant="small" color="textSecondary">
+        {user.email}
+      </Text>
       <Row canWrap>
         <Badge label={ROLE_LABELS[user.role]} tone="action" />
         {user.hasDriverRole && user.truckNumber !== null && (
           <Badge label={`Truck ${user.truckNumber}`} icon="local-shipping" />
         )}
-        <Badge label={user.email} icon="mail-outline" />
       </Row>
       {user.role === 'admin' && <DriverRoleSwitch />}
     </Card>

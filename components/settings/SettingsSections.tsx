@@ -6,6 +6,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { ListSection } from '@/components/core/ListSection';
 import { Text } from '@/components/core/Text';
 import { PermissionsSection } from '@/components/driver/PermissionsSection';
+import { usePodDrafts } from '@/hooks/usePodDrafts';
 import { useMember } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSharingState } from '@/hooks/useTracking';
@@ -17,7 +18,8 @@ import { ProfileCard } from './ProfileCard';
 /** The content of the admin's Settings screen and of the driver's Settings tab. */
 export function SettingsSections(): ReactElement {
   const { user, company } = useMember();
-  const hasUnsentItems = useQueueItems().length > 0;
+  const hasPodDraft = Boolean(usePodDrafts().data?.length);
+  const hasUnsentItems = useQueueItems().length > 0 || hasPodDraft;
   const isSharingLocation = useSharingState().noticeTitle !== null;
   const signOut = useSignOut();
   return (

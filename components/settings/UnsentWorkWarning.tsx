@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/core/Notice';
+import { usePodDrafts } from '@/hooks/usePodDrafts';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 import { summarizeItems } from '@/lib/sync/queueLabels';
 
 export function UnsentWorkWarning(): ReactElement | null {
   const items = useQueueItems();
-  if (items.length === 0) return null;
-  const unsentWork = summarizeItems(items) || 'truck locations';
+  const hasPodDraft = Boolean(usePodDrafts().data?.length);
+  if (items.length === 0 && !hasPodDraft) return null;
+  const summaries = [summarizeItems(items), hasPodDraft && 'an unconfirmed POD'].filter(Boolean);
+  const unsentWork = summaries.join(' and ') || 'truck locations';
   return (
     <Notice
       tone="error"

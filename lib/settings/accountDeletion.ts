@@ -11,13 +11,13 @@ import { getDurableFileName } from '../documents/documentFiles';
 import type { PodDraft } from '../pod/podDrafts';
 import { QueueStorage } from '../sync/queueStorage';
 
-/** Deletes the account on the server, signs out, and removes the unsent work that sign-out keeps. */
+/** Deletes the account on the server, removes its unsent work from the phone, and signs out. */
 export async function deleteAccountAndLocalData(
   { services, sessionManager }: AppRuntime,
   input: DeleteAccountInput,
   userIds: string[],
 ): Promise<void> {
-  const { api } = sessionManager.store.getState();
+  const { api, member } = sessionManager.store.getState();
   try {
     await deleteAccount(api, input);
   } catch (error) {
@@ -26,15 +26,20 @@ export async function deleteAccountAndLocalData(
     if (!isDeleted) throw error;
   }
 
-  await sessionManager.signOut();
+  if (member) {
+    await member.tracker.stopTracking();
+    await deleteQueuedWrites(services, member.writeQueue.storage);
+  }
+  // A user who was deactivated has no runtime, and their work is only in storage.
   for (const userId of userIds) {
-    await deleteQueuedWrites(services, userId);
+    await deleteQueuedWrites(services, await QueueStorage.open(services.storage, userId));
     await deletePodDrafts(services, userId);
   }
+  // The sign-in screen reports the work that is still stored, so it opens last.
+  await sessionManager.signOut();
 }
 
-async function deleteQueuedWrites({ storage, files }: Services, userId: string): Promise<void> {
-  const queueStorage = await QueueStorage.open(storage, userId);
+async function deleteQueuedWrites({ files }: Services, queueStorage: QueueStorage): Promise<void> {
   const items = queueStorage.getItems();
   for (const { write } of items) {
     if (write.type === 'add_document') files.deleteDurableFile(write.fileName);

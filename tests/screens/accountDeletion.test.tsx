@@ -75,6 +75,12 @@ describe('warnings', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('warns about an unconfirmed POD', async () => {
+    await renderDriverWithPodDraft();
+
+    expect(await screen.findByText(/an unconfirmed POD, which will be lost/)).toBeOnTheScreen();
+  });
+
   it('warns the last admin that the company is deleted too', async () => {
     await renderApp({ client: await createTestAdmin(server), url: DELETION_URL });
 

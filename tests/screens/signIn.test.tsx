@@ -4,6 +4,7 @@ import { signIn } from '@/dev/apiClient';
 import { createInviteMessage } from '@/lib/team/teamText';
 
 import {
+  createInTransitLoad,
   createTestAdmin,
   createTestCarrier,
   createTestLoad,
@@ -19,6 +20,8 @@ import {
 import { requestCodeOnScreen, signInOnScreen } from '../support/signInOnScreen';
 import { createCarrierWithInactiveDriver } from '../support/teamFactories';
 import { createTestDevice, server, signInDevice } from '../support/testDevice';
+
+const PHOTO = { uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' };
 
 async function listTabLabels() {
   const tabs = await screen.findAllByLabelText(/ tab$/);
@@ -164,6 +167,20 @@ describe('stored session', () => {
     await renderApp({ device });
 
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  it('reports an unsent photo on the sign-in screen after the session has ended', async () => {
+    const carrier = await createTestCarrier(server);
+    const load = await createInTransitLoad(carrier);
+    const device = createTestDevice();
+    const { writeQueue } = await signInDevice(device, carrier.driver);
+    device.network.setOnline(false);
+    await writeQueue.enqueueChanges(load, [{ type: 'pod', files: [PHOTO] }]);
+    await device.runtime.sessionManager.signOut();
+
+    await renderApp({ device });
+
+    expect(await screen.findByText(/Not sent yet: 1 photo/)).toBeOnTheScreen();
   });
 
   it("shows the next user none of the previous user's loads", async () => {

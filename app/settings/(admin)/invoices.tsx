@@ -31,7 +31,7 @@ export default function InvoiceDefaultsRoute(): ReactElement {
           name="invoicePrefix"
           label="Invoice prefix"
           placeholder="Optional"
-          hint="Goes before the number, as in INV-1001."
+          hint="Goes before the number: INV- gives INV-1001."
         />
         <FormTextField
           control={form.control}
