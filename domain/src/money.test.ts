@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { amountTextSchema, formatCents, parseAmountCents, signedAmountTextSchema } from './money';
@@ -50,4 +51,52 @@ describe('signedAmountTextSchema', () => {
 
 it('formats cents as US dollars', () => {
   expect(formatCents(2_500_000_005)).toBe('$25,000,000.05');
+});
+
+describe('with arbitrary input', () => {
+  const PROPERTY_OPTIONS = { seed: 1001, numRuns: 5000 };
+  const amountCharacter = fc.constantFrom(...'0123456789.,$-−() \0\n\u00a0e', 'USD');
+  const arbitraryText = fc.oneof(
+    fc.string({ unit: amountCharacter, maxLength: 8 }),
+    fc.string({ unit: 'binary' }),
+  );
+  const arbitraryCents = fc.integer({ min: 1, max: 100_000_000 });
+
+  it('returns null or the value of all digits in the text', () => {
+    const property = fc.property(arbitraryText, (text) => {
+      const digitCents = Math.round(Number(text.replace(/[^\d.]/g, '')) * 100);
+
+      expect([null, digitCents]).toContain(parseAmountCents(text));
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('refuses any value or returns whole cents of at most $1,000,000', () => {
+    const property = fc.property(fc.oneof(arbitraryText, fc.anything()), (value) => {
+      const { success, data } = signedAmountTextSchema.safeParse(value);
+
+      return !success || (Number.isInteger(data) && Math.abs(data) <= 100_000_000);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('reads every formatted charge and credit back exactly', () => {
+    const property = fc.property(arbitraryCents, fc.constantFrom(1, -1), (amountCents, sign) => {
+      const signedCents = sign * amountCents;
+
+      expect(signedAmountTextSchema.parse(formatCents(signedCents))).toBe(signedCents);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('returns null for an amount with a NUL character at any index', () => {
+    const property = fc.property(arbitraryCents.map(formatCents), fc.nat(13), (text, index) => {
+      expect(parseAmountCents(`${text.slice(0, index)}\0${text.slice(index)}`)).toBeNull();
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
 });
