@@ -79,6 +79,17 @@ it.each([
   expect((await getExportLines())[1]).toContain(`,${expectedCell},`);
 });
 
+it.each([
+  ['882107', '882107'],
+  ['00481233', "'00481233"],
+  ['4500123456789012345', "'4500123456789012345"],
+  ['12E34', "'12E34"],
+])('writes the load number %j as %j', async (loadNumber, expectedCell) => {
+  await createDeliveredLoad(carrier, { referenceNumbers: [loadNumber] });
+
+  expect((await getExportLines())[1]).toContain(`,${expectedCell},`);
+});
+
 it('starts with a UTF-8 byte order mark', async () => {
   const response = await fetch(`${server.apiUrl}/exports/loads.csv`, {
     headers: { Authorization: `Bearer ${carrier.admin.token}` },

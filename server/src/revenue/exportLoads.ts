@@ -17,19 +17,22 @@ const CSV_OPTIONS = {
   quoted_match: /[\r\n]/,
 } as const;
 
+/** A spreadsheet drops leading zeros, rounds long numbers and reads `12E34` as an exponent. */
+const LOSSY_NUMBER = /^(0\d+|\d{12,}|\d+E-?\d+)$/i;
+
 type CellFormatter = (row: ExportRow, timeZone: string) => string | null;
 
 const CELL_FORMATTER_BY_HEADING: Record<string, CellFormatter> = {
   'Delivery date': (row, timeZone) => getLocalDate(row.deliveredAt, timeZone),
-  'Load number': (row) => row.referenceNumbers[0] ?? null,
-  'Other references': (row) => row.referenceNumbers.slice(1).join(' / '),
+  'Load number': (row) => formatIdentifier(row.referenceNumbers[0] ?? null),
+  'Other references': (row) => formatIdentifier(row.referenceNumbers.slice(1).join(' / ')),
   Broker: (row) => row.brokerName,
   Pickup: (row) => row.pickupAddress,
   Delivery: (row) => row.deliveryAddress,
   Driver: (row) => row.driverName,
-  Truck: (row) => row.truckNumber,
+  Truck: (row) => formatIdentifier(row.truckNumber),
   Rate: (row) => formatDecimalAmount(row.rateCents),
-  'Invoice number': (row) => row.invoiceNumber,
+  'Invoice number': (row) => formatIdentifier(row.invoiceNumber),
   'Invoice date': (row) => row.issuedAt,
   'Due date': (row) => row.dueAt,
   'Invoice total': (row) => formatDecimalAmount(row.invoiceTotalCents),
@@ -60,6 +63,11 @@ export async function exportLoads(
     await setImmediate();
   }
   return { fileName: getExportFileName(range), csv };
+}
+
+/** Adds the apostrophe that `escape_formulas` also uses to keep a cell as text. */
+function formatIdentifier(identifier: string | null): string | null {
+  return identifier && LOSSY_NUMBER.test(identifier) ? `'${identifier}` : identifier;
 }
 
 function formatDecimalAmount(amountCents: number | null): string | null {
