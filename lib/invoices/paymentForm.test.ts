@@ -7,12 +7,8 @@ function parsePayment(values, amountDueCents = 200_000) {
   return createPaymentFormSchema(amountDueCents, TODAY).safeParse({ ...defaultValues, ...values });
 }
 
-it('omits a paidDate of today', () => {
-  expect(parsePayment({}).data).toEqual({ paidAmountCents: 200_000, shortPayReason: null });
-});
-
-it('keeps an earlier paidDate', () => {
-  expect(parsePayment({ paidDate: '2027-01-05' }).data.paidDate).toBe('2027-01-05');
+it("keeps a paidDate of today, which can differ from the company's date", () => {
+  expect(parsePayment({}).data.paidDate).toBe(TODAY);
 });
 
 it('accepts a total above $1,000,000', () => {

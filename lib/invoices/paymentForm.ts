@@ -15,7 +15,6 @@ const paidAmountTextSchema = z
   .pipe(z.number('Enter dollars and cents, like 1,850.00'))
   .pipe(markPaidSchema.shape.paidAmountCents.unwrap());
 
-/** The output omits a `paidDate` of `today`, which can be tomorrow in the company's time zone. */
 export function createPaymentFormSchema(
   amountDueCents: number,
   today: string,
@@ -33,8 +32,5 @@ export function createPaymentFormSchema(
     .refine(
       (payment) => findPaymentViolation(payment, amountDueCents) !== 'short_pay_reason_required',
       { path: ['shortPayReason'], message: 'Choose why it was paid short' },
-    )
-    .transform(({ paidDate, ...payment }) =>
-      paidDate === today ? payment : { ...payment, paidDate },
     );
 }

@@ -1,5 +1,6 @@
 import type { Load } from '@dockmile/domain/load';
 import { applyPayment, getAmountDueCents, type MarkPaidInput } from '@dockmile/domain/payment';
+import { shiftDate } from '@dockmile/domain/time';
 
 import type { Transaction } from '../db/database';
 import { type Actor, resolveActionTime } from '../http/context';
@@ -24,10 +25,12 @@ export async function markLoadPaid(
 function resolvePaidAt(actor: Actor, { occurredAt, paidDate }: MarkPaidInput): string {
   const { timeZone } = actor.company;
   const actionTime = resolveActionTime(actor, occurredAt);
-  if (!paidDate || paidDate === getLocalDate(actionTime, timeZone)) return actionTime;
-  if (paidDate > getLocalDate(actor.now, timeZone)) {
+  if (!paidDate) return actionTime;
+  // The current date of a phone east of the company can be the company's tomorrow.
+  if (paidDate > shiftDate(getLocalDate(actor.now, timeZone), 1)) {
     throw createValidationError({ paidDate: "The payment date can't be in the future" });
   }
+  if (paidDate >= getLocalDate(actionTime, timeZone)) return actionTime;
   // Noon falls on the same date for a phone in any other US time zone.
-  return resolveActionTime(actor, convertLocalTime(paidDate, '12:00', timeZone));
+  return convertLocalTime(paidDate, '12:00', timeZone);
 }

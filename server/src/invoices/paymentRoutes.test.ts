@@ -64,9 +64,15 @@ describe('POST /loads/:id/mark-paid', () => {
     );
   });
 
-  it("refuses a paidDate after today in the company's time zone", async () => {
+  it('uses the current time for the date of a phone that is a day ahead of the company', async () => {
+    const load = await markPaid(await createDeliveredLoad(carrier), { paidDate: '2027-02-11' });
+
+    expect(load.paidAt).toBe('2027-02-11T05:00:00.000Z');
+  });
+
+  it("refuses a paidDate two days after the company's date", async () => {
     const { error } = await markPaid(await createDeliveredLoad(carrier), {
-      paidDate: '2027-02-11',
+      paidDate: '2027-02-12',
     });
 
     expect(error.fields).toEqual({ paidDate: "The payment date can't be in the future" });
