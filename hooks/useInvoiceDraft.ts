@@ -9,8 +9,10 @@ import {
 } from '@dockmile/domain/invoice';
 import {
   type InvoiceBlocker,
+  listBilledDetentions,
   listInvoiceBlockers,
   suggestLineItems,
+  sumDetentionCents,
 } from '@dockmile/domain/invoiceDraft';
 import type { Load } from '@dockmile/domain/load';
 import { STOP_KINDS } from '@dockmile/domain/stop';
@@ -30,7 +32,7 @@ import { useQueueItems } from './useWriteQueue';
 
 interface DraftEdits {
   charges?: DraftCharge[];
-  isFactored?: boolean;
+  useFactoring?: boolean;
   allowPartialPod?: boolean;
 }
 
@@ -49,14 +51,15 @@ export interface InvoiceDraft {
   editDraft: (edits: DraftEdits) => void;
 }
 
-/** A draft that replaces `voidInvoice` starts with that invoice's extra charges. */
+/** A draft that replaces `voidInvoice` starts with its extra charges and factoring choice. */
 export function useInvoiceDraft(load: Load, voidInvoice: Invoice | undefined): InvoiceDraft {
   const { company } = useMember();
   const { generateId } = useServices();
   const now = useCurrentTime();
   // A retry repeats the id. An edit changes it, so that it cannot match an earlier attempt's invoice.
   const [edits, setEdits] = useState<DraftEdits & { id: string }>(() => ({ id: generateId() }));
-  const { id, isFactored = true, allowPartialPod = false } = edits;
+  const { id, allowPartialPod = false } = edits;
+  const useFactoring = edits.useFactoring ?? voidInvoice?.snapshot.useFactoring ?? true;
 
   const suggestions = suggestLineItems(load, company, now);
   const initialCharges = voidInvoice ? copyInvoiceCharges(voidInvoice) : [];
@@ -64,7 +67,7 @@ export function useInvoiceDraft(load: Load, voidInvoice: Invoice | undefined): I
   const extraLineItems = charges.map(({ followsSuggestion, ...lineItem }) => lineItem);
   const lineItems = buildLineItems(load.rateCents ?? 0, extraLineItems);
   const totalCents = calculateTotalCents(lineItems);
-  const factoring = isFactored ? company.factoring : null;
+  const factoring = useFactoring ? company.factoring : null;
   const blockers = useInvoiceBlockers(load);
 
   return {
@@ -83,8 +86,9 @@ export function useInvoiceDraft(load: Load, voidInvoice: Invoice | undefined): I
       loadId: load.id,
       extraLineItems,
       allowPartialPod,
-      useFactoring: factoring !== null,
+      useFactoring,
       expectedTotalCents: totalCents,
+      expectedDetentionCents: sumDetentionCents(listBilledDetentions(charges, load, company, now)),
     },
     editDraft: (newEdits) => setEdits({ ...edits, ...newEdits, id: generateId() }),
   };

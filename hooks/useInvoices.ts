@@ -16,26 +16,26 @@ import { useMember } from './useSession';
 
 export function useLoadInvoices(load: Load): QueryView<Invoice[]> {
   const { api } = useMember();
+  const { sessionManager } = useAppRuntime();
   return useQuery({
     queryKey: getInvoiceListKey(load),
-    queryFn: () => listLoadInvoices(api, load.id),
+    async queryFn() {
+      // A draft and an issued invoice are both shown with company settings that any admin can change.
+      const [invoices] = await Promise.all([
+        listLoadInvoices(api, load.id),
+        sessionManager.refreshSession(),
+      ]);
+      return invoices;
+    },
     ...usePolling(),
   });
 }
 
 export function useInvoicePreview(loadId: string): QueryView<InvoicePreview> {
   const { api } = useMember();
-  const { sessionManager } = useAppRuntime();
   return useQuery({
     queryKey: [LOAD_DATA_KEY, 'invoicePreview', loadId],
-    async queryFn() {
-      // The preview also shows the company's factor and detention rate, which any admin can change.
-      const [preview] = await Promise.all([
-        getInvoicePreview(api, loadId),
-        sessionManager.refreshSession(),
-      ]);
-      return preview;
-    },
+    queryFn: () => getInvoicePreview(api, loadId),
     ...usePolling(),
   });
 }

@@ -1,3 +1,4 @@
+import { getInvoiceBaseName } from '@dockmile/domain/invoice';
 import type { OverdueInvoice } from '@dockmile/domain/revenue';
 
 import { downloadDocument } from '@/apis/documents';
@@ -16,7 +17,7 @@ export function usePaymentReminder(invoice: OverdueInvoice): () => Promise<void>
     if (!invoice.documentId) return [];
     const document = { id: invoice.documentId, mime: 'application/pdf' } as const;
     try {
-      return [await downloadDocument(api, document, `Invoice-${invoice.number}`)];
+      return [await downloadDocument(api, document, getInvoiceBaseName(invoice))];
     } catch (error) {
       // The reminder's text is complete without the PDF, and a mail app can queue it offline.
       if (error instanceof NetworkError) return [];

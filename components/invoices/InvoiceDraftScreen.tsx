@@ -1,14 +1,13 @@
-import { NONPOSITIVE_TOTAL_MESSAGE } from '@dockmile/domain/invoice';
+import { getInvoiceRecipient, NONPOSITIVE_TOTAL_MESSAGE } from '@dockmile/domain/invoice';
 import type { Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
 import { Button } from '@/components/core/Button';
-import { Card } from '@/components/core/Card';
 import { Notice } from '@/components/core/Notice';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
-import { SwitchRow } from '@/components/core/SwitchRow';
+import { Text } from '@/components/core/Text';
 import { DetentionCard } from '@/components/detention/DetentionCard';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useInvoiceDraft } from '@/hooks/useInvoiceDraft';
@@ -23,10 +22,10 @@ import { getErrorMessage } from '@/lib/errorMessages';
 import { issueAndSendInvoice } from '@/lib/invoices/invoiceActions';
 
 import { BillToSection } from './BillToSection';
-import { BlockerNotice } from './BlockerNotice';
 import { DraftChargesCard } from './DraftChargesCard';
+import { DraftNotices } from './DraftNotices';
+import { FactoringCard } from './FactoringCard';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
-import { MissingEmailNotice } from './MissingEmailNotice';
 import { SuggestedCharges } from './SuggestedCharges';
 import { VoidInvoiceList } from './VoidInvoiceList';
 
@@ -48,6 +47,10 @@ export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProp
   useDiscardGuard(draft.hasEditedCharges, "The charges you changed aren't on an invoice yet.");
   const queryError = preview.error ?? invoices.error;
   const hasPositiveTotal = draft.totalCents > 0;
+  // The invoice list gives a reissued invoice its charges and its factoring choice.
+  const isLoaded = preview.data !== undefined && invoices.data !== undefined;
+  const canIssue = isLoaded && hasPositiveTotal && draft.blockers.length === 0;
+  const recipientEmail = getInvoiceRecipient(draft.factoring, load, company);
 
   function refetchQueries(): Promise<unknown> {
     return Promise.all([refetchLoad(), preview.refetch(), invoices.refetch()]);
@@ -62,11 +65,16 @@ export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProp
           {!hasPositiveTotal && (
             <Notice tone="error" icon="error-outline" message={NONPOSITIVE_TOTAL_MESSAGE} />
           )}
+          {canIssue && recipientEmail !== null && (
+            <Text variant="small" color="textSecondary" isCentered numberOfLines={2}>
+              Goes to {recipientEmail}
+            </Text>
+          )}
           <Button
             label="Create PDF"
             icon="picture-as-pdf"
             isBusy={isBusy}
-            isDisabled={draft.blockers.length > 0 || !hasPositiveTotal}
+            isDisabled={!canIssue}
             onPress={() => issueInvoice(draft.input)}
           />
         </>
@@ -80,22 +88,7 @@ export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProp
           action={{ label: 'Try again', onPress: refetchQueries }}
         />
       )}
-      {draft.blockers.map((blocker) => (
-        <BlockerNotice
-          key={blocker}
-          load={load}
-          blocker={blocker}
-          onAllowPartialPod={() => draft.editDraft({ allowPartialPod: true })}
-        />
-      ))}
-      {!draft.factoring && !load.brokerEmail && <MissingEmailNotice load={load} />}
-      {draft.hasUnconfirmedDeparture && (
-        <Notice
-          tone="gold"
-          icon="timer"
-          message="You may be owed detention. Confirm below when the truck left."
-        />
-      )}
+      <DraftNotices load={load} draft={draft} />
       <InvoiceSummaryCard
         details={preview.data}
         totalCents={draft.totalCents}
@@ -106,16 +99,7 @@ export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProp
       <DraftChargesCard draft={draft} />
       <DetentionCard load={load} />
       <BillToSection load={load} factoring={draft.factoring} />
-      {company.factoring && (
-        <Card>
-          <SwitchRow
-            label="Factor this invoice"
-            description={`The broker pays ${draft.factoring?.factorName ?? 'you directly'}.`}
-            value={draft.factoring !== null}
-            onValueChange={(isFactored) => draft.editDraft({ isFactored })}
-          />
-        </Card>
-      )}
+      {company.factoring && <FactoringCard draft={draft} />}
       <VoidInvoiceList invoices={invoices.data ?? []} />
     </Screen>
   );

@@ -19,6 +19,7 @@ import { InvoiceActionList } from './InvoiceActionList';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 import { MarkPaidButton } from './MarkPaidButton';
 import { MissingEmailNotice } from './MissingEmailNotice';
+import { OutdatedInvoiceNotice } from './OutdatedInvoiceNotice';
 import { PaymentDetails } from './PaymentDetails';
 import { VoidInvoiceList } from './VoidInvoiceList';
 
@@ -69,6 +70,7 @@ export function IssuedInvoiceScreen({
       onRefresh={() => Promise.all([refetchLoad(), invoices.refetch()])}
     >
       {!hasRecipient && <MissingEmailNotice load={load} />}
+      <OutdatedInvoiceNotice invoice={invoice} load={load} />
       <InvoiceSummaryCard
         details={invoice}
         totalCents={invoice.totalCents}

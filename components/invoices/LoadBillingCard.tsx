@@ -14,6 +14,7 @@ import { formatFullDate } from '@/lib/formatDates';
 
 import { BillingStatusBadge } from './BillingStatusBadge';
 import { MarkPaidButton } from './MarkPaidButton';
+import { OutdatedInvoiceNotice } from './OutdatedInvoiceNotice';
 import { PaymentDetails } from './PaymentDetails';
 
 /** The invoice and payment of a load. Null until the load is delivered. */
@@ -25,7 +26,7 @@ export function LoadBillingCard({ load }: { load: Load }): ReactElement | null {
 function DeliveredLoadBilling({ load }: { load: Load }): ReactElement {
   const { invoice, status } = load;
   // This query also lets the invoice screen open without waiting for the network.
-  const { data: invoices } = useLoadInvoices(load);
+  const fullInvoice = useLoadInvoices(load).data?.find(({ id }) => id === load.invoiceId);
 
   return (
     <Card title={invoice ? `Invoice ${invoice.number}` : 'Billing'}>
@@ -33,11 +34,12 @@ function DeliveredLoadBilling({ load }: { load: Load }): ReactElement {
         <Text variant="title" color="gold" isTabular>
           {formatCents(getAmountDueCents(load))}
         </Text>
-        <BillingStatusBadge load={load} daysOverdue={invoices?.[0]?.daysOverdue} />
+        <BillingStatusBadge load={load} daysOverdue={fullInvoice?.daysOverdue} />
       </Row>
       {invoice && status === 'delivered' && (
         <DetailRow label="Due" value={formatFullDate(invoice.dueAt)} />
       )}
+      {fullInvoice && <OutdatedInvoiceNotice invoice={fullInvoice} load={load} />}
       <PaymentDetails load={load} />
       {invoice && (
         <Button

@@ -13,7 +13,7 @@ import { FormTextField } from '@/components/core/FormTextField';
 import { EMAIL_INPUT, IDENTIFIER_INPUT } from '@/components/core/inputPresets';
 import { useSaveChanges } from '@/hooks/useWriteQueue';
 
-export type LoadField = 'email' | 'reference';
+type LoadField = 'email' | 'reference';
 
 interface LoadFieldSheetProps {
   load: Load;

@@ -8,9 +8,9 @@ import { Card } from '@/components/core/Card';
 import { Row } from '@/components/core/Row';
 import { usePaymentReminder } from '@/hooks/usePaymentReminder';
 import { useQueueItems } from '@/hooks/useWriteQueue';
+import { formatCount } from '@/lib/formatCount';
 import { formatFullDate } from '@/lib/formatDates';
 import { hasQueuedPayment } from '@/lib/revenue/queuedPayment';
-import { formatCount } from '@/lib/revenue/revenueText';
 
 import { ReceivableSummary } from './ReceivableSummary';
 

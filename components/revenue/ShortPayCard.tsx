@@ -1,10 +1,11 @@
+import { formatCents } from '@dockmile/domain/money';
 import { SHORT_PAY_REASON_LABELS } from '@dockmile/domain/payment';
 import type { ShortPayTotal } from '@dockmile/domain/revenue';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/core/Card';
 import { DetailRow } from '@/components/core/DetailRow';
-import { formatCount, formatTotal } from '@/lib/revenue/revenueText';
+import { formatCount } from '@/lib/formatCount';
 
 export function ShortPayCard({ totals }: { totals: ShortPayTotal[] }): ReactElement {
   return (
@@ -13,7 +14,7 @@ export function ShortPayCard({ totals }: { totals: ShortPayTotal[] }): ReactElem
         <DetailRow
           key={reason}
           label={`${SHORT_PAY_REASON_LABELS[reason]} · ${formatCount(loadCount, 'load')}`}
-          value={formatTotal(differenceCents)}
+          value={formatCents(differenceCents)}
           valueColor="gold"
         />
       ))}

@@ -32,6 +32,8 @@ export const createInvoiceSchema = z.object({
   useFactoring: z.boolean().optional(),
   /** The total that the user approved. Any other total refuses the request. */
   expectedTotalCents: z.int().optional(),
+  /** The calculated detention of the billed stops, as the user saw it. Any other sum refuses. */
+  expectedDetentionCents: z.int().optional(),
 });
 export type CreateInvoiceInput = z.output<typeof createInvoiceSchema>;
 
@@ -48,6 +50,8 @@ export interface InvoiceSnapshot {
   carrier: Pick<Company, 'name' | 'address' | 'billingEmail' | 'mcNumber' | 'dotNumber'>;
   /** When null, payment is remitted to the carrier's address. */
   factoring: FactoringSettings | null;
+  /** False when the admin switched factoring off for this invoice. */
+  useFactoring: boolean;
   broker: { name: string; email: string | null };
   referenceNumbers: string[];
   pickup: InvoiceStop;
@@ -92,6 +96,11 @@ export function buildLineItems(
   extraLineItems: readonly InvoiceLineItem[],
 ): InvoiceLineItem[] {
   return [{ label: 'Linehaul', amountCents: rateCents }, ...extraLineItems];
+}
+
+/** Also the prefix of the names of the invoice's attachments. */
+export function getInvoiceBaseName({ number }: Pick<Invoice, 'number'>): string {
+  return `Invoice-${number}`;
 }
 
 export function calculateTotalCents(lineItems: readonly InvoiceLineItem[]): number {

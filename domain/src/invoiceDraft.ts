@@ -50,6 +50,22 @@ export function suggestLineItems(
   ];
 }
 
+/** The clocks of the stops whose detention `lineItems` bills. */
+export function listBilledDetentions(
+  lineItems: readonly InvoiceLineItem[],
+  load: Load,
+  company: DetentionDefaults,
+  now: string,
+): Detention[] {
+  return lineItems
+    .flatMap((lineItem) => lineItem.detentionStopKind ?? [])
+    .flatMap((stopKind) => calculateDetention(load, stopKind, company, now) ?? []);
+}
+
+export function sumDetentionCents(detentions: readonly Detention[]): number {
+  return detentions.reduce((totalCents, { amountCents }) => totalCents + (amountCents ?? 0), 0);
+}
+
 function buildDetentionLineItem({ stopKind, amountCents }: Detention): InvoiceLineItem | null {
   if (!amountCents) return null;
   return { label: `Detention at ${stopKind}`, amountCents, detentionStopKind: stopKind };

@@ -1,5 +1,5 @@
 import type { LoadDocument } from '@dockmile/domain/document';
-import type { Invoice } from '@dockmile/domain/invoice';
+import { getInvoiceBaseName, type Invoice } from '@dockmile/domain/invoice';
 import { getInvoiceAttachments } from '@dockmile/domain/invoiceAttachments';
 
 import type { HttpClient } from '@/apis/client';
@@ -29,7 +29,7 @@ export async function prepareInvoicePdf(
   { invoice, loadDocuments }: InvoiceWithDocuments,
 ): Promise<string> {
   const { id: invoiceId, loadId, documentId } = invoice;
-  const baseName = getBaseName(invoice);
+  const baseName = getInvoiceBaseName(invoice);
   if (documentId) return downloadDocument(api, { id: documentId, mime: PDF_MIME }, baseName);
 
   const printedUri = await services.print.printToPdf(renderInvoiceHtml(invoice));
@@ -50,7 +50,7 @@ export async function prepareMergedPdf(
   const { pendingCount } = getInvoiceAttachments(invoice, loadDocuments);
   if (pendingCount > 0 && !(await confirmOmission(pendingCount))) return null;
   return downloadMergedPdf(dependencies.api, invoice.id, {
-    fileName: `${getBaseName(invoice)}-with-documents.pdf`,
+    fileName: `${getInvoiceBaseName(invoice)}-with-documents.pdf`,
     omitPending: pendingCount > 0,
   });
 }
@@ -78,15 +78,11 @@ export async function prepareMailAttachments(
       downloadDocument(
         dependencies.api,
         document,
-        `${getBaseName(invoice)}-${getAttachmentSuffix(document, documents)}`,
+        `${getInvoiceBaseName(invoice)}-${getAttachmentSuffix(document, documents)}`,
       ),
     ),
   );
   return [invoiceUri, ...documentUris];
-}
-
-function getBaseName(invoice: Invoice): string {
-  return `Invoice-${invoice.number}`;
 }
 
 /** Returns `POD-2` for the second POD page in `documents`. */

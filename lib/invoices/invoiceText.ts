@@ -18,9 +18,10 @@ export function formatRegistrations({ mcNumber, dotNumber }: InvoiceSnapshot['ca
 export function buildInvoiceEmail(invoice: Invoice): { subject: string; body: string } {
   const { carrier, broker, factoring, referenceNumbers, pickup, delivery } = invoice.snapshot;
   const introduction = factoring
-    ? `Please fund invoice ${invoice.number}, billed to ${broker.name}. It is attached with its supporting documents.`
+    ? `Please fund invoice ${invoice.number}. It is attached with its supporting documents.`
     : `Invoice ${invoice.number} is attached with the signed POD.`;
   const details = [
+    `Billed to: ${broker.name}`,
     `Reference: ${referenceNumbers.join(', ')}`,
     `Route: ${getStopName(pickup)} to ${getStopName(delivery)}`,
     `Amount: ${formatCents(invoice.totalCents)}`,

@@ -4,8 +4,8 @@ import type { OverdueInvoice } from '@dockmile/domain/revenue';
 
 import type { MailDraft } from '@/services/mail';
 
+import { formatCount } from '../formatCount';
 import { formatFullDate } from '../formatDates';
-import { formatCount } from './revenueText';
 
 export function buildPaymentReminder(
   invoice: OverdueInvoice,

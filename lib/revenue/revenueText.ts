@@ -35,8 +35,3 @@ export function formatDateRange({ from, to }: DateRange): string {
 export function formatMonthDay(date: string): string {
   return format(parseISO(date), 'MMM d');
 }
-
-/** Returns `1 load` or `3 loads`. */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}

@@ -3,13 +3,10 @@ import { shiftDate } from '@dockmile/domain/time';
 import { formatFullDate } from '@/lib/formatDates';
 
 import { createDeliveredLoad, createTestCarrier } from '../support/factories';
-import {
-  listAttachmentNames,
-  readPdfPages,
-  waitForExternalRequest,
-} from '../support/invoiceScreen';
+import { listAttachmentNames, readPdfPages } from '../support/invoiceScreen';
 import { pressButton, renderApp } from '../support/renderApp';
 import { server } from '../support/testDevice';
+import { waitForExternalRequest } from '../support/waitForExternalRequest';
 
 it('acceptance check 9: two taps create invoice 1001 and open the mail composer to the broker', async () => {
   const { admin, driver } = await createTestCarrier(server);

@@ -1,5 +1,5 @@
 import { shiftDate } from '@dockmile/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDocumentInput,
@@ -15,15 +15,19 @@ import {
   FACTORING_SETTINGS,
   uploadTestReceipt,
 } from '../support/invoiceFactories';
-import {
-  listAttachmentNames,
-  openInvoiceScreen,
-  readPdfPages,
-  waitForExternalRequest,
-} from '../support/invoiceScreen';
+import { listAttachmentNames, openInvoiceScreen, readPdfPages } from '../support/invoiceScreen';
 import { offsetNorth } from '../support/locations';
-import { fillField, pressButton, pressDialogButton, setOnline } from '../support/renderApp';
-import { createTestDevice, server, signInDevice } from '../support/testDevice';
+import { expectServerDocuments } from '../support/podScenarios';
+import { waitForQueries } from '../support/queries';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
+import { createTestDevice, server } from '../support/testDevice';
+import { waitForExternalRequest } from '../support/waitForExternalRequest';
 
 // Phoenix is at UTC-7 all year.
 const PHOENIX_STOP = { address: 'Phoenix, AZ 85043', lat: 33.44, lng: -112.19 };
@@ -56,20 +60,37 @@ function rejectRequest() {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
-/** Queues a one-page document, and waits for the first attempt to send it. */
-async function queuePhoto(writeQueue, load, documentFields) {
-  const capture = {
-    ...documentFields,
-    files: [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }],
-  };
+/** Queues a one-page POD, and waits for the first attempt to send it. */
+async function queuePod(writeQueue, load) {
+  const capture = { type: 'pod', files: [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }] };
   await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
   await writeQueue.sender.flushAll();
 }
 
-/** Runs `changeLoad` after the user's tap, and before the server receives POST /invoices. */
-function interceptCreation(device, changeLoad) {
+/** The driver saves a lumper receipt on screen while offline, and then reconnects. */
+async function captureReceiptOffline(load, amountText) {
+  const device = await renderApp({ client: carrier.driver, url: `/loads/${load.id}/receipt` });
+  await fillField('Amount', amountText);
+  await setOnline(device, false);
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: 'View receipt' });
+  await pressButton('Save receipt');
+  await waitFor(() => expect(screen.queryByText('Save receipt')).not.toBeOnTheScreen());
+  await setOnline(device, true);
+  await expectServerDocuments(
+    () => admin.get(`/loads/${load.id}`),
+    [{ type: 'pod' }, { type: 'receipt', uploaded: true }],
+  );
+}
+
+function waitUntilIssuable() {
+  return screen.findByRole('button', { name: 'Create PDF', disabled: false });
+}
+
+/** Runs `changeServerState` after the user's tap, and before the server receives POST /invoices. */
+function interceptCreation(device, changeServerState) {
   device.network.interceptor = async ({ method, url }, forwardRequest) => {
-    if (method === 'POST' && url.endsWith('/invoices')) await changeLoad();
+    if (method === 'POST' && url.endsWith('/invoices')) await changeServerState();
     return forwardRequest();
   };
 }
@@ -132,16 +153,7 @@ describe('charges', () => {
 
   it('puts a $185 lumper receipt taken offline on the invoice and in the merged PDF', async () => {
     const load = await createDeliveredLoad(carrier);
-    const driverDevice = createTestDevice();
-    const { writeQueue } = await signInDevice(driverDevice, carrier.driver);
-    driverDevice.network.setOnline(false);
-    await queuePhoto(writeQueue, load, {
-      type: 'receipt',
-      receiptKind: 'lumper',
-      amountCents: 18_500,
-    });
-    driverDevice.network.setOnline(true);
-    await writeQueue.sender.flushAll();
+    await captureReceiptOffline(load, '185');
     await admin.patch('/company', { factoring: FACTORING_SETTINGS });
     const device = await openInvoiceScreen(admin, load);
 
@@ -178,6 +190,18 @@ describe('detention', () => {
     );
   });
 
+  it('issues nothing when the hourly rate has just changed', async () => {
+    const load = await createDetainedLoad({ '07:40': 50, '07:42': 50, '11:29': 400, '11:30': 700 });
+    const device = await openInvoiceScreen(admin, load);
+    await pressButton('Add Detention at pickup, $90.00');
+    interceptCreation(device, () => admin.patch('/company', { detentionHourlyRateCents: 5000 }));
+
+    await pressButton('Create PDF');
+
+    await screen.findByLabelText('Edit Detention at pickup, $75.00');
+    expect((await admin.get(`/loads/${load.id}`)).invoice).toBeNull();
+  });
+
   it('suggests nothing when positions stop at 08:30 and resume 300 km away at 14:00', async () => {
     const load = await createDetainedLoad({
       '07:40': 50,
@@ -212,6 +236,30 @@ describe('factoring', () => {
 
     expect((await createPdf(device)).recipients).toEqual(['ap@summitfreight.test']);
   });
+
+  it('keeps factoring switched off when that invoice is reissued', async () => {
+    const load = await createInvoicedLoad(carrier, {}, { useFactoring: false });
+    const device = await openInvoiceScreen(admin, load);
+
+    await pressButton('Void and reissue');
+    await pressDialogButton('Void invoice 1001?', 'Void invoice');
+
+    expect((await createPdf(device)).recipients).toEqual(['ap@summitfreight.test']);
+  });
+
+  it('warns that the load has no rate confirmation', async () => {
+    await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+
+    expect(await screen.findByText(/ask for the rate con/)).toBeOnTheScreen();
+  });
+
+  it('addresses a factor that another admin has just added', async () => {
+    await admin.patch('/company', { factoring: null });
+    const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+    interceptCreation(device, () => admin.patch('/company', { factoring: FACTORING_SETTINGS }));
+
+    expect((await createPdf(device)).recipients).toEqual([FACTORING_SETTINGS.submissionEmail]);
+  });
 });
 
 describe('missing details', () => {
@@ -221,6 +269,7 @@ describe('missing details', () => {
       await createDeliveredLoad(carrier, { referenceNumbers: [] }),
     );
     await pressButton('Add reference');
+    await waitForQueries(device);
     device.network.interceptor = rejectRequest;
     await fillField('Load, PO or BOL number', 'PO-7731');
     await pressButton('Save');
@@ -258,9 +307,10 @@ describe('missing details', () => {
     const load = await createInTransitLoad(carrier);
     const device = await openInvoiceScreen(admin, load);
     await screen.findByText('A load can be invoiced once it is delivered.');
+    await waitForQueries(device);
     const { writeQueue } = device.runtime.sessionManager.store.getState().member;
     device.network.interceptor = rejectRequest;
-    await queuePhoto(writeQueue, load, { type: 'pod' });
+    await queuePod(writeQueue, load);
     device.network.interceptor = null;
 
     const mailDraft = await createPdf(device);
@@ -284,6 +334,18 @@ describe('missing details', () => {
 });
 
 describe('refusals', () => {
+  it("disables Create PDF while the load's void invoices cannot be fetched", async () => {
+    const load = await createDeliveredLoad(carrier);
+    const device = createTestDevice();
+    device.network.interceptor = ({ url }, forwardRequest) =>
+      url.endsWith('/invoices') ? rejectRequest() : forwardRequest();
+
+    await renderApp({ client: admin, device, url: `/loads/${load.id}/invoice` });
+
+    await screen.findByText('1001');
+    expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  });
+
   it('issues nothing when another admin has just changed the rate', async () => {
     const load = await createDeliveredLoad(carrier);
     const device = await openInvoiceScreen(admin, load);
@@ -308,6 +370,7 @@ describe('refusals', () => {
 
   it('keeps the typed charges when there is no connection', async () => {
     const device = await openInvoiceScreen(admin, await createDeliveredLoad(carrier));
+    await waitUntilIssuable();
     await addCharge('Layover', '250');
     await setOnline(device, false);
 

@@ -14,13 +14,7 @@ import {
   createTestInvoice,
   uploadTestReceipt,
 } from '../support/invoiceFactories';
-import {
-  listAttachmentNames,
-  openInvoiceScreen,
-  PRINT_TIMEOUT,
-  readPdfPages,
-  waitForExternalRequest,
-} from '../support/invoiceScreen';
+import { listAttachmentNames, openInvoiceScreen, readPdfPages } from '../support/invoiceScreen';
 import {
   fillField,
   pressButton,
@@ -29,6 +23,7 @@ import {
   setOnline,
 } from '../support/renderApp';
 import { server } from '../support/testDevice';
+import { PRINT_TIMEOUT, waitForExternalRequest } from '../support/waitForExternalRequest';
 
 let carrier;
 let admin;
@@ -157,6 +152,15 @@ describe('interruptions', () => {
     await screen.findByText('This invoice was voided.');
     expect(device.externalApps.requests).toEqual([]);
   });
+});
+
+it('warns when a receipt reaches the server after the invoice was sent', async () => {
+  const load = await createSentLoad();
+  await uploadTestReceipt(carrier.driver, load);
+
+  await openInvoiceScreen(admin, load);
+
+  expect(await screen.findByText(/since this invoice was created: receipts\./)).toBeOnTheScreen();
 });
 
 describe('files', () => {

@@ -41,6 +41,7 @@ export function buildInvoice(
         dotNumber: '7654321',
       },
       factoring: null,
+      useFactoring: true,
       broker: { name: load.brokerName, email: 'ap@summitfreight.test' },
       referenceNumbers: load.referenceNumbers,
       pickup: { ...load.pickup, date: '2027-01-29' },

@@ -1,12 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { basename } from 'node:path';
 
-import { waitFor } from '@testing-library/react-native';
-
 import { renderApp } from './renderApp';
-
-/** Printing a PDF starts Chromium. */
-export const PRINT_TIMEOUT = { timeout: 90_000 };
 
 const READ_PDF_SCRIPT = `
   import { readFileSync } from 'node:fs';
@@ -16,15 +11,6 @@ const READ_PDF_SCRIPT = `
 
 export function openInvoiceScreen(client, load) {
   return renderApp({ client, url: `/loads/${load.id}/invoice` });
-}
-
-/** Resolves with the first request of `type` that the app hands to another app. */
-export function waitForExternalRequest(device, type) {
-  return waitFor(() => {
-    const request = device.externalApps.requests.find((candidate) => candidate.type === type);
-    if (!request) throw new Error(`No external request was made: type=${type}`);
-    return request;
-  }, PRINT_TIMEOUT);
 }
 
 export function listAttachmentNames(mailDraft) {

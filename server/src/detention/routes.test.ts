@@ -88,6 +88,20 @@ describe('detention from positions', () => {
     ]);
   });
 
+  it('refuses an invoice whose detention was calculated before the departure was corrected', async () => {
+    const load = await createTrackedLoad(CONTINUOUS_TRACE);
+    await uploadTestDocument(driver, load);
+    const extraLineItems = suggestLineItems(load, company, CURRENT_TIME);
+    await confirmPickupDeparture(driver, load, '10:30');
+
+    const creation = createTestInvoice(admin, load, {
+      extraLineItems,
+      expectedDetentionCents: 9000,
+    });
+
+    await expect(creation).rejects.toThrow('The detention just changed');
+  });
+
   it('bills no detention that the request omits', async () => {
     const load = await createTrackedLoad(CONTINUOUS_TRACE);
     await uploadTestDocument(driver, load);

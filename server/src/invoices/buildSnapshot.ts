@@ -1,7 +1,7 @@
 import type { Company } from '@dockmile/domain/company';
-import { calculateDetention } from '@dockmile/domain/detention';
+import { getStopVisit } from '@dockmile/domain/departure';
 import type { CreateInvoiceInput, InvoiceSnapshot, InvoiceStop } from '@dockmile/domain/invoice';
-import { listInvoiceBlockers } from '@dockmile/domain/invoiceDraft';
+import { listBilledDetentions, listInvoiceBlockers } from '@dockmile/domain/invoiceDraft';
 import type { Load } from '@dockmile/domain/load';
 import type { Stop } from '@dockmile/domain/stop';
 
@@ -14,18 +14,18 @@ export function buildSnapshot(
   now: string,
 ): InvoiceSnapshot {
   const { name, address, billingEmail, mcNumber, dotNumber } = company;
-  const billedStopKinds = extraLineItems.flatMap((lineItem) => lineItem.detentionStopKind ?? []);
+  // The POD can be photographed days after the truck left the delivery.
+  const unloadedAt = getStopVisit(load, 'delivery')?.departure?.at ?? load.deliveredAt;
   return {
     carrier: { name, address, billingEmail, mcNumber, dotNumber },
     factoring: useFactoring ? company.factoring : null,
+    useFactoring,
     broker: { name: load.brokerName, email: load.brokerEmail },
     referenceNumbers: load.referenceNumbers,
     pickup: buildInvoiceStop(load.pickup, load.pickup.arrivedAt),
-    delivery: buildInvoiceStop(load.delivery, load.delivery.departedAt ?? load.deliveredAt),
+    delivery: buildInvoiceStop(load.delivery, unloadedAt),
     paymentTermsDays: company.paymentTermsDays,
-    detentions: billedStopKinds.flatMap(
-      (stopKind) => calculateDetention(load, stopKind, company, now) ?? [],
-    ),
+    detentions: listBilledDetentions(extraLineItems, load, company, now),
     isPodPartial: listInvoiceBlockers(load).includes('pod_incomplete'),
   };
 }

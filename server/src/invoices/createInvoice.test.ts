@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { sendPositions } from '@/tests/support/driving';
 import {
   buildDocumentInput,
   createDeliveredLoad,
@@ -14,6 +15,7 @@ import {
   FACTORING_SETTINGS,
   uploadTestReceipt,
 } from '@/tests/support/invoiceFactories';
+import { DELIVERY_COORDINATES } from '@/tests/support/locations';
 import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
@@ -230,6 +232,25 @@ describe('snapshot', () => {
     const load = await createDeliveredLoad(carrier, { deliveredAt: '2025-01-06T23:30:00-06:00' });
 
     expect((await createTestInvoice(admin, load)).snapshot.delivery.date).toBe('2025-01-06');
+  });
+
+  it('dates the delivery by its last position when the POD is photographed three days later', async () => {
+    server.setCurrentTime('2025-01-03T08:00-06:00');
+    const newCarrier = await createTestCarrier(server);
+    const load = await createInTransitLoad(newCarrier);
+    await newCarrier.driver.post(`/loads/${load.id}/sub-status`, { subStatus: 'loaded' });
+    server.setCurrentTime('2025-01-06T09:00-06:00');
+    await sendPositions(
+      newCarrier.driver,
+      load,
+      [[0, DELIVERY_COORDINATES]],
+      '2025-01-03T20:00-06:00',
+    );
+    await uploadTestDocument(newCarrier.driver, load);
+
+    const { snapshot } = await createTestInvoice(newCarrier.admin, load);
+
+    expect(snapshot.delivery.date).toBe('2025-01-03');
   });
 });
 

@@ -1,3 +1,4 @@
+import type { Detention } from '@dockmile/domain/detention';
 import { RuleViolationError } from '@dockmile/domain/errors';
 import {
   buildLineItems,
@@ -6,7 +7,7 @@ import {
   type Invoice,
   NONPOSITIVE_TOTAL_MESSAGE,
 } from '@dockmile/domain/invoice';
-import { listInvoiceBlockers } from '@dockmile/domain/invoiceDraft';
+import { listInvoiceBlockers, sumDetentionCents } from '@dockmile/domain/invoiceDraft';
 import type { Load } from '@dockmile/domain/load';
 import { eq } from 'drizzle-orm';
 
@@ -41,6 +42,7 @@ export async function createInvoice(
   assertInvoiceable(load, input);
   const snapshot = buildSnapshot(load, company, input, actor.now);
   validateLineItemReferences(extraLineItems, load.documents, snapshot.detentions);
+  assertExpectedDetention(snapshot.detentions, input);
   const lineItems = buildLineItems(lockedLoad.rateCents, extraLineItems);
   const totalCents = calculateTotalCents(lineItems);
   assertExpectedTotal(totalCents, input);
@@ -84,4 +86,16 @@ function assertExpectedTotal(totalCents: number, { expectedTotalCents }: CreateI
     'total_changed',
     `Unexpected invoice total: totalCents=${totalCents}, expectedTotalCents=${expectedTotalCents}`,
   );
+}
+
+/** The phone sends the amount, and the snapshot holds the times that the PDF prints beside it. */
+function assertExpectedDetention(
+  detentions: Detention[],
+  { expectedDetentionCents }: CreateInvoiceInput,
+): void {
+  if (expectedDetentionCents === undefined) return;
+  if (expectedDetentionCents === sumDetentionCents(detentions)) return;
+  throw createValidationError({
+    expectedDetentionCents: 'The detention just changed. Check the new total and try again.',
+  });
 }
