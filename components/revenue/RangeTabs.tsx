@@ -24,11 +24,10 @@ export function RangeTabs({
   onEditCustomRange,
 }: RangeTabsProps): ReactElement {
   const presetTabs = listPresetOptions(today, getDeviceDate());
-  const isPreset = typeof selection === 'string';
   return (
     <ChipTabs<RangePreset | 'custom'>
-      tabs={isPreset ? presetTabs : [CUSTOM_TAB, ...presetTabs]}
-      selectedValue={isPreset ? selection : 'custom'}
+      tabs={[...presetTabs, CUSTOM_TAB]}
+      selectedValue={typeof selection === 'string' ? selection : 'custom'}
       onSelect={(value) => (value === 'custom' ? onEditCustomRange() : onSelectPreset(value))}
     />
   );
