@@ -62,7 +62,7 @@ describe('totals', () => {
 
     expect(screen.getByLabelText(/^Paid \$1,940, /)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Outstanding \$0, /)).toBeOnTheScreen();
-    expect(screen.getByText('Factoring fee · 1 load').parent).toHaveTextContent(/\$60$/);
+    expect(screen.getByText('Factoring fee · 1 load').parent).toHaveTextContent(/\$60\.00$/);
   });
 
   it('shows the current month from the cache after an offline restart', async () => {
