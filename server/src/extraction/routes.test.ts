@@ -21,8 +21,10 @@ const EXPECTED_CORE_FIELDS = {
   deliveryDate: '2027-01-07',
 };
 
-// The longer timeout keeps OCR on a loaded machine from failing these tests.
-const extractor = createDocumentExtractor({ workerCount: 1, timeoutMs: 60_000 });
+// OCR on a loaded machine can exceed the production timeoutMs.
+const OCR_TIMEOUT_MS = 180_000;
+
+const extractor = createDocumentExtractor({ workerCount: 1, timeoutMs: OCR_TIMEOUT_MS });
 const server = await startTestServer({ dependencies: { extractor } });
 const { admin, driver } = await createTestCarrier(server);
 
@@ -39,15 +41,22 @@ function createBlankPng(width, height) {
     .toBuffer();
 }
 
-describe('POST /extract', () => {
+describe('POST /extract', { timeout: OCR_TIMEOUT_MS }, () => {
   it('reads the core fields of a text PDF', async () => {
     expect(await admin.post('/extract', RATE_CONFIRMATION_PDF)).toMatchObject(EXPECTED_CORE_FIELDS);
   });
 
-  it('reads the core fields of a photo', async () => {
-    expect(await admin.post('/extract', RATE_CONFIRMATION_JPEG)).toMatchObject(
-      EXPECTED_CORE_FIELDS,
-    );
+  it('reads the core fields of a sideways photo', async () => {
+    const photo = await sharp(RATE_CONFIRMATION_JPEG).rotate(90).png().toBuffer();
+
+    expect(await admin.post('/extract', photo)).toMatchObject(EXPECTED_CORE_FIELDS);
+  });
+
+  it('reads a PDF that has only an owner password', async () => {
+    const pdf = await PDFDocument.load(new Uint8Array(RATE_CONFIRMATION_PDF));
+    pdf.encrypt({ ownerPassword: 'owner' });
+
+    expect(await admin.post('/extract', await pdf.save())).toMatchObject(EXPECTED_CORE_FIELDS);
   });
 
   it.each([

@@ -16,6 +16,8 @@ describe('findAddresses', () => {
     '40 Mill Rd\nFort Worth     TX   76106',
     '40 Mill Rd\nFort Worth,TX/ABC 76106',
     '40 Mill Rd\nFort Worth, TX\n76106',
+    '40 Mill Rd | Fort Worth | TX | 76106',
+    'Origin Address   40 Mill Rd\nOrigin City      Fort Worth\nOrigin State     TX\nOrigin Zip       76106',
     '40 Mill Rd, Fort\nWorth, TX 76106',
     'Address: 40 Mill Rd\nCity: Fort Worth   State: TX   Zip: 76106',
     '40 Mill Rd    Fort Worth    TX    76106',
@@ -45,7 +47,12 @@ describe('findAddresses', () => {
     expect(address.confidence).toBeLessThan(LOW_CONFIDENCE_THRESHOLD);
   });
 
+  it('restores the leading zero of a ZIP code', () => {
+    expect(readAddresses('Newark, NJ 7114').map(formatAddress)).toEqual(['Newark, NJ 07114']);
+  });
+
   it.each([
+    ['Chattanooga, IN 37406', 'Chattanooga, TN 37406'],
     ['Boise, 1D 83712', 'Boise, ID 83712'],
     ['Gatfney, SC 29341', 'Gaffney, SC 29341'],
   ])('corrects the OCR text %s from its ZIP code', (text, expected) => {

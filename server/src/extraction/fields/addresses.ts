@@ -6,7 +6,7 @@ import type { Box } from '../page';
 import { FACILITY_LABELS, STATE_LABELS, ZIP_LABELS } from '../vocabulary/addresses';
 import { matchCity } from './city';
 import { CONFIDENCE } from './field';
-import { startsWithStopHeading } from './headings';
+import { removeStopHeading, startsWithStopHeading } from './headings';
 import { parseStreetBlock, type StreetBlock } from './street';
 
 /** The box is that of the line from the city to the state. */
@@ -31,7 +31,7 @@ const MAX_LINES_ABOVE_CITY = 4;
 const MAX_PITCH_RATIO = { nearCity: 3.2, elsewhere: 1.9 };
 const MIN_STREET_WORD_CONFIDENCE = 0.7;
 const ZIP_AFTER_STATE = new RegExp(
-  String.raw`^[\s,.-]*(?:/[A-Z]{0,4}|U\.?S\.?A?\b\.?|United States(?: of America)?)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
+  String.raw`^[\s,.|(-]*(?:/[A-Z]{0,4}|U\.?S\.?A?\b\.?|United States(?: of America)?)?[\s,]*(?:${ZIP_LABELS.source}\W*)?(\d{5})(?:\d{4})?(?![\d/]|[.,]\d| ?lbs)`,
   'i',
 );
 
@@ -40,7 +40,8 @@ export function findAddresses(segments: Segment[]): Address[] {
   const addresses: Address[] = [];
   const usedSegments = new Set<Segment>();
   for (const mention of segments.flatMap(findStateMentions)) {
-    const address = readAddress(mention, usedSegments);
+    const address =
+      readAddress(mention, usedSegments) ?? readAddressInZipState(mention, usedSegments);
     if (!address) continue;
     addresses.push(address);
     usedSegments.add(address.segment).add(address.lines.at(-1) ?? address.segment);
@@ -74,7 +75,7 @@ function readAddress(
 ): Address | null {
   const { segment } = span;
   const zipSpan = findZipSpan(span, stateCode);
-  const zipCode = zipSpan?.text ?? null;
+  const zipCode = zipSpan?.text.padStart(5, '0') ?? null;
   if (!zipCode && !isStateWithoutZip(span)) return null;
   for (const cityLine of listCityLines(span)) {
     const linesAbove = listLinesAbove(cityLine.segment, usedSegments);
@@ -85,8 +86,10 @@ function readAddress(
     const block = readStreetBlock(match.textBefore, cityLine.segment);
     const cityStart = Math.max(0, cityLine.text.lastIndexOf(match.city));
     const isZipUnread = !zipCode && (!!block.street || /^\D{0,20}\d+(?: |$)/.test(span.textAfter));
-    const isUnread = isZipUnread || hasIllegibleStreet(block, [...linesAbove, cityLine.segment]);
-    const legibility = isUnread ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
+    const mayBeLabel = !match.isListed && cityLine.segment !== segment;
+    const lines = [...linesAbove, cityLine.segment];
+    const isUncertain = isZipUnread || mayBeLabel || hasIllegibleStreet(block, lines);
+    const maxConfidence = isUncertain ? CONFIDENCE.uncertain : (zipSpan ?? span).legibility;
     return {
       ...block,
       left: createSpan(cityLine.segment, cityStart, cityStart + 1).left,
@@ -96,12 +99,20 @@ function readAddress(
       city: match.city,
       stateCode,
       zipCode,
-      confidence: Math.min(match.confidence, legibility),
+      confidence: Math.min(match.confidence, maxConfidence),
       segment,
-      lines: [...linesAbove, cityLine.segment],
+      lines,
     };
   }
   return null;
+}
+
+/** A mistyped or misread state can be another valid state. The city and the ZIP code override it. */
+function readAddressInZipState({ span }: StateMention, usedSegments: Set<Segment>): Address | null {
+  const stateCode = findZipCode(ZIP_AFTER_STATE.exec(span.textAfter)?.[1] ?? '')?.stateCode;
+  const address = stateCode && readAddress({ span, stateCode }, usedSegments);
+  if (!address || address.confidence <= CONFIDENCE.likely) return null;
+  return { ...address, confidence: CONFIDENCE.uncertain };
 }
 
 /** No table can confirm a street, so only the OCR confidence of its words vouches for it. */
@@ -119,6 +130,11 @@ function findZipSpan({ segment, textAfter }: Span, stateCode: string): Span | nu
   const { below } = segment.neighbors;
   const adjacentZipCode = ZIP_AFTER_STATE.exec(textAfter)?.[1];
   if (adjacentZipCode) return locateText([segment], adjacentZipCode);
+  // A system that stores ZIP codes as numbers drops their leading zero.
+  const shortZipCode = /^,? (\d{4})(?:,? USA?)?$/.exec(textAfter)?.[1];
+  if (shortZipCode && findZipCode(`0${shortZipCode}`)?.stateCode === stateCode) {
+    return locateText([segment], shortZipCode);
+  }
   if (/\w/.test(textAfter)) return null;
   const rowBelow = below ? [below, ...listNeighbors(below, 'right', 1)] : [];
   for (const cells of [listNeighbors(segment, 'right', 2), rowBelow, rowBelow.slice(1)]) {
@@ -145,8 +161,6 @@ function isStateWithoutZip({ text, textBefore, textAfter }: Span): boolean {
 
 /** The city precedes the state, or is in the previous cell, or on the previous line. */
 function listCityLines({ segment, textBefore }: Span): { segment: Segment; text: string }[] {
-  const removeStateLabel = (text: string): string =>
-    text.replace(STATE_LABELS.atEnd, '').replace(/\bST:\s*$/i, '');
   const rowLines = [
     { segment, text: textBefore },
     ...listNeighbors(segment, 'left', 2).map((cell) => ({ segment: cell, text: cell.text })),
@@ -156,6 +170,12 @@ function listCityLines({ segment, textBefore }: Span): { segment: Segment; text:
   const { above } = segment.neighbors;
   const lines = [rowLine, above && { segment: above, text: above.text }].filter((line) => !!line);
   return above?.text.endsWith(',') ? lines.reverse() : lines;
+}
+
+/** Removes `State:`, `ST:` or `Origin State` from the end of `text`. */
+function removeStateLabel(text: string): string {
+  const remainder = text.replace(STATE_LABELS.atEnd, '').replace(/\bST:\s*$/i, '');
+  return remainder !== text && removeStopHeading(remainder).trim() === '' ? '' : remainder;
 }
 
 function listLinesAbove(cityLine: Segment, usedSegments: Set<Segment>): Segment[] {

@@ -3,6 +3,7 @@ import { amountCentsSchema, parseAmountCents } from '@dockmile/domain/money';
 import { listNeighbors, type Segment } from '../layout/segments';
 import { findSpans, getCaption, type Span } from '../layout/spans';
 import {
+  ADVANCE_LABELS,
   BASE_CHARGE_LABELS,
   CARRIER_TOTAL_LABELS,
   EXTRA_CHARGE_LABELS,
@@ -12,10 +13,19 @@ import {
   RATE_LABELS,
   TOTAL_LABELS,
   UNIT_PRICE_LABELS,
+  WHOLE_PRICE_PHRASES,
 } from '../vocabulary/charges';
 
 export type AmountRole =
-  'carrierTotal' | 'total' | 'netTotal' | 'base' | 'rate' | 'extra' | 'deduction' | 'other';
+  | 'carrierTotal'
+  | 'total'
+  | 'netTotal'
+  | 'base'
+  | 'rate'
+  | 'extra'
+  | 'deduction'
+  | 'advance'
+  | 'other';
 
 export interface Amount extends Span {
   cents: number;
@@ -39,8 +49,8 @@ export function findAmounts(segments: Segment[]): Amount[] {
     if (span.segment.isProse && !(role && hasCurrency)) return [];
     const isMoney = hasCurrency || /\.\d\d$/.test(span.text) || isBareTotal(span);
     if (!isMoney || (!hasCurrency && isInQuantityColumn(span))) return [];
-    if (isDeduction(span)) return [{ ...span, cents: -cents, role: 'deduction', hasCurrency }];
-    return [{ ...span, cents, role, hasCurrency }];
+    if (!isDeduction(span)) return [{ ...span, cents, role, hasCurrency }];
+    return [{ ...span, cents: -cents, role: role === 'advance' ? role : 'deduction', hasCurrency }];
   });
 }
 
@@ -80,9 +90,10 @@ function isBareTotal(span: Span): boolean {
   return isPayLabel && /^[\d,]{3,6}$/.test(span.text);
 }
 
-function classifySentence({ textBefore }: Span): AmountRole | null {
+function classifySentence({ textBefore, textAfter }: Span): AmountRole | null {
   const role = classifyLabel(keepLastWords(textBefore));
-  return role === 'carrierTotal' ? role : null;
+  const isWholePrice = (role ?? 'rate') === 'rate' && WHOLE_PRICE_PHRASES.atStart.test(textAfter);
+  return role === 'carrierTotal' || isWholePrice ? 'carrierTotal' : null;
 }
 
 /** Tries the labels from the nearest to the furthest. */
@@ -114,8 +125,9 @@ function keepLastWords(text: string): string {
 }
 
 function classifyLabel(text: string): AmountRole | null {
-  // In `Total (fuel included)`, the remark does not make the amount a fuel charge.
-  const label = text.replace(/(?<=\w.*)(?:\(.*|\bincl.*)/i, '');
+  // Neither `Total (fuel included)` nor `Linehaul + Fuel` is a fuel charge.
+  const label = text.replace(/(?<=\w.*)(?:[(+]|\bincl).*/i, '');
+  if (ADVANCE_LABELS.anywhere.test(label)) return 'advance';
   if (OTHER_AMOUNT_LABELS.anywhere.test(label) || /^\W*miles\W*$/i.test(label)) return 'other';
   if (EXTRA_CHARGE_LABELS.anywhere.test(label)) return 'extra';
   if (UNIT_PRICE_LABELS.anywhere.test(label)) return 'other';

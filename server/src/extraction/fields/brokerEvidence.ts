@@ -1,7 +1,6 @@
 import { splitWords } from '../../stops/zipTable';
 import { sumValues } from '../collections';
 import { getHeight } from '../layout/geometry';
-import { listNeighbors } from '../layout/segments';
 import {
   getLeftLabel,
   getCaption,
@@ -19,9 +18,8 @@ import {
   OTHER_COMPANY_LABELS,
 } from '../vocabulary/companies';
 import type { TermPatterns } from '../vocabulary/terms';
-import { hasCompanyEnding } from './companyNames';
+import { hasCompanyEnding, isAboveStreet } from './companyNames';
 import { compactText, isSameCompany, removeLegalSuffix } from './similarity';
-import { STREET_START } from './street';
 
 export interface DocumentFacts {
   /** The facilities, and the companies that a label identifies as a carrier or a customer. */
@@ -44,7 +42,7 @@ export function scoreName(name: Span, facts: DocumentFacts): number {
     hasCompanyEnding(name.text) ? 1 : 0,
     LEGAL_SUFFIXES.atEnd.test(name.text) ? 1.5 : 0,
     isLetterhead ? 1.5 : 0,
-    isAboveStreet(name) ? 1.5 : 0,
+    isWholeLine(name) && isAboveStreet(name.segment) ? 1.5 : 0,
   ]);
   if (identityScore === 0) return 0;
   const relatedNames = namesByKey.get(getNameKey(name)) ?? [];
@@ -98,11 +96,6 @@ function hasLabel(name: Span, terms: TermPatterns): boolean {
     );
   }
   return !leftLabel.endsWith(':') && terms.atEnd.test(getCaption(name));
-}
-
-function isAboveStreet(name: Span): boolean {
-  const linesBelow = listNeighbors(name.segment, 'below', 2);
-  return isWholeLine(name) && linesBelow.some(({ text }) => STREET_START.test(text));
 }
 
 function isWholeLine(name: Span): boolean {

@@ -19,6 +19,15 @@ describe('brokerName', () => {
     expect(parsePageTexts(text).brokerName).toBe('Summit Freight LLC');
   });
 
+  it.each(['First Call Logistics', 'Route 66 Freight', "Murphy's Logistics", 'Origin Transport'])(
+    'keeps every word of %s',
+    (name) => {
+      const text = `${name}\n40 Mill Rd\n\nThis load is arranged by ${name} for the shipper.`;
+
+      expect(parsePageTexts(text).brokerName).toBe(name);
+    },
+  );
+
   it('is uncertain when only an email domain names the broker', () => {
     const { confidence } = parsePageTexts('ap@summit.test');
 

@@ -47,7 +47,7 @@ export function matchCity({ text, stateCode, zipCode, isOcr }: CityQuery): CityM
     unwrappedCities[0];
   if (known) {
     const confidence = zipCode
-      ? rateZipCode(known.locality, zipLocality, isOcr)
+      ? rateZipCode(known.locality, zipLocality, isOcr || !isDelimited(known))
       : CONFIDENCE.likely;
     return {
       city: known.city.replaceAll('\n', ' '),
@@ -85,18 +85,18 @@ function matchUnlistedCity(
   };
 }
 
-function rateZipCode(city: Locality, zipLocality: Locality | null, isOcr: boolean): number {
+function rateZipCode(city: Locality, zipLocality: Locality | null, mayBeMisread: boolean): number {
   if (zipLocality?.city === city.city) return CONFIDENCE.confirmed;
   if (!zipLocality || calculateDistanceMeters(city, zipLocality) > MAX_CITY_TO_ZIP_METERS) {
     return CONFIDENCE.doubtful;
   }
-  // A misread last digit also gives a nearby ZIP code.
-  return isOcr ? CONFIDENCE.uncertain : CONFIDENCE.likely;
+  // A misread last digit, or a city that lost its first word, also gives a nearby ZIP code.
+  return mayBeMisread ? CONFIDENCE.uncertain : CONFIDENCE.likely;
 }
 
 /** Returns the last one to four words of `text`, longest first. */
 function listSuffixes(text: string): Suffix[] {
-  const trimmedText = text.replace(/[\s,.;/-]+$/, '');
+  const trimmedText = text.replace(/[\s,.;/|-]+$/, '');
   return [...trimmedText.matchAll(/(?<![\p{L}\d'])\p{L}/gu)]
     .slice(-MAX_CITY_WORD_COUNT)
     .map(({ index }) => ({ city: trimmedText.slice(index), textBefore: text.slice(0, index) }))

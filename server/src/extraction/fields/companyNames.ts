@@ -1,15 +1,18 @@
-import { getHeight } from '../layout/geometry';
-import type { Segment } from '../layout/segments';
-import { createSpan, type Span } from '../layout/spans';
+import { getHeight, getHorizontalGap } from '../layout/geometry';
+import { listNeighbors, type Segment } from '../layout/segments';
+import { createSpan, isInLetterhead, type Span } from '../layout/spans';
+import { STREET_START } from '../vocabulary/addresses';
 import {
+  AMBIGUOUS_NAME_WORDS,
+  BILL_TO_LABELS,
   COMPANY_WORDS,
   FORM_WORDS,
   INDUSTRY_WORDS,
-  AMBIGUOUS_NAME_WORDS,
   LEGAL_SUFFIXES,
+  NAME_INTRODUCTIONS,
   TAGLINES,
 } from '../vocabulary/companies';
-import { FUNCTION_WORDS } from '../vocabulary/general';
+import { FUNCTION_WORDS, RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
 
 interface Token {
   text: string;
@@ -18,29 +21,50 @@ interface Token {
 
 const MAX_NAME_WORD_COUNT = 7;
 const MAX_NAME_LENGTH = 80;
-const NAME_TOKEN = /^(?:&|[a-z]?\p{Lu}[\p{L}\d&.'-]*|\d{1,3}\p{Lu}\p{L}*),?$/u;
+const NAME_TOKEN = /^(?:&|[a-z]?\p{Lu}[\p{L}\d&+.'-]*|\d{1,3}\p{Lu}\p{L}*),?$/u;
+const NUMERAL_TOKEN = /^\d{1,3}[a-z]*$/;
 
 /** Returns every run of capitalized words that could be the name of a company. */
 export function findCompanyNames(segments: Segment[]): Span[] {
-  return segments.flatMap((segment) =>
-    splitIntoRuns(segment)
-      .map(trimRun)
-      .filter((run) => run.length <= MAX_NAME_WORD_COUNT && run.some(isDistinctive))
-      .map((run) => appendWrappedEnding(createNameSpan(segment, run)))
-      .filter(({ text }) => text.length >= 3 && text.length <= MAX_NAME_LENGTH),
-  );
+  const lineNames = segments.filter(isNameLine).map(({ text }) => trimName(text));
+  return segments
+    .flatMap((segment) => findSegmentNames(segment, lineNames))
+    .map(appendWrappedEnding)
+    .filter(({ text }) => text.length >= 3 && text.length <= MAX_NAME_LENGTH);
+}
+
+export function isAboveStreet(segment: Segment): boolean {
+  return listNeighbors(segment, 'below', 2).some(({ text }) => STREET_START.test(text));
 }
 
 export function hasCompanyEnding(text: string): boolean {
   return [LEGAL_SUFFIXES, INDUSTRY_WORDS, COMPANY_WORDS].some((terms) => terms.atEnd.test(text));
 }
 
-function splitIntoRuns(segment: Segment): Token[][] {
-  const tokens = [...segment.text.matchAll(/[^\s()":;*!]+|[()":;*!]/g)].map((match) => ({
+/** A name that has a line of its own is also recognized in a sentence, with its common words. */
+function findSegmentNames(segment: Segment, lineNames: string[]): Span[] {
+  if (isNameLine(segment)) return [createSpan(segment, 0, trimName(segment.text).length)];
+  const runNames = splitIntoRuns(listTokens(segment))
+    .map(trimRun)
+    .filter((run) => run.length <= MAX_NAME_WORD_COUNT && run.some(isDistinctive))
+    .map((run) => createNameSpan(segment, run));
+  const lineName = lineNames.find(
+    (name) => segment.text.includes(name) && !runNames.some(({ text }) => text.includes(name)),
+  );
+  if (!lineName) return runNames;
+  const start = segment.text.indexOf(lineName);
+  const mention = createSpan(segment, start, start + lineName.length);
+  return [mention, ...runNames.filter((name) => getHorizontalGap(name, mention) > 0)];
+}
+
+function listTokens({ text }: Segment): Token[] {
+  return [...text.matchAll(/[^\s()":;*!]+|[()":;*!]/g)].map((match) => ({
     text: match[0],
     start: match.index,
   }));
-  if (isNameLine(segment, tokens)) return [tokens];
+}
+
+function splitIntoRuns(tokens: Token[]): Token[][] {
   const runs: Token[][] = [[]];
   for (const [index, token] of tokens.entries()) {
     if (isNameToken(token)) runs.at(-1)?.push(token);
@@ -51,13 +75,28 @@ function splitIntoRuns(segment: Segment): Token[][] {
 }
 
 /** A line that is only a name can hold common words: `All Points Dispatch of Ohio, LLC`. */
-function isNameLine({ text }: Segment, tokens: Token[]): boolean {
-  return (
-    hasCompanyEnding(text) &&
+function isNameLine(segment: Segment): boolean {
+  const tokens = listTokens(segment);
+  if (!hasCompanyEnding(segment.text) || tokens.length > MAX_NAME_WORD_COUNT) return false;
+  if (tokens.slice(0, -1).some((token, index) => endsName(token, tokens[index + 1]))) return false;
+  const hasOnlyNameWords =
     tokens.some((token) => isNameToken(token) && isDistinctive(token)) &&
-    tokens.every((token) => isNameToken(token) || AMBIGUOUS_NAME_WORDS.whole.test(token.text)) &&
-    tokens.slice(0, -1).every((token, index) => !endsName(token, tokens[index + 1]))
+    tokens.every((token) => isNameToken(token) || AMBIGUOUS_NAME_WORDS.whole.test(token.text));
+  return hasOnlyNameWords || isNameByContext(segment, tokens);
+}
+
+/** Only its position or a legal suffix shows that `First Call Logistics` is not an instruction. */
+function isNameByContext(segment: Segment, tokens: Token[]): boolean {
+  const { text } = segment;
+  const hasLabel =
+    NAME_INTRODUCTIONS.atStart.test(text) ||
+    BILL_TO_LABELS.anywhere.test(text) ||
+    RATE_CONFIRMATION_TITLES.anywhere.test(text);
+  const isTitleCase = tokens.every(
+    (token) => NAME_TOKEN.test(token.text) || NUMERAL_TOKEN.test(token.text),
   );
+  if (hasLabel || !isTitleCase || !tokens.some(isDistinctive)) return false;
+  return LEGAL_SUFFIXES.atEnd.test(text) || (isInLetterhead(segment) && isAboveStreet(segment));
 }
 
 function isNameToken({ text }: Token): boolean {
@@ -68,7 +107,8 @@ function isNameToken({ text }: Token): boolean {
 /** A comma, a full stop or a legal suffix ends a name, unless a legal suffix follows. */
 function endsName(token: Token, nextToken: Token | undefined): boolean {
   if (nextToken && LEGAL_SUFFIXES.whole.test(nextToken.text)) return false;
-  return /,$|\w{3}\.$|'s$/i.test(token.text) || LEGAL_SUFFIXES.whole.test(token.text);
+  if (/'s$/i.test(token.text)) return !hasCompanyEnding(nextToken?.text ?? '');
+  return /,$|\w{3}\.$/.test(token.text) || LEGAL_SUFFIXES.whole.test(token.text);
 }
 
 /** Drops the words after the name's ending, as in `ACME LOGISTICS RESERVES`. */
@@ -86,8 +126,12 @@ function isDistinctive({ text }: Token): boolean {
 function createNameSpan(segment: Segment, run: Token[]): Span {
   const start = run[0]?.start ?? 0;
   const text = run.map((token) => token.text).join(' ');
-  const name = text.replace(/(?:'s|,|(?<!\b(?:inc|co|corp|ltd|\w))\.)+$/i, '');
-  return createSpan(segment, start, start + name.length);
+  return createSpan(segment, start, start + trimName(text).length);
+}
+
+/** Removes a possessive and the punctuation of a sentence, but not the period of `Inc.`. */
+function trimName(text: string): string {
+  return text.replace(/(?:'s|,|(?<!\b(?:inc|co|corp|ltd|\w))\.)+$/i, '');
 }
 
 /** A logo or a narrow cell puts `Logistics LLC` on a line of its own. */

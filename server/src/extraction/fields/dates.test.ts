@@ -18,6 +18,10 @@ describe('findDates', () => {
     'February 3rd, 2027',
     '3 Feb 2027',
     'Wed, Feb 3',
+    'Feb-03-27',
+    '3-Feb',
+    '2/3 FCFS',
+    '02/03/202708:00',
   ])('reads %s', (text) => {
     expect(readDates(text)).toMatchObject([{ date: '2027-02-03' }]);
   });
@@ -36,8 +40,9 @@ describe('findDates', () => {
   it.each([
     ['Ship Date: 2/3/27', 'pickup'],
     ['Deliver by 2/3/27', 'delivery'],
+    ['          Order          Ship Date\n48213            2/3/27', 'pickup'],
     ['Del Monte Foods     2/3/27', null],
-  ])('gives %s the kind %s', (text, kind) => {
+  ])('gives %j the kind %s', (text, kind) => {
     expect(readDates(text)).toMatchObject([{ kind }]);
   });
 });

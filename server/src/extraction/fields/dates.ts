@@ -38,11 +38,13 @@ const DATE_FORMATS = [
   `${DAY}[-/]?${MONTH_NAME}[-/]?${YEAR}`,
   `${DAY} ${MONTH_NAME},? ${FULL_YEAR}`,
   `${MONTH_NAME}[ -]?${DAY}[,. -]{1,2}${FULL_YEAR}`,
-  `${MONTH_NAME} ${DAY}`,
+  `${MONTH_NAME}-${DAY}-${YEAR}`,
+  `${MONTH_NAME} ${DAY}(?!:\\d)`,
+  `${DAY}-${MONTH_NAME}(?![a-z])`,
   `${MONTH}/${DAY}`,
 ];
 export const DATE_PATTERN = new RegExp(
-  String.raw`(?<![\w/#$])(?:${DATE_FORMATS.join('|')})(?![\d/])`,
+  String.raw`(?<![\w/#$])(?:${DATE_FORMATS.join('|')})(?:(?![\d/])|(?<=/20\d\d)(?=\d\d:\d\d))`,
   'gi',
 );
 const MAX_LABEL_WORD_COUNT = 4;
@@ -58,10 +60,7 @@ export function findDates(segments: Segment[], currentDate: string): DateMention
     if (!date || OTHER_DATE_LABELS.anywhere.test(label) || isInMargin(span)) return [];
     const kinds = STOP_KINDS.filter((kind) => STOP_DATE_LABELS[kind].anywhere.test(label));
     const isLabeled = isDateLabel(label) || WEEKDAYS.atEnd.test(span.textBefore);
-    // Among other words, an unlabeled `1/2` is more often a fraction or a count.
-    const isAmongWords = /[a-z]/i.test(span.textBefore) || /^ ?[a-z"']/i.test(span.textAfter);
-    if (/^\d+\/\d+$/.test(span.text) && !isLabeled && isAmongWords) return [];
-
+    if (!isLabeled && isFraction(span)) return [];
     const kind = kinds.length === 1 ? (kinds[0] ?? null) : null;
     return [{ ...span, date, kind, isLabeled, isInNote: isInNote(span) }];
   });
@@ -69,6 +68,12 @@ export function findDates(segments: Segment[], currentDate: string): DateMention
 
 export function countDaysBetween(a: string, b: string): number {
   return Math.abs(differenceInCalendarDays(a, b));
+}
+
+/** Among other words, `1/2` is more often a fraction or a count than a date. */
+function isFraction({ text, textBefore, textAfter }: Span): boolean {
+  if (!/^\d+\/\d+$/.test(text) || APPOINTMENT_LABELS.atStart.test(textAfter)) return false;
+  return /[a-z]/i.test(textBefore) || /^ ?[a-z"']/i.test(textAfter);
 }
 
 function readDateParts(text: string): Partial<Record<'year' | 'month' | 'day', string>> {

@@ -17,6 +17,7 @@ import {
   STOP_PARTIES,
 } from '../vocabulary/stops';
 import type { TermPatterns } from '../vocabulary/terms';
+import { hasCompanyEnding } from './companyNames';
 
 interface HeadingType {
   /** `other` introduces an address that is not a stop, such as the carrier's or a remit-to. */
@@ -27,7 +28,7 @@ interface HeadingType {
 export type Heading = Span & HeadingType;
 
 const MAX_LABEL_GAP_POINTS = 130;
-const STOP_INDEX = String.raw`[#(]? ?#? ?\d{1,2}(?: ?of ?\d{1,2})?\)?(?![\w/]|[:.,-]\d)`;
+const STOP_INDEX = String.raw`[#(]? ?(?:# ?:?)? ?\d{1,2}(?: ?of ?\d{1,2})?\)?(?![\w/]|[:.,-]\d)`;
 const PREFIX = String.raw`^\W*(?:(?:${HEADING_PREFIXES.source}|${STOP_INDEX}|[A-F](?=[ .)]))\W{0,3}){0,4}`;
 const SUFFIX = String.raw`(?:\(s\))?(?:[ /&]{1,3}${HEADING_SUFFIXES.source}){0,3}`;
 
@@ -45,7 +46,7 @@ const OTHER_HEADING = new RegExp(
 export function findHeadings(segments: Segment[]): Heading[] {
   const headings = segments.flatMap((segment): Heading[] => {
     const match = matchStopHeading(segment.text);
-    if (match && !isLabeledValue(segment) && !isInstruction(segment, match.length)) {
+    if (match && isUsedAsHeading(segment, match.length)) {
       return [{ ...createSpan(segment, 0, match.length), role: match.role, kind: match.kind }];
     }
     const otherLength = OTHER_HEADING.exec(segment.text)?.[0].length;
@@ -122,6 +123,7 @@ function isHeadingEnd(role: HeadingType['role'], headingText: string, textAfter:
   if (/^\s*(?::|$)/.test(textAfter)) return true;
   if (/\d\)?$/.test(headingText)) return role !== 'direction';
   if (STOP_ATTRIBUTES.atStart.test(textAfter) || /^[.,']/.test(textAfter)) return false;
+  if (role === 'neutral' && textAfter.startsWith(' &')) return false;
   if (role === 'direction') return /^\s*[(/]/.test(textAfter);
   if (/^\s*[^\sa-z]/i.test(textAfter)) return true;
   // An abbreviation that a word follows is more often a name, such as Del Rio.
@@ -133,6 +135,23 @@ function namesOtherKind(kind: StopKind | null, textAfter: string): boolean {
   const otherKind = kind === 'pickup' ? 'delivery' : 'pickup';
   const text = textAfter.replace(/^ and /i, '');
   return STOP_ACTIONS[otherKind].atStart.test(text) || STOP_PARTIES[otherKind].atStart.test(text);
+}
+
+function isUsedAsHeading(segment: Segment, headingLength: number): boolean {
+  return (
+    !isLabeledValue(segment) &&
+    !isCompanyName(segment, headingLength) &&
+    !isInstruction(segment, headingLength)
+  );
+}
+
+/** `Origin Freight LLC` is a name, and so is `Origin Materials` directly under a heading. */
+function isCompanyName({ text, neighbors: { above } }: Segment, headingLength: number): boolean {
+  const textAfter = text.slice(headingLength);
+  if (!/^[a-z]+$/i.test(text.slice(0, headingLength)) || !/^ [a-z]/i.test(textAfter)) return false;
+  if (textAfter.trim().split(' ').every(hasCompanyEnding)) return true;
+  const headingAbove = above && matchStopHeading(above.text);
+  return !!headingAbove?.kind && !/\w/.test(above?.text.slice(headingAbove.length) ?? '');
 }
 
 /** In `Contact: Shipper` and `Loading Type: Drop`, the stop word is another label's value. */

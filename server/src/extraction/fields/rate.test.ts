@@ -31,6 +31,11 @@ describe('findRate', () => {
     ['two totals differ', 'Total Pay: $1,500.00\n\n\n\n\nTotal Rate: $1,650.00'],
     ['no total is printed', 'Line Haul   $1,500.00'],
     ['a charge follows the total', 'Total Rate   $1,500.00\nFuel           $350.00'],
+    [
+      'an advance is deducted',
+      'Line Haul   $1,850.00\nAdvance      -$500.00\nTotal       $1,350.00',
+    ],
+    ['only a sentence states it', 'We agree to pay the carrier $950.00 for this load on delivery.'],
     ['the currency is not USD', 'Total Pay: $1,500.00 CAD'],
     ['the total is implausibly high', 'Total Pay: $51,500.00'],
   ])('is uncertain when %s', (_description, text) => {

@@ -68,8 +68,12 @@ function findLabeledTotal(amounts: Amount[]): Field<number> | null {
   );
   const isFollowedByCharge =
     nextAmount?.role === 'extra' && getVerticalOffset(total, nextAmount) < getHeight(total) * 2.5;
-  if (hasRival || isFollowedByCharge)
+  const isNetOfAdvance = amounts.some(
+    ({ role, cents, top }) => role === 'advance' && cents < 0 && top < total.top,
+  );
+  if (hasRival || isFollowedByCharge || isNetOfAdvance) {
     return { value: total.cents, confidence: CONFIDENCE.uncertain };
+  }
   if (total.isSum) return { value: total.cents, confidence: CONFIDENCE.confirmed };
   return {
     value: total.cents,
@@ -104,7 +108,9 @@ function inferTotal(amounts: Amount[]): Field<number> | null {
   }
   const isOnlyPrice =
     lastCharge.role === 'rate' &&
-    amounts.every((amount) => amount.role === 'other' || amount.cents === lastCharge.cents);
+    amounts.every(
+      ({ role, cents }) => role === 'other' || role === 'advance' || cents === lastCharge.cents,
+    );
   return {
     value,
     confidence: isOnlyPrice ? rateUnconfirmedAmount(lastCharge) : CONFIDENCE.uncertain,

@@ -12,6 +12,8 @@ function readReferences(text, { isBillOfLading = false } = {}) {
 describe('findReferences', () => {
   it.each([
     ['Load #: 48213', '48213'],
+    ['Load # SF 48213', 'SF 48213'],
+    ['Load # 48213.1', '48213.1'],
     ['Order No.     0048213', '0048213'],
     ['Shipment ID\nSF-48213-A', 'SF-48213-A'],
     ['RATE CONFIRMATION FOR PO# 48213', '48213'],

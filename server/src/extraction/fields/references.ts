@@ -2,6 +2,7 @@ import { findMaximum } from '../collections';
 import { getHorizontalGap } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
 import {
+  createSpan,
   findSpans,
   getLeftLabel,
   getCaption,
@@ -26,7 +27,7 @@ interface Reference extends Span {
 }
 
 const IDENTIFIER_PATTERN =
-  /(?<![\w$@/-]|\d[.,:])(?=[a-z/-]*\d)[a-z\d][a-z\d/-]{1,28}[a-z\d](?![\w@]|[.,:]\d)/gi;
+  /(?<![\w$@/-]|\d[.,:])(?=[a-z_/-]*\d)[a-z\d][\w/-]{1,28}[a-z\d](?:(?<=\d{5})\.\d)?(?![\w@]|[.,:]\d)/gi;
 const PHONE_NUMBER = /^(?:1-)?\d{3}-\d{3}-\d{4}$/;
 const BARE_NUMBER = /^#? ?[A-Z-]{0,5}\d{6,}$|^# ?\S+$/;
 const EARLIER_LIST_ITEMS = /(?:\S*\d\S*[,;] ?)+$/;
@@ -44,10 +45,12 @@ export function findReferences(
   carrier: ParseContext['carrier'],
   isBillOfLading: boolean,
 ): Field<string[]> | null {
-  const identifiers = findSpans(segments, IDENTIFIER_PATTERN).filter(
-    (span) =>
-      isIdentifier(span) && span.text !== carrier.mcNumber && span.text !== carrier.dotNumber,
-  );
+  const identifiers = findSpans(segments, IDENTIFIER_PATTERN)
+    .filter(
+      (span) =>
+        isIdentifier(span) && span.text !== carrier.mcNumber && span.text !== carrier.dotNumber,
+    )
+    .map(includePrefix);
   const spansByText = Map.groupBy(identifiers, (span) => span.text);
   const references = identifiers.flatMap((span): Reference[] => {
     const labelScore = scoreLabels(span, isBillOfLading);
@@ -79,6 +82,13 @@ function isIdentifier({ text, textAfter }: Span): boolean {
     !/^\d+(?:lbs?|ft|[ap]m)$/i.test(text) &&
     !isHouseNumber
   );
+}
+
+/** In `Load # SF 48213`, the letters belong to the number unless they are a label themselves. */
+function includePrefix(span: Span): Span {
+  const prefix = /(?<=#:? ?)[A-Z]{1,4}[ -]{1,3}$/.exec(span.textBefore);
+  if (!prefix || scoreLabel(prefix[0], false) > 0) return span;
+  return createSpan(span.segment, prefix.index, span.textBefore.length + span.text.length);
 }
 
 /** An e-signature page gives the document an id of its own, which no broker would recognize. */

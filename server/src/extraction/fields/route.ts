@@ -10,7 +10,7 @@ import { isSimilarText } from './similarity';
 import { type ScheduledStop, scheduleStops } from './stopDates';
 import { findStopBlocks, isSameCity } from './stops';
 import type { TimeMention } from './times';
-import { hasUnreadStop } from './unreadStops';
+import { hasUnreadStop, precedesMissingPage } from './unreadStops';
 
 export interface RouteEnd extends ScheduledStop {
   /** How certain it is that this stop is the first or the last one. */
@@ -46,7 +46,8 @@ export function findRoute(
     const isCertain =
       stop.hasHeading &&
       (stop.kind ?? kind) === kind &&
-      !hasUnreadStop(kind, printedStops, evidence);
+      !hasUnreadStop(kind, printedStops, evidence) &&
+      (kind === 'pickup' || !precedesMissingPage(stop, segments));
     return { ...stop, confidence: isCertain ? CONFIDENCE.confirmed : CONFIDENCE.uncertain };
   };
   const letterhead = addresses.find((address) =>

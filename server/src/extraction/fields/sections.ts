@@ -87,10 +87,11 @@ function findColumnBoundary(leftHeading: Heading, rightHeading: Heading): number
   if (isLeftAligned(rightHeading) || /\w/.test(rightHeading.textAfter)) {
     return rightHeading.left - ALIGNMENT_TOLERANCE_POINTS;
   }
-  if (left === leftHeading.segment) return (getCenterX(leftHeading) + getCenterX(rightHeading)) / 2;
   // A centered heading starts further right than the values of its column.
   const valueLeft = below && below.left > leftHeading.right ? below.left : Infinity;
-  return Math.min(rightHeading.left, valueLeft) - ALIGNMENT_TOLERANCE_POINTS;
+  const boundary = Math.min(rightHeading.left, valueLeft) - ALIGNMENT_TOLERANCE_POINTS;
+  if (left !== leftHeading.segment) return boundary;
+  return Math.min(boundary, (getCenterX(leftHeading) + getCenterX(rightHeading)) / 2);
 }
 
 function isLeftAligned({ left, segment }: Heading): boolean {

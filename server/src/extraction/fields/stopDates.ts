@@ -69,7 +69,9 @@ function selectDate(
 
 /** A form repeats one layout for every stop, so each date is equally far from its heading. */
 function hasUniformDates(stops: ScheduledStop[]): boolean {
-  const offsets = stops.map(({ heading, date }) =>
+  // A summary of the route names only cities, and has a layout of its own.
+  const fullStops = stops.filter(({ address }) => address.street);
+  const offsets = (fullStops.length >= 2 ? fullStops : stops).map(({ heading, date }) =>
     date ? getVerticalOffset(heading, date) / getHeight(date) : NaN,
   );
   return stops.length >= 2 && Math.max(...offsets) - Math.min(...offsets) < 1.5;

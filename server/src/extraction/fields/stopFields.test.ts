@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest';
 
 import { parsePageTexts } from '@/tests/support/documentPages';
 
+import { CONFIDENCE } from './field';
+
 const DENVER_TO_TULSA = {
   pickupAddress: 'Denver, CO 80216',
   pickupDate: '2027-01-05',
@@ -41,6 +43,12 @@ const STOP_LAYOUTS = {
 
     Origin: Denver, CO 80216
     Destination: Tulsa, OK 74107`,
+  'with a facility whose name starts with a stop word': `
+    Pickup                      1/5/27
+    Denver, CO 80216
+    Delivery                    1/7/27
+    Origin Materials
+    Tulsa, OK 74107`,
   'above a remit-to address': `
     Pickup      Denver, CO 80216    1/5/27
     Delivery    Tulsa, OK 74107     1/7/27
@@ -80,9 +88,16 @@ describe('stop fields', () => {
       'has no US address',
       'Pickup   Denver, CO   1/5/27\nDrop     Tulsa, OK    1/7/27\nDrop     Toronto, ON  1/9/27',
     ],
+    ['may be on the next page', 'Pickup   Denver, CO\nDrop     Tulsa, OK\n\nPage 1 of 2'],
     ['is on a missing page', 'Stop 1 of 3   Denver, CO\nStop 2 of 3   Tulsa, OK'],
   ])('is uncertain of the delivery when the last stop %s', (_description, text) => {
     expect(parsePageTexts(text).confidence.deliveryAddress).toBeLessThan(LOW_CONFIDENCE_THRESHOLD);
+  });
+
+  it('is uncertain of an appointment at midnight', () => {
+    const { confidence } = parsePageTexts('Pickup   Denver, CO   1/5/27 00:00');
+
+    expect(confidence.pickupStartTime).toBe(CONFIDENCE.doubtful);
   });
 
   it('drops the less plausible date when the delivery precedes the pickup', () => {

@@ -109,23 +109,28 @@ function createStopFields(
   const confidence = Math.min(dateField.confidence, date.legibility);
   const rowTimes = times.filter((time) => time.left >= date.left && isSameRow(date, time));
   const timeWindow = date === stop?.date ? stop.timeWindow : selectTimeWindow(date, [], rowTimes);
+  // Many systems print midnight for an appointment that has no time yet.
+  const isPlaceholder = [timeWindow?.start, timeWindow?.end].every(
+    (time) => !time || time.time === '00:00',
+  );
+  const timeConfidence = isPlaceholder ? CONFIDENCE.doubtful : confidence;
   return {
     address,
     facilityName,
     date: { value: date.date, confidence },
-    startTime: createTimeField(timeWindow?.start, confidence),
-    endTime: createTimeField(timeWindow?.end, confidence),
+    startTime: createTimeField(timeWindow?.start, timeConfidence),
+    endTime: createTimeField(timeWindow?.end, timeConfidence),
   };
 }
 
 function createTimeField(
   time: TimeMention | undefined,
-  dateConfidence: number,
+  maxConfidence: number,
 ): Field<string> | null {
   if (!time) return null;
   return {
     value: time.time,
-    confidence: Math.min(dateConfidence, time.legibility, CONFIDENCE.likely),
+    confidence: Math.min(maxConfidence, time.legibility, CONFIDENCE.likely),
   };
 }
 

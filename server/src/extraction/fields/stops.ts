@@ -163,11 +163,7 @@ function listLaterColumnDates(
 }
 
 /** Makes a stop of an address with a date beside it. The upper of the two acts as its heading. */
-function inferStop(
-  address: Address,
-
-  dates: DateMention[],
-): StopBlock | null {
+function inferStop(address: Address, dates: DateMention[]): StopBlock | null {
   const maxOffset = getHeight(address) * MAX_DATE_TO_CITY_RATIO;
   const nearbyDates = dates.filter(
     (mention) => !mention.isInNote && Math.abs(getVerticalOffset(address, mention)) < maxOffset,

@@ -4,6 +4,7 @@ import {
   CONTACT_LABELS,
   FACILITY_LABELS,
   PLACEHOLDER_VALUES,
+  STREET_START,
   STREET_TYPES,
   UNIT_TYPES,
 } from '../vocabulary/addresses';
@@ -19,8 +20,6 @@ export interface StreetBlock {
 
 const MAX_PART_LENGTH = 58;
 const PART_DELIMITER = new RegExp(`[\n|•·;]|,(?! ?${LEGAL_SUFFIXES.source})| - (?=\\d)`, 'i');
-export const STREET_START =
-  /^(?:(?:[NSEW]?\d{1,6}){1,2}(?:-?[A-Z]|-\d+)? (?:.*[a-z]{2}|[NSEW]\.? \d)|p\.? ?o\.? box \d)/i;
 const EMBEDDED_STREET = new RegExp(
   `(?<=^\\D+) (?=\\d{2,6} (?:\\S+ ){1,4}${STREET_TYPES.source})`,
   'i',
@@ -75,7 +74,9 @@ function appendStreetPart(street: string, part: string): string {
 function selectFacilityName(parts: string[]): string | null {
   const [name, nextPart] = parts.filter(
     (part) =>
-      /[a-z]{2}/i.test(part) && !PLACEHOLDER_VALUES.whole.test(part) && !WEEKDAYS.whole.test(part),
+      /[a-z][&-]?[a-z]/i.test(part) &&
+      !PLACEHOLDER_VALUES.whole.test(part) &&
+      !WEEKDAYS.whole.test(part),
   );
   if (!name || !nextPart) return name ?? null;
   const isWrapped = /[&-]$/.test(name) || !nextPart.includes(' ');

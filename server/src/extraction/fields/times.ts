@@ -18,8 +18,20 @@ export interface TimeWindow {
   end: TimeMention | undefined;
 }
 
-const TIME_PATTERN =
-  /(?<![\d/.#$]|\d:)(?:\d\d?:\d\d(?::\d\d)?(?: ?[ap]\.?m?\b)?|\d\d? ?[ap]\.?m\b|\b\d{4}\b(?![/.:]\d))/gi;
+const MERIDIEM = String.raw` ?[ap]\.?m?\b`;
+const TIME_FORMATS = [
+  // 8:00, 08:00:00 AM
+  String.raw`\d\d?:\d\d(?::\d\d)?(?:${MERIDIEM})?`,
+  // 8 am
+  String.raw`\d\d? ?[ap]\.?m\b`,
+  // The start of 7-3PM or 8a-4p
+  String.raw`(?<![\w-])\d\d?a?(?= ?(?:-|to) ?\d\d?(?::\d\d)? ?p\.?m?\b)`,
+  // The end of 8a-4p
+  String.raw`(?<=- ?|to )\d\d?p\b`,
+  // 0800
+  String.raw`\b\d{4}\b(?![/.:]\d)`,
+];
+const TIME_PATTERN = new RegExp(String.raw`(?<![\d/.#$]|\d:)(?:${TIME_FORMATS.join('|')})`, 'gi');
 const DATE_AT_END = new RegExp(String.raw`${DATE_PATTERN.source}\W*(?:(?:at|from) )?$`, 'i');
 const RANGE_CONNECTOR = /^\s*(?:[A-Z]{1,2}T)?\s*(?:-|to|and|until|thru)\s*$/i;
 const MAX_DATE_TO_TIME_POINTS = 50;
@@ -27,7 +39,8 @@ const MAX_DATE_TO_TIME_POINTS = 50;
 export function findTimes(segments: Segment[]): TimeMention[] {
   return findSpans(segments, TIME_PATTERN).flatMap((span) => {
     const time = parseTime(span.text + getSharedMeridiem(span));
-    if (!time || NOTE_LABELS.anywhere.test(span.textBefore)) return [];
+    const endsDate = DATE_AT_END.test(span.textBefore + span.text);
+    if (!time || endsDate || NOTE_LABELS.anywhere.test(span.textBefore)) return [];
     return /^\d{4}$/.test(span.text) && !isMilitaryTime(span) ? [] : [{ ...span, time }];
   });
 }
@@ -63,15 +76,16 @@ function parseTime(text: string): string | undefined {
   const [, hourText, minutes = '00'] = /^(\d\d?):?(\d\d)?/.exec(text) ?? [];
   const meridiem = /[ap]/.exec(text.toLowerCase())?.[0];
   let hour = Number(hourText);
+  if (hour === 24 && minutes === '00') return '23:59';
   if (meridiem && hour <= 12) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   return timeOfDaySchema.safeParse(`${String(hour).padStart(2, '0')}:${minutes}`).data;
 }
 
 /** Four digits are a time only after a date or a time label, or in a range. */
 function isMilitaryTime(span: Span): boolean {
-  const { text, textBefore, textAfter } = span;
-  const isYear = DATE_AT_END.test(textBefore + text) || /^-\d\d?-/.test(textAfter);
-  if (isYear) return false;
+  const { textBefore, textAfter } = span;
+  const startsIsoDate = /^-\d\d?-/.test(textAfter);
+  if (startsIsoDate) return false;
   const leftLabel = getLeftLabel(span);
   return (
     /^ ?(?:-|to) ?\d{4}\b/i.test(textAfter) ||

@@ -1,6 +1,7 @@
 import type { StopKind } from '@dockmile/domain/stop';
 
 import { getHeight, getVerticalOffset } from '../layout/geometry';
+import type { Segment } from '../layout/segments';
 import type { Box } from '../page';
 import type { DateMention } from './dates';
 import type { Heading } from './headings';
@@ -12,6 +13,8 @@ const MAX_HEADING_TO_DATE_POINTS = 40;
 const ALIGNMENT_TOLERANCE_POINTS = 6;
 /** In font heights: a nearer date in the same column ends the stop's own window. */
 const MAX_WINDOW_END_RATIO = 3;
+const MAX_STOP_TO_PAGE_END_POINTS = 130;
+const PAGE_NUMBER = /\bpage (\d+) ?(?:out of|of|\/) ?(\d+)/i;
 
 /** Whether the route seems to go on beyond the outermost stop that was read at its `kind` end. */
 export function hasUnreadStop(
@@ -31,6 +34,18 @@ export function hasUnreadStop(
     Number(stopNumber) < Number(stopCount) ||
     evidence.dates.some((date) => isBeyondStop(date) && isNextStopDate(date, stop))
   );
+}
+
+/** Whether `stop` ends the last page that was read, and the page number announces a further page. */
+export function precedesMissingPage(stop: ScheduledStop, segments: Segment[]): boolean {
+  const lastSegment = segments.at(-1);
+  if (!lastSegment || getVerticalOffset(stop.address, lastSegment) > MAX_STOP_TO_PAGE_END_POINTS) {
+    return false;
+  }
+  return segments.some(({ text, pageIndex }) => {
+    const [, pageNumber, pageCount] = PAGE_NUMBER.exec(text) ?? [];
+    return pageIndex === lastSegment.pageIndex && Number(pageNumber) < Number(pageCount);
+  });
 }
 
 function isLikeStopHeading(heading: Heading, stop: ScheduledStop, dates: DateMention[]): boolean {

@@ -3,6 +3,7 @@ import type { Box, Page, Word } from '../page';
 import { FUNCTION_WORDS } from '../vocabulary/general';
 import { cleanWords } from './cleanWords';
 import { getHeight, getHorizontalGap, getVerticalOffset, isSameRow, mergeBoxes } from './geometry';
+import { pairColumnHeadings } from './tableRows';
 
 type Direction = 'left' | 'right' | 'above' | 'below';
 
@@ -41,7 +42,7 @@ export function buildSegments(pages: Page[]): Segment[] {
     const pageSegments = groupWords(movedWords, MAX_WORD_GAP_RATIO[page.source])
       .map((group) => createSegment(group, pageIndex, page.source === 'ocr'))
       .sort(compareReadingOrder);
-    for (const segment of pageSegments) segment.neighbors = findNeighbors(segment, pageSegments);
+    linkNeighbors(pageSegments);
     segments.push(...pageSegments);
     pageTop += getHeight(content) + PAGE_GAP_POINTS;
   }
@@ -91,6 +92,14 @@ function createSegment(words: Word[], pageIndex: number, isOcr: boolean): Segmen
     isProse: plainWordCount >= 7 && functionWordCount >= 2,
     neighbors: {},
   };
+}
+
+function linkNeighbors(pageSegments: Segment[]): void {
+  for (const segment of pageSegments) segment.neighbors = findNeighbors(segment, pageSegments);
+  for (const { heading, value } of pairColumnHeadings(pageSegments)) {
+    heading.neighbors.below = value;
+    value.neighbors.above = heading;
+  }
 }
 
 function findNeighbors(segment: Segment, pageSegments: Segment[]): Segment['neighbors'] {

@@ -66,7 +66,7 @@ export function getCaption(span: Span): string {
   const gapAbove = above ? (span.top - above.bottom) / getHeight(span) : Infinity;
   // A form to be filled in by hand prints small captions close under its lines.
   const isSmallBelow = below && getHeight(below) < getHeight(span) * 0.8 && !/\d/.test(below.text);
-  if (isSmallBelow && gapAbove > 1 && below.top - span.bottom < getHeight(below)) return below.text;
+  if (isSmallBelow && gapAbove > 1 && below.top - span.bottom < getHeight(span)) return below.text;
   return above && !above.isProse && gapAbove < MAX_CAPTION_GAP_RATIO ? above.text : '';
 }
 

@@ -3,7 +3,11 @@ import { compileTerms } from './terms';
 export const STREET_TYPES = compileTerms(`
   st, street, ave, av, avenue, rd, road, dr, drive, blvd, boulevard, ln, lane, way, ct, court, pl,
   place, pkwy, pky, parkway, hwy, highway, fwy, freeway, expy, expressway, tpke, turnpike, pike,
-  cir, circle, loop, trl, trail, ter, terrace, plaza, row, route, rte, sq, square, bypass`);
+  cir, circle, loop, trl, trail, ter, terrace, plaza, row, route, rte, sq, square, bypass, exit`);
+
+/** A house number before a name, or a post office box. */
+export const STREET_START =
+  /^(?:(?:[NSEW]?\d{1,6}){1,2}(?:-?[A-Z]|-\d+)? (?:.*[a-z]{2}|[NSEW]\.? \d)|p\.? ?o\.? box \d)/i;
 
 export const UNIT_TYPES = compileTerms(`
   suite, ste, unit, bldg, building, dock, door, gate, floor, bay, lot, pier`);

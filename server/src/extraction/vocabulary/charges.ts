@@ -17,7 +17,8 @@ export const BASE_CHARGE_LABELS = compileTerms(`
   line haul, flat, base, freight, haul, hauling, transportation, mileage, truckload`);
 
 /** The whole price on a short form, and the base charge on a form that lists extras. */
-export const RATE_LABELS = compileTerms('rate, pay, price, amount, charge, charges, compensation');
+export const RATE_LABELS = compileTerms(`
+  rate, pay, price, amount, charge, charges, compensation, cost, offer`);
 
 export const EXTRA_CHARGE_LABELS = compileTerms(`
   fuel, fsc, surcharge, accessorial, accessorials, stop, stops, stop off, stop offs, drop, tarp,
@@ -28,8 +29,15 @@ export const EXTRA_CHARGE_LABELS = compileTerms(`
 /** Labels of numbers that are not the carrier's pay, whatever else the label says. */
 export const OTHER_AMOUNT_LABELS = compileTerms(`
   value, valued, insurance, insured, liability, coverage, limit, declared, weight, wt, wgt, lbs,
-  total miles, distance, pallets, pieces, cases, qty, quantity, temp, temperature, advance,
-  advances, comcheck, quick pay, cod, customer, penalty, fine, late, tonu, deduction, deductible`);
+  total miles, distance, pallets, pieces, cases, qty, quantity, temp, temperature, cod, customer,
+  penalty, fine, late, tonu, deduction, deductible`);
+
+/** These reduce the final payment, but not the rate. */
+export const ADVANCE_LABELS = compileTerms('advance, advances, comcheck, comchek, quick pay');
+
+/** After an amount in a sentence, these make it the whole price. */
+export const WHOLE_PRICE_PHRASES = compileTerms(`
+  all in, all inclusive, for this load, for this shipment`);
 
 export const UNIT_PRICE_LABELS = compileTerms(`
   per mile, per mi, rate mile, rpm, per hour, per hr, per day, per ton, per cwt, per stop`);

@@ -31,13 +31,19 @@ export const FORM_WORDS = compileTerms(`
 export const AMBIGUOUS_NAME_WORDS = compileTerms(`
   and, of, all, on, us, may, load, pro, trip, carrier, carriers, dispatch, delivery`);
 
+/** Can precede a name on its line without a colon. */
+export const NAME_INTRODUCTIONS = compileTerms(`
+  broker, brokered, carrier, shipper, consignee, receiver, customer, company, name, from, to, for,
+  by, attn, contact, invoice, pickup, deliver, ship, pay, thank, thanks, please, powered, copyright`);
+
 export const BROKER_LABELS = compileTerms(`
   broker, broker name, broker information, brokerage, brokered by, arranged by, tendered by,
   issued by`);
 
 export const BILL_TO_LABELS = compileTerms(`
   bill to, bills to, billed to, invoice to, invoices to, remit to, copy to, paperwork to,
-  prepaid, prepaid to, charges to, third party, 3rd party, third party billing, third party billing information`);
+  prepaid, prepaid to, charges to, third party, 3rd party, third party billing,
+  third party billing information`);
 
 /** Follows the broker's name in the terms: `Acme LLC ("Broker")`. */
 export const BROKER_DEFINITIONS = compileTerms(`

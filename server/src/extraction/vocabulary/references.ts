@@ -18,7 +18,8 @@ export const REFERENCE_LABELS = [
       order, order #, ord #, trip, trip #, pro, pro #, shipment, shipment #, fb #, freight bill #,
       tender, tender #, booking, booking #, dispatch #, job #, route #, file #, move #, manifest #,
       rate confirmation, rate confirmation #, load confirmation, carrier confirmation,
-      carrier confirmation #, rate con #, contract #, agreement #, invoice #`),
+      carrier confirmation #, rate con #, contract #, agreement #, invoice #, movement #,
+      waybill, waybill #`),
   },
   {
     score: 4,

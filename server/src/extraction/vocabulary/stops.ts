@@ -28,7 +28,8 @@ export const HEADING_PREFIXES = compileTerms(`
 
 export const HEADING_SUFFIXES = compileTerms(`
   location, locations, address, information, info, details, detail, point, facility, site, name,
-  company, city, stop, at, from, to`);
+  company, city, stop, at, from, to, load at, load to, freight at, freight to, loaded container,
+  container at, container to`);
 
 /** After a stop word, these make it a field's label (`Pickup Date`) instead of a heading. */
 export const STOP_ATTRIBUTES = compileTerms(`
@@ -45,8 +46,9 @@ export const OTHER_PARTY_HEADINGS = compileTerms(`
   remittance, accounts payable, headquarters`);
 
 export const OTHER_ADDRESS_PHRASES = compileTerms(`
-  bill to, bills to, billed to, remit to, remit payment, invoice to, invoices to, mail to, prepaid to, charges to,
-  paperwork to, copy to, third party billing, billing address, mailing address`);
+  bill to, bills to, billed to, remit to, remit payment, invoice to, invoices to, mail to,
+  prepaid to, charges to, paperwork to, copy to, third party billing, billing address,
+  mailing address`);
 
 export const STOP_DATE_LABELS = {
   pickup: compileTerms(`
@@ -57,8 +59,9 @@ export const STOP_DATE_LABELS = {
 };
 
 export const APPOINTMENT_LABELS = compileTerms(`
-  date, dates, dt, day, time, appt, appointment, scheduled, sched, planned, earliest, early, latest, late, arrive,
-  arrival, starts, window, between, hours, fcfs, open, close, target, ready, eta`);
+  date, dates, dt, day, time, appt, appointment, scheduled, sched, planned, earliest, early,
+  latest, late, arrive, arrival, starts, window, between, hours, fcfs, open, close, target, ready,
+  eta, available, requested`);
 
 export const OTHER_DATE_LABELS = compileTerms(`
   print, printed, created, generated, issued, booked, tender, tendered, sent, signed, signature,

@@ -2,6 +2,7 @@ import { type Page, PAGE_SHORT_EDGE_POINTS, type Word } from '../page';
 import { decodeImage, type GrayImage, transformImage } from './grayImage';
 import { orientPage } from './orientation';
 import { removeShadows } from './shadows';
+import { listInkCorners } from './skew';
 import { recognizeWords } from './tesseract';
 
 const MIN_SHORT_EDGE_PIXELS = 100;
@@ -13,7 +14,10 @@ const SHARPEN_OPTIONS = { sigma: 2.2, m1: 1, m2: 2, y2: 50, y3: 50 };
 export async function recognizePage(bytes: Uint8Array): Promise<Page> {
   const image = await decodeImage(bytes);
   if (getShortEdge(image) < MIN_SHORT_EDGE_PIXELS) return { source: 'ocr', words: [] };
-  const uprightImage = await orientPage(await removeShadows(image));
+  const evenImage = await removeShadows(image);
+  // A blank page would be tried in all four orientations.
+  if (listInkCorners(evenImage).length === 0) return { source: 'ocr', words: [] };
+  const uprightImage = await orientPage(evenImage);
   const sharpImage = await transformImage(uprightImage, (pipeline) =>
     pipeline.sharpen(SHARPEN_OPTIONS),
   );
