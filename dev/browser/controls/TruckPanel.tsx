@@ -29,6 +29,7 @@ export function TruckPanel({ device, server }: TruckPanelProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState('');
   const [, rerenderPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
 
+  useEffect(() => simulateForegrounding(), []);
   useEffect(() => {
     if (isBusy) return;
     const timer = setInterval(() => {
@@ -115,6 +116,11 @@ function setAccess({ location }: FakeDevice, access: LocationAccess): void {
   location.promptAnswer = access;
   if (location.access === 'undetermined') return;
   location.access = access;
+  simulateForegrounding();
+}
+
+/** Makes the app recheck its location access. */
+function simulateForegrounding(): void {
   // react-native-web reports this event as a return to the foreground.
   document.dispatchEvent(new Event('visibilitychange'));
 }
