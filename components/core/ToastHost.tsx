@@ -4,7 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
-import { palette, radii, spacing, type Tone, tones } from '@/constants/theme';
+import { palette, radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
 import { dismissToast, type Toast, useToastStore } from '@/store/toastStore';
 
 import { Icon } from './Icon';
@@ -18,6 +18,9 @@ const APPEARANCE_BY_KIND: Record<
   info: { icon: 'info', tone: 'action', durationMs: 4000 },
   error: { icon: 'error', tone: 'error', durationMs: 6000 },
 };
+
+// Leaves the header's buttons uncovered.
+const TOP_OFFSET = sizes.touchTarget + 2 * spacing.md;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -33,7 +36,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { icon, tone } = APPEARANCE_BY_KIND[toast.kind];
   return (
-    <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <Pressable
         role="alert"
         onPress={dismissToast}
