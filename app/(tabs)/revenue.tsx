@@ -29,6 +29,8 @@ export default function RevenueRoute(): ReactElement {
       }
     >
       <QueryList
+        // Remounting scrolls back to the totals of the new range.
+        key={JSON.stringify(selection)}
         query={receivables}
         header={receivables.data && <RevenueSummary query={summary} />}
         renderItem={(item) => <ReceivableListItem item={item} />}
