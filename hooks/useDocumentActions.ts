@@ -8,6 +8,7 @@ import { DOCUMENT_TYPE_LABELS, getDocumentLabel } from '@/lib/documents/document
 import { showErrorToast } from '@/lib/errorMessages';
 import { findDocumentItem } from '@/lib/sync/queueItem';
 import { chooseOption, confirmAction } from '@/store/dialogStore';
+import { showToast } from '@/store/toastStore';
 
 import { usePickFiles } from './usePickFiles';
 import { useMember } from './useSession';
@@ -42,13 +43,18 @@ export function useDocumentActions(load: Load): DocumentActions {
     if (type === null) return;
     if (type === 'pod' || type === 'receipt') return router.push(`/loads/${load.id}/${type}`);
     const files = await pickFiles();
-    if (files.length > 0) await saveChanges(load, { type, files });
+    if (files.length === 0 || !(await saveChanges(load, { type, files }))) return;
+    showToast(`${DOCUMENT_TYPE_LABELS[type]} saved`, 'success');
   }
 
   async function removeDocument(document: LoadDocument): Promise<void> {
+    const label = getDocumentLabel(document);
+    const isOnAnotherPhone = !document.uploaded && document.createdBy !== user.id;
     const isConfirmed = await confirmAction({
       title: 'Remove this document?',
-      message: `"${getDocumentLabel(document)}" will be deleted for everyone.`,
+      message: isOnAnotherPhone
+        ? `"${label}" is still on the phone that took it, and comes back if that phone sends it.`
+        : `"${label}" will be deleted for everyone.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -1,4 +1,4 @@
-import { getPodProgress } from '@dockmile/domain/document';
+import { getPodProgress, type LoadDocument } from '@dockmile/domain/document';
 import type { Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
@@ -25,7 +25,8 @@ export function DocumentsCard({ load }: { load: Load }): ReactElement {
   const refusedItems = listRefusedItems(items);
   const documents = load.documents
     .filter(({ id }) => !findDocumentItem(refusedItems, id))
-    .filter(({ type, invoiceId }) => type !== 'invoice' || invoiceId === load.invoiceId);
+    .filter(({ type, invoiceId }) => type !== 'invoice' || invoiceId === load.invoiceId)
+    .sort(comparePodFirst);
   const { uploadedCount, expectedCount } = getPodProgress(load.documents);
 
   return (
@@ -66,4 +67,8 @@ export function DocumentsCard({ load }: { load: Load }): ReactElement {
       />
     </Card>
   );
+}
+
+function comparePodFirst(left: LoadDocument, right: LoadDocument): number {
+  return Number(right.type === 'pod') - Number(left.type === 'pod');
 }

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
-import { palette, radii } from '@/constants/theme';
+import { Text } from '@/components/core/Text';
+import { palette, radii, spacing } from '@/constants/theme';
 
 interface FileThumbnailProps {
   /** Null while the file is not on this phone. */
@@ -30,6 +31,11 @@ export function FileThumbnail({ uri, mime, isUncropped, style }: FileThumbnailPr
       ) : (
         <Icon name={isPdf ? 'picture-as-pdf' : 'image'} size={28} color="actionTint" />
       )}
+      {isPdf && isUncropped && (
+        <Text variant="small" color="textSecondary">
+          Tap to open the PDF
+        </Text>
+      )}
     </View>
   );
 }
@@ -40,6 +46,7 @@ const styles = StyleSheet.create({
     height: 66,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.tile,
     borderWidth: 1,

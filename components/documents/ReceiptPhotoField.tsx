@@ -26,7 +26,7 @@ export function ReceiptPhotoField({ control }: { control: ReceiptControl }): Rea
   }
 
   return (
-    <Card>
+    <Card title="Receipt photo">
       <View style={styles.row}>
         {file && <LocalFileButton file={file} label="View receipt" style={styles.thumbnail} />}
         <View style={styles.buttons}>

@@ -1,8 +1,10 @@
 import { ApiError } from '@/apis/errors';
 import { showToast } from '@/store/toastStore';
 
+import { getDocumentLabel } from '../documents/documentLabels';
 import { getErrorMessage } from '../errorMessages';
 import { isDocumentItem, type QueueItem } from './queueItem';
+import { describeDocumentRefusal } from './queueLabels';
 import type { QueueStorage } from './queueStorage';
 import { type Batch, refreshLoad, type SendDependencies } from './sendBatch';
 
@@ -38,8 +40,14 @@ export async function handleRefusal(
     await storage.replaceItem(item, { ...item, refusalCode });
   }
   await storage.removeItems(items.filter((item) => !isDocumentItem(item)));
-  showToast(`Load ${firstItem.loadLabel}: ${getErrorMessage(error)}`, 'error');
+  showToast(`Load ${firstItem.loadLabel}: ${describeRefusal(firstItem, error)}`, 'error');
 
   // A refusal usually means that the cached load is outdated, and no screen may be there to poll.
   await refreshLoad(dependencies, firstItem.loadId).catch(() => undefined);
+}
+
+function describeRefusal(item: QueueItem, error: ApiError): string {
+  if (!isDocumentItem(item)) return getErrorMessage(error);
+  const label = getDocumentLabel(item.write.input);
+  return `"${label}" wasn't sent. ${describeDocumentRefusal(error.code)}`;
 }

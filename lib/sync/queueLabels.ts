@@ -33,7 +33,7 @@ export function summarizeItems(items: QueueItem[]): string {
 
 /** The general messages say "it" for the load, which beside a document would mean the document. */
 export function describeDocumentRefusal(code = ''): string {
-  if (code === 'not_found') return "Its load was removed, or isn't available to you.";
+  if (code === 'not_found') return "It or its load was removed, or isn't available to you.";
   if (code === 'invalid_status_transition') return "Its load hasn't been accepted by a driver.";
   if (code === 'body_too_large') return 'The file is too large for the server.';
   return getErrorCodeMessage(code);

@@ -191,6 +191,17 @@ describe('refusals', () => {
     ]);
   });
 
+  it('names a refused document in its toast', async () => {
+    setRefusal('PUT', 'file_too_large');
+
+    await phone.enqueuePhotos(load, ['photo'], 'pod');
+    await flushPromises();
+
+    expect(useToastStore.getState().toast.message).toBe(
+      'Load load-a: "POD" wasn\'t sent. The file is larger than 25 MB.',
+    );
+  });
+
   it('keeps a refused photo through a restart without sending it again', async () => {
     setRefusal('PUT', 'corrupt_file');
     await phone.enqueuePhotos(load, ['photo']);
