@@ -32,9 +32,7 @@ export async function handleRefusal(
 
   // Every later write of a load that was never created would be refused too, hiding this reason.
   const isLoadMissing = firstItem.write.type === 'create_load';
-  const items: QueueItem[] = isLoadMissing
-    ? storage.getItems().filter((item) => item.loadId === firstItem.loadId)
-    : batch;
+  const items = isLoadMissing ? storage.getLoadItems(firstItem.loadId) : batch;
   const refusalCode = isLoadMissing ? 'not_found' : error.code;
   for (const item of items.filter(isDocumentItem)) {
     await storage.replaceItem(item, { ...item, refusalCode });

@@ -36,8 +36,7 @@ export class QueueSender {
       state.hasPendingTrigger = true;
       if (Date.now() >= state.cooldownEndMs) cancelRetry(state);
     }
-    const loadIds = new Set(this.storage.getItems().map((item) => item.loadId));
-    await Promise.all([...loadIds].map((loadId) => this.flushLoad(loadId)));
+    await Promise.all(this.storage.listLoadIds().map((loadId) => this.flushLoad(loadId)));
   }
 
   /** For the user's request: tries every load now, whatever its backoff. Never rejects. */
@@ -85,8 +84,8 @@ export class QueueSender {
   private getNextBatch(loadId: string): Batch | null {
     if (this.isStopped) return null;
     let batch: Batch | null = null;
-    for (const item of this.storage.getItems()) {
-      if (item.loadId !== loadId || item.refusalCode) continue;
+    for (const item of this.storage.getLoadItems(loadId)) {
+      if (item.refusalCode) continue;
       if (item.write.type !== 'record_position') return batch ?? [item];
       if (batch) batch.push(item);
       else batch = [item];

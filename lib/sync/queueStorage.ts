@@ -14,6 +14,7 @@ const ALL_USERS_KEY_PREFIX = 'queue:';
 export class QueueStorage {
   readonly store: StoreApi<{ items: QueueItem[] }>;
   private readonly mutex = new Mutex();
+  private readonly itemsByLoadId = new Map<string, QueueItem[]>();
   private lastSequenceNumber: number;
 
   static async open(storage: KeyValueStorage, userId: string): Promise<QueueStorage> {
@@ -30,10 +31,19 @@ export class QueueStorage {
   ) {
     this.store = createStore(() => ({ items }));
     this.lastSequenceNumber = items.at(-1)?.sequenceNumber ?? 0;
+    this.indexItems(items);
   }
 
   getItems(): QueueItem[] {
     return this.store.getState().items;
+  }
+
+  getLoadItems(loadId: string): readonly QueueItem[] {
+    return this.itemsByLoadId.get(loadId) ?? [];
+  }
+
+  listLoadIds(): string[] {
+    return [...this.itemsByLoadId.keys()];
   }
 
   appendItems(newItems: Omit<QueueItem, 'sequenceNumber'>[]): Promise<void> {
@@ -51,7 +61,8 @@ export class QueueStorage {
         await this.removeStoredItems(items);
         throw error;
       }
-      this.store.setState({ items: [...this.getItems(), ...items] });
+      this.indexItems(items);
+      this.store.setState({ items: this.getItems().concat(items) });
     });
   }
 
@@ -59,9 +70,7 @@ export class QueueStorage {
     return this.mutex.runExclusive(async () => {
       if (!this.getItems().includes(item)) return;
       await this.storage.setValues({ [this.getKey(item)]: replacement });
-      this.store.setState({
-        items: this.getItems().map((other) => (other === item ? replacement : other)),
-      });
+      this.setItems(this.getItems().map((other) => (other === item ? replacement : other)));
     });
   }
 
@@ -70,8 +79,22 @@ export class QueueStorage {
     return this.mutex.runExclusive(async () => {
       const removedItems = new Set(items);
       await this.removeStoredItems(this.getItems().filter((item) => removedItems.has(item)));
-      this.store.setState({ items: this.getItems().filter((item) => !removedItems.has(item)) });
+      this.setItems(this.getItems().filter((item) => !removedItems.has(item)));
     });
+  }
+
+  private setItems(items: QueueItem[]): void {
+    this.itemsByLoadId.clear();
+    this.indexItems(items);
+    this.store.setState({ items });
+  }
+
+  private indexItems(items: QueueItem[]): void {
+    for (const item of items) {
+      const loadItems = this.itemsByLoadId.get(item.loadId);
+      if (loadItems) loadItems.push(item);
+      else this.itemsByLoadId.set(item.loadId, [item]);
+    }
   }
 
   /**

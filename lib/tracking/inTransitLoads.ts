@@ -9,7 +9,7 @@ export function listInTransitLoads(dependencies: TrackingDependencies): Load[] {
   const { writeQueue, user } = dependencies;
   const loadIds = new Set([
     ...listOwnLoads(dependencies).map(({ id }) => id),
-    ...writeQueue.storage.getItems().map(({ loadId }) => loadId),
+    ...writeQueue.storage.listLoadIds(),
   ]);
   return [...loadIds]
     .sort()
@@ -19,7 +19,7 @@ export function listInTransitLoads(dependencies: TrackingDependencies): Load[] {
 
 export function predictLoad(dependencies: TrackingDependencies, loadId: string): Load | null {
   const { writeQueue, user } = dependencies;
-  const items = writeQueue.storage.getItems().filter((item) => item.loadId === loadId);
+  const items = writeQueue.storage.getLoadItems(loadId);
   return applyQueueItems(findKnownLoad(dependencies, loadId), items, user);
 }
 
