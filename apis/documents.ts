@@ -7,22 +7,37 @@ import {
 import type { HttpClient } from './client';
 import { hasErrorCode } from './errors';
 
-/**
- * Registers the document and uploads its bytes. The document id is the idempotency key: repeating
- * it returns the current document, so a finished upload whose response was lost is not repeated.
- */
-export async function uploadDocument(
+interface Registration {
+  document: LoadDocument;
+  uploadUrl: string;
+}
+
+/** The document id is the idempotency key: repeating it returns the current document. */
+export function registerDocument(
   api: HttpClient,
   json: CreateDocumentInput,
+): Promise<Registration> {
+  return api.sendRequest((routes) => routes.documents.$post({ json }));
+}
+
+/** Does not repeat a finished upload whose response was lost. */
+export async function uploadContent(
+  api: HttpClient,
+  { document, uploadUrl }: Registration,
   uri: string,
 ): Promise<LoadDocument> {
-  const { document, uploadUrl } = await api.sendRequest((routes) =>
-    routes.documents.$post({ json }),
-  );
   if (document.uploaded) return document;
   // The phone may reach the server at another address than the server's PUBLIC_URL.
   const path = uploadUrl.slice(uploadUrl.lastIndexOf('/documents/'));
-  return api.uploadFile({ method: 'PUT', path, file: { uri, mime: json.mime } });
+  return api.uploadFile({ method: 'PUT', path, file: { uri, mime: document.mime } });
+}
+
+export async function uploadDocument(
+  api: HttpClient,
+  input: CreateDocumentInput,
+  uri: string,
+): Promise<LoadDocument> {
+  return uploadContent(api, await registerDocument(api, input), uri);
 }
 
 /** Also resolves when the server does not have the document. */

@@ -100,12 +100,16 @@ export class QueueSender {
    */
   private async settleBatch(batch: Batch): Promise<void> {
     try {
-      await sendBatch(this.dependencies, batch);
+      await sendBatch(this.dependencies, batch, () => this.assertSending());
       if (!this.isStopped) await this.storage.removeItems(batch);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       if (!this.isStopped) await handleRefusal(this.storage, this.dependencies, batch, error);
     }
+  }
+
+  private assertSending(): void {
+    if (this.isStopped) throw new Error('Queue sender is stopped');
   }
 
   private scheduleRetry(loadId: string, state: LoadSendState, error: unknown): void {

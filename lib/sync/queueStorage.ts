@@ -15,6 +15,8 @@ export class QueueStorage {
   readonly store: StoreApi<{ items: QueueItem[] }>;
   private readonly mutex = new Mutex();
   private readonly itemsByLoadId = new Map<string, QueueItem[]>();
+  /** Keys whose removal failed. They are retried with the next one, to outlast no later item. */
+  private readonly obsoleteKeys = new Set<string>();
   private lastSequenceNumber: number;
 
   static async open(storage: KeyValueStorage, userId: string): Promise<QueueStorage> {
@@ -102,7 +104,11 @@ export class QueueStorage {
    * stays stored is sent again after a restart, which its idempotency key makes harmless.
    */
   private async removeStoredItems(items: QueueItem[]): Promise<void> {
-    await this.storage.removeValues(items.map((item) => this.getKey(item))).catch(() => undefined);
+    for (const item of items) this.obsoleteKeys.add(this.getKey(item));
+    await this.storage.removeValues([...this.obsoleteKeys]).then(
+      () => this.obsoleteKeys.clear(),
+      () => undefined,
+    );
   }
 
   private getKey(item: QueueItem): string {

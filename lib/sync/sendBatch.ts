@@ -1,7 +1,7 @@
 import type { LoadDocument } from '@dockmile/domain/document';
 import type { User } from '@dockmile/domain/user';
 
-import { deleteDocument, uploadDocument } from '@/apis/documents';
+import { deleteDocument, registerDocument, uploadContent } from '@/apis/documents';
 import { findLoad } from '@/apis/loads';
 import { deleteLoad, sendLoadWrite } from '@/apis/loadWrites';
 import { sendPositions } from '@/apis/positions';
@@ -17,16 +17,25 @@ export interface SendDependencies extends DocumentFileDependencies {
   user: User;
 }
 
-/** Sends the batch and caches its result, so that the screen is the same once the batch is removed. */
-export async function sendBatch(dependencies: SendDependencies, batch: Batch): Promise<void> {
+/**
+ * Sends the batch and caches its result, so that the screen is the same once the batch is removed.
+ * `assertSending` throws once the session has ended, when the batch's file belongs to the next one.
+ */
+export async function sendBatch(
+  dependencies: SendDependencies,
+  batch: Batch,
+  assertSending: () => void,
+): Promise<void> {
   const { api, loadCache } = dependencies;
   const [item] = batch;
   const { write } = item;
   switch (write.type) {
     case 'record_position':
       return sendPositionBatch(dependencies, batch);
-    case 'add_document':
-      return applyToCachedLoad(dependencies, batch, await sendDocument(dependencies, write));
+    case 'add_document': {
+      const document = await sendDocument(dependencies, write, assertSending);
+      return applyToCachedLoad(dependencies, batch, document);
+    }
     case 'delete_document':
       await deleteDocument(api, write.documentId, item.idempotencyKey);
       return applyToCachedLoad(dependencies, batch);
@@ -64,9 +73,13 @@ async function sendPositionBatch(dependencies: SendDependencies, batch: Batch): 
 async function sendDocument(
   dependencies: SendDependencies,
   { input, fileName }: DocumentWrite,
+  assertSending: () => void,
 ): Promise<LoadDocument> {
   const { api, files } = dependencies;
-  const document = await uploadDocument(api, input, files.getDurableUri(fileName));
+  const registration = await registerDocument(api, input);
+  assertSending();
+  const document = await uploadContent(api, registration, files.getDurableUri(fileName));
+  assertSending();
   await moveUploadedFileToCache(dependencies, document, fileName);
   return document;
 }

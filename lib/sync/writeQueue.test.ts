@@ -36,6 +36,27 @@ it('stores no cache entry for an upload that finishes after sign-out', async () 
   expect(Object.keys(phone.storageRecord).filter((key) => key.startsWith('cache:'))).toEqual([]);
 });
 
+it('starts no upload after sign-out', async () => {
+  phone.api.chooseFault = () => FAULTS.slowResponse;
+  await phone.enqueuePhotos(load, ['photo']);
+  await phone.sessionManager.signOut();
+
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect(phone.api.listMarkers(load.id)).toEqual([]);
+});
+
+it("keeps the file for the user's next session when its upload finishes after sign-out", async () => {
+  phone.api.chooseFault = (route) => (route.startsWith('PUT') ? FAULTS.slowResponse : FAULTS.none);
+  await phone.enqueuePhotos(load, ['photo']);
+  await flushPromises();
+  await phone.sessionManager.signOut();
+
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect(phone.listDurableContents()).toEqual(['photo']);
+});
+
 describe('on a full disk', () => {
   it('deletes the copied files when their writes cannot be stored', async () => {
     phone.disk.remainingWriteCount = 1;
