@@ -14,8 +14,11 @@ import type { QueryPersistence } from './queryPersistence';
 
 const LOAD_DATA_FILTERS = { queryKey: [LOAD_DATA_KEY] };
 
-/** The effect of a confirmed write. Applying it twice must equal applying it once. */
-type LoadUpdate = (cachedLoad: Load | null) => Load | null;
+/**
+ * The effect of a confirmed write. Applying it twice must equal applying it once. It returns null
+ * when the load is gone, and undefined when the result is unknown without a cached load.
+ */
+type LoadUpdate = (cachedLoad: Load | null) => Load | null | undefined;
 
 /** Reads and updates the server's copy of a load across every query that holds it. */
 export class LoadCache {
@@ -75,6 +78,7 @@ export class LoadCache {
   private applyUpdate(loadId: string, update: LoadUpdate): void {
     const confirmed = this.findLoad(loadId);
     const predicted = update(confirmed);
+    if (predicted === undefined) return;
     notifyManager.batch(() => {
       this.queryClient.setQueryData(loadQueryKeys.detail(loadId), predicted);
       updateLists(this.queryClient, { id: loadId, confirmed, predicted }, this.userId);

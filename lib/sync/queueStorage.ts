@@ -15,7 +15,7 @@ export class QueueStorage {
   readonly store: StoreApi<{ items: QueueItem[] }>;
   private readonly mutex = new Mutex();
   private readonly itemsByLoadId = new Map<string, QueueItem[]>();
-  /** Keys whose removal failed. They are retried with the next one, to outlast no later item. */
+  /** Keys whose removal failed. The next removal includes them, which preserves the stored order. */
   private readonly obsoleteKeys = new Set<string>();
   private lastSequenceNumber: number;
 

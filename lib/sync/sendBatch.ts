@@ -91,10 +91,9 @@ async function applyToCachedLoad(
   confirmedDocument?: LoadDocument,
 ): Promise<void> {
   const { loadId } = batch[0];
-  if (!loadCache.findLoad(loadId)) return loadCache.refetchLoads();
   await loadCache.updateLoad(loadId, (cachedLoad) => {
     const load = applyQueueItems(cachedLoad, batch, user);
-    if (!load) return null;
+    if (!load) return undefined;
     const documents = load.documents.map((document) =>
       document.id === confirmedDocument?.id ? confirmedDocument : document,
     );

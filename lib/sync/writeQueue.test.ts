@@ -57,6 +57,18 @@ it("keeps the file for the user's next session when its upload finishes after si
   expect(phone.listDurableContents()).toEqual(['photo']);
 });
 
+it('shows a POD that was uploaded while the first poll was in flight', async () => {
+  phone.member.queryClient.clear();
+  phone.api.chooseFault = (route) => (route.startsWith('GET') ? FAULTS.slowResponse : FAULTS.none);
+  phone.pollMyLoads();
+  await flushPromises();
+  await phone.enqueuePhotos(load, ['photo'], 'pod');
+
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect(phone.getVisibleLoad(load.id).status).toBe('delivered');
+});
+
 describe('on a full disk', () => {
   it('deletes the copied files when their writes cannot be stored', async () => {
     phone.disk.remainingWriteCount = 1;
