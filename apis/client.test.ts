@@ -7,9 +7,12 @@ import { listMyLoads } from './loads';
 
 const UPLOAD = { method: 'PUT', path: '/file', file: { uri: 'photo', mime: 'image/jpeg' } };
 
-function createClient(respond) {
-  const files = { hasFile: (uri) => uri === 'photo', uploadFile: respond };
-  return new HttpClient({ apiUrl: 'https://api.test', fetch: respond, files }, { token: 'token' });
+function createClient(sendResponse) {
+  const files = { hasFile: (uri) => uri === 'photo', uploadFile: sendResponse };
+  return new HttpClient(
+    { apiUrl: 'https://api.test', fetch: sendResponse, files },
+    { token: 'token' },
+  );
 }
 
 beforeEach(() => {

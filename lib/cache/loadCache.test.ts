@@ -35,17 +35,17 @@ async function receiveResponse(queryKey, data) {
   await flushPromises();
 }
 
-/** Observes My Loads as a screen does. Each request stays in flight until `respond` answers it. */
+/** Observes My Loads as a screen does. Each request stays in flight until `sendResponse` answers it. */
 function observeMyLoads() {
   const resolvers = [];
   const queryFn = jest.fn(() => new Promise((resolve) => resolvers.push(resolve)));
   const options = { queryKey: loadQueryKeys.myLoads, queryFn, ...PERSISTED_QUERY_OPTIONS };
   new QueryObserver(queryClient, options).subscribe(() => {});
-  async function respond(loads) {
+  async function sendResponse(loads) {
     resolvers.shift()({ loads });
     await flushPromises();
   }
-  return { queryFn, respond };
+  return { queryFn, sendResponse };
 }
 
 function buildPages(loads, nextCursor = null) {
@@ -55,59 +55,59 @@ function buildPages(loads, nextCursor = null) {
 
 describe('a poll that was requested before a confirmed write', () => {
   it('does not undo the write', async () => {
-    const { respond } = observeMyLoads();
+    const { sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, acceptedLoad);
 
-    await respond([dispatchedLoad]);
+    await sendResponse([dispatchedLoad]);
 
     expect(loadCache.listMyLoads()).toEqual([acceptedLoad]);
   });
 
   it('does not bring back a removed load', async () => {
-    const { respond } = observeMyLoads();
+    const { sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, null);
 
-    await respond([dispatchedLoad]);
+    await sendResponse([dispatchedLoad]);
 
     expect(loadCache.findLoad(loadId)).toBeNull();
   });
 
   it('keeps its own copy when that has a higher version', async () => {
     const cancelledLoad = buildLoad({ status: 'cancelled', version: 3 });
-    const { respond } = observeMyLoads();
+    const { sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, acceptedLoad);
 
-    await respond([cancelledLoad]);
+    await sendResponse([cancelledLoad]);
 
     expect(loadCache.findLoad(loadId)).toEqual(cancelledLoad);
   });
 
   it('still delivers the other loads', async () => {
     const newLoad = buildLoad({ id: 'new-load' });
-    const { respond } = observeMyLoads();
+    const { sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, acceptedLoad);
 
-    await respond([dispatchedLoad, newLoad]);
+    await sendResponse([dispatchedLoad, newLoad]);
 
     expect(loadCache.findLoad('new-load')).toEqual(newLoad);
   });
 
   it('is repeated once', async () => {
-    const { queryFn, respond } = observeMyLoads();
+    const { queryFn, sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, acceptedLoad);
 
-    await respond([dispatchedLoad]);
-    await respond([acceptedLoad]);
+    await sendResponse([dispatchedLoad]);
+    await sendResponse([acceptedLoad]);
 
     expect(queryFn).toHaveBeenCalledTimes(2);
   });
 
   it('is never stored uncorrected', async () => {
     const setValues = jest.spyOn(storage, 'setValues');
-    const { respond } = observeMyLoads();
+    const { sendResponse } = observeMyLoads();
     await loadCache.replaceLoad(loadId, acceptedLoad);
 
-    await respond([dispatchedLoad]);
+    await sendResponse([dispatchedLoad]);
 
     const storedQueries = setValues.mock.calls.flatMap(([values]) => Object.values(values));
     expect(storedQueries.map(({ data }) => data.loads)).toEqual([[acceptedLoad]]);
@@ -141,7 +141,7 @@ describe('copies of one load in several queries', () => {
   });
 
   it('keeps a polled detail for an offline start', async () => {
-    await observeMyLoads().respond([dispatchedLoad]);
+    await observeMyLoads().sendResponse([dispatchedLoad]);
     await receiveResponse(detailKey, acceptedLoad);
 
     await openCache();
@@ -191,8 +191,8 @@ describe('replaceLoad', () => {
   });
 
   it('refetches nothing while the app is in the background', async () => {
-    const { queryFn, respond } = observeMyLoads();
-    await respond([dispatchedLoad]);
+    const { queryFn, sendResponse } = observeMyLoads();
+    await sendResponse([dispatchedLoad]);
     focusManager.setFocused(false);
 
     await loadCache.replaceLoad(loadId, acceptedLoad);
