@@ -1,3 +1,5 @@
+import { constants, deflateSync } from 'node:zlib';
+
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
@@ -23,10 +25,26 @@ function createOversizedPdf() {
   return printHtmlToPdf('<p style="break-before: page">Page</p>'.repeat(51));
 }
 
+/** A PDF of about 1 MB whose catalog lies in an object stream that decompresses to 1 GB. */
+function createHighlyCompressedPdf() {
+  const stream = deflateSync(Buffer.alloc(1e9, ' '), { strategy: constants.Z_RLE });
+  const body = Buffer.concat([
+    Buffer.from(
+      `%PDF-1.7\n1 0 obj <</Type/ObjStm/N 1/First 4/Filter/FlateDecode/Length ${stream.length}>> stream\n`,
+    ),
+    stream,
+    Buffer.from('\nendstream endobj\n'),
+  ]);
+  const entries = '\x01\x09\x00\x02\x01\x00';
+  const crossReferences = `3 0 obj <</Type/XRef/Size 3/Index[1 2]/W[1 1 1]/Root 2 0 R/Length 6>> stream\n${entries}\nendstream endobj\nstartxref\n${body.length}\n%%EOF`;
+  return Buffer.concat([body, Buffer.from(crossReferences)]);
+}
+
 it.each([
   ['25 MB', () => Buffer.alloc(25 * 1024 * 1024 + 1)],
   ['50 megapixels', createOversizedImage],
   ['50 pages', createOversizedPdf],
+  ['the memory limit', createHighlyCompressedPdf],
 ])('refuses a file above %s and names the limit', async (limit, createBytes) => {
   const response = await admin.sendRequest('PUT', uploadUrl, await createBytes());
 

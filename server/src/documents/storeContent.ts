@@ -7,8 +7,16 @@ import type { Dependencies } from '../dependencies';
 import type { Actor } from '../http/context';
 import { createNotFoundError, HttpError } from '../http/errors';
 import { lockCompanyLoad, touchLoad } from '../loads/loadStore';
+import { createWorkerPool } from '../workers/workerPool';
 import { getDocument } from './access';
+import type { PdfInspection } from './inspectPdf';
 import { validateFile } from './validateFile';
+
+const inspectionPool = createWorkerPool<Uint8Array, PdfInspection>(
+  'pdf_inspection',
+  new URL('inspectPdf.ts', import.meta.url),
+  { workerCount: 2, queueLength: 20, timeoutMs: 60_000 },
+);
 
 /** Sets `uploaded` once valid bytes are on disk. Uploaded content is never replaced. */
 export async function storeContent(
@@ -22,7 +30,7 @@ export async function storeContent(
     throw new HttpError(403, 'forbidden', `Document has another creator: id=${documentId}`);
   }
   if (document.uploaded) return document;
-  const mime = await validateFile(bytes);
+  const mime = await validateFile(bytes, inspectionPool.runTask);
 
   return database.transaction(async (transaction) => {
     const load = await lockCompanyLoad(transaction, actor, document.loadId);

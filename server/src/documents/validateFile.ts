@@ -3,12 +3,16 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
 import { HttpError } from '../http/errors';
+import type { PdfInspection } from './inspectPdf';
 
 /** Returns the type that the bytes really have, or throws an HttpError that names the defect. */
-export async function validateFile(bytes: Uint8Array): Promise<DocumentMimeType> {
+export async function validateFile(
+  bytes: Uint8Array,
+  inspectPdf: (bytes: Uint8Array) => Promise<PdfInspection>,
+): Promise<DocumentMimeType> {
   const mime = (await fileTypeFromBuffer(bytes))?.mime;
   if (mime === 'application/pdf') {
-    await validatePdf(bytes);
+    validatePdf(await inspectPdf(bytes));
     return mime;
   }
   if (mime === 'image/jpeg' || mime === 'image/png') {
@@ -36,28 +40,18 @@ async function validateImage(bytes: Uint8Array): Promise<void> {
   await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer().catch(throwUnreadableFileError);
 }
 
-async function validatePdf(bytes: Uint8Array): Promise<void> {
-  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  // pdf.js detaches the buffer that it is given, so it gets a copy.
-  const loadingTask = getDocument({
-    data: new Uint8Array(bytes),
-    verbosity: VerbosityLevel.ERRORS,
-  });
-  try {
-    const { numPages: pageCount } = await loadingTask.promise.catch(throwUnreadableFileError);
-    if (pageCount > MAX_PAGE_COUNT) {
-      throw new HttpError(
-        413,
-        'too_many_pages',
-        `PDF exceeds the limit of ${MAX_PAGE_COUNT} pages: pageCount=${pageCount}`,
-      );
-    }
-  } finally {
-    await loadingTask.destroy();
+function validatePdf(inspection: PdfInspection): void {
+  if ('error' in inspection) throwUnreadableFileError(inspection.error);
+  if (inspection.pageCount > MAX_PAGE_COUNT) {
+    throw new HttpError(
+      413,
+      'too_many_pages',
+      `PDF exceeds the limit of ${MAX_PAGE_COUNT} pages: pageCount=${inspection.pageCount}`,
+    );
   }
 }
 
-function throwUnreadableFileError(error: Error): never {
+function throwUnreadableFileError(error: Pick<Error, 'name' | 'message'>): never {
   if (error.name === 'PasswordException') {
     throw new HttpError(422, 'password_protected_file', 'PDF requires a password to open');
   }

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type ExtractionResult, LOW_CONFIDENCE_THRESHOLD } from '@dockmile/domain/extraction';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
+import inspectPdf from '../documents/inspectPdf';
 import { validateFile } from '../documents/validateFile';
 import type { ExtractionRequest } from './extractor';
 import { CONFIDENCE } from './fields/field';
@@ -28,7 +29,7 @@ export async function readDocument(
   request: ExtractionRequest,
   deadlineMs: number,
 ): Promise<ExtractionResult> {
-  if ((await validateFile(request.bytes)) !== 'application/pdf') {
+  if ((await validateFile(request.bytes, inspectPdf)) !== 'application/pdf') {
     return parseFields([await recognizePage(request.bytes)], request);
   }
   const pdf = await openPdf(request.bytes, MAX_READ_PAGE_COUNT);

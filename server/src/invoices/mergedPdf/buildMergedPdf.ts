@@ -9,13 +9,20 @@ import type { MediaStore } from '../../documents/mediaStore';
 import type { Actor } from '../../http/context';
 import { HttpError } from '../../http/errors';
 import { getLoad } from '../../loads/readLoads';
+import { createWorkerPool } from '../../workers/workerPool';
 import { assertNotVoided } from '../changeInvoice';
-import type { MergePart } from './worker';
-import { mergeInWorker } from './workerPool';
+import type { MergePart, MergeRequest, MergeResult } from './worker';
 
 const MAX_MERGED_BYTES = 100 * 1024 * 1024;
 /** About 200 dpi on a US Letter page. */
 const MAX_IMAGE_SIDE_PIXELS = 2200;
+
+// pdf-lib parses and decrypts synchronously, so it is loaded and run only in worker threads.
+const mergePool = createWorkerPool<MergeRequest, MergeResult>(
+  'pdf_merge',
+  new URL('worker.ts', import.meta.url),
+  { workerCount: 2, queueLength: 20, timeoutMs: 60_000 },
+);
 
 /** Returns the invoice's PDF followed by every page of its attachments. */
 export async function buildMergedPdf(
@@ -27,7 +34,7 @@ export async function buildMergedPdf(
   assertNotVoided(invoice);
   const load = await getLoad(database, actor, invoice.loadId);
   const parts = await readParts(mediaStore, selectDocuments(invoice, load.documents, options));
-  const result = await mergeInWorker({ title: `Invoice ${invoice.number}`, parts });
+  const result = await mergePool.runTask({ title: `Invoice ${invoice.number}`, parts });
   if ('bytes' in result) return result.bytes;
   throw new HttpError(
     422,
