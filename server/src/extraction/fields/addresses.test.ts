@@ -20,6 +20,7 @@ describe('findAddresses', () => {
     'Origin Address   40 Mill Rd\nOrigin City      Fort Worth\nOrigin State     TX\nOrigin Zip       76106',
     '40 Mill Rd, Fort\nWorth, TX 76106',
     'Address: 40 Mill Rd\nCity: Fort Worth   State: TX   Zip: 76106',
+    'Acme Foods    Fort Worth    TX 76106\n40 Mill Rd',
     '40 Mill Rd    Fort Worth    TX    76106',
   ])('reads %j', (text) => {
     expect(readAddresses(text).map(formatAddress)).toEqual(['40 Mill Rd, Fort Worth, TX 76106']);

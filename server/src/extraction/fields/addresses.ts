@@ -3,7 +3,13 @@ import { getHeight, getVerticalOffset } from '../layout/geometry';
 import { listNeighbors, type Segment } from '../layout/segments';
 import { createSpan, type Span } from '../layout/spans';
 import type { Box } from '../page';
-import { FACILITY_LABELS, STATE_LABELS, ZIP_LABELS } from '../vocabulary/addresses';
+import {
+  FACILITY_LABELS,
+  STATE_LABELS,
+  STREET_START,
+  STREET_TYPES,
+  ZIP_LABELS,
+} from '../vocabulary/addresses';
 import { matchCity } from './city';
 import { CONFIDENCE } from './field';
 import { removeStopHeading, startsWithStopHeading } from './headings';
@@ -198,14 +204,15 @@ function isFirstAddressLine({ text, neighbors }: Segment): boolean {
   );
 }
 
-/** The street is above the city, or in the table cell to its left. */
+/** The street is above the city, or on one of the first two lines of the cell to its left. */
 function readStreetBlock(textBeforeCity: string, cityLine: Segment): StreetBlock {
   const block = parseStreetBlock(textBeforeCity);
   const [streetCell, nameCell] = listNeighbors(cityLine, 'left', 2);
   if (block.street || !streetCell) return block;
-  const wrappedLine = /\d$/.test(streetCell.text) ? streetCell.neighbors.below?.text : '';
-  const rowBlock = parseStreetBlock(
-    `${nameCell?.text ?? ''}\n${streetCell.text} ${wrappedLine ?? ''}`,
-  );
-  return rowBlock.street ? rowBlock : block;
+  const lineBelow = streetCell.neighbors.below?.text ?? '';
+  const wrappedLine = /\d$/.test(streetCell.text) ? lineBelow : '';
+  const rowBlock = parseStreetBlock(`${nameCell?.text ?? ''}\n${streetCell.text} ${wrappedLine}`);
+  if (rowBlock.street) return rowBlock;
+  const isStreetBelow = STREET_START.test(lineBelow) && STREET_TYPES.anywhere.test(lineBelow);
+  return isStreetBelow ? parseStreetBlock(`${streetCell.text}\n${lineBelow}`) : block;
 }

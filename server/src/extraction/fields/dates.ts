@@ -11,6 +11,7 @@ import {
   OTHER_DATE_LABELS,
   STOP_DATE_LABELS,
   WEEKDAYS,
+  WINDOW_END_LABELS,
 } from '../vocabulary/stops';
 
 export interface DateMention extends Span {
@@ -19,6 +20,8 @@ export interface DateMention extends Span {
   /** The stop that the label names, as in `Ship Date`. */
   kind: StopKind | null;
   isLabeled: boolean;
+  /** Whether the label is that of a window's end, such as `Latest`. */
+  isWindowEnd: boolean;
   isInNote: boolean;
 }
 
@@ -62,7 +65,8 @@ export function findDates(segments: Segment[], currentDate: string): DateMention
     const isLabeled = isDateLabel(label) || WEEKDAYS.atEnd.test(span.textBefore);
     if (!isLabeled && isFraction(span)) return [];
     const kind = kinds.length === 1 ? (kinds[0] ?? null) : null;
-    return [{ ...span, date, kind, isLabeled, isInNote: isInNote(span) }];
+    const isWindowEnd = WINDOW_END_LABELS.atStart.test(label);
+    return [{ ...span, date, kind, isLabeled, isWindowEnd, isInNote: isInNote(span) }];
   });
 }
 

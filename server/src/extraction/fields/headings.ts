@@ -140,9 +140,15 @@ function namesOtherKind(kind: StopKind | null, textAfter: string): boolean {
 function isUsedAsHeading(segment: Segment, headingLength: number): boolean {
   return (
     !isLabeledValue(segment) &&
+    !isChargeLabel(segment) &&
     !isCompanyName(segment, headingLength) &&
     !isInstruction(segment, headingLength)
   );
+}
+
+/** In `Stop Off  $75.00`, the stop word names a charge. */
+function isChargeLabel({ neighbors: { right } }: Segment): boolean {
+  return /^(?:\$ ?[\d,.]+|[\d,.]+ USD)$/.test(right?.text ?? '');
 }
 
 /** `Origin Freight LLC` is a name, and so is `Origin Materials` directly under a heading. */

@@ -21,11 +21,12 @@ export function parseFields(pages: Page[], context: ParseContext): ExtractionRes
   const isBillOfLading = documentType?.value === 'bol';
   const route = findRouteFields(segments, context, isBillOfLading);
   const { pickup, delivery } = route;
+  const brokerName = findBrokerName(segments, route.stops, carrier, isBillOfLading);
   return createResult({
     documentType,
-    brokerName: findBrokerName(segments, route.stops, carrier, isBillOfLading),
+    brokerName,
     brokerEmail: findBrokerEmail(segments, carrier),
-    referenceNumbers: findReferences(segments, carrier, isBillOfLading),
+    referenceNumbers: findReferences(segments, carrier, isBillOfLading, brokerName?.value),
     rateCents,
     pickupFacilityName: pickup.facilityName,
     pickupAddress: pickup.address,

@@ -57,6 +57,14 @@ describe('findRate', () => {
     expect(rate.value).toBe(185_000);
   });
 
+  it('prefers the charges to a smaller total in the fine print', () => {
+    const rate = readRate(
+      'Line Haul   $1,500.00\n\nIf the load is cancelled, we owe you a total amount of $150.00',
+    );
+
+    expect(rate.value).toBe(150_000);
+  });
+
   it('prefers the rate to the balance after an advance', () => {
     const rate = readRate(`
       Rate:           $4,200.00

@@ -37,10 +37,12 @@ function getLabelScore({ role }: Amount): number {
 }
 
 function findLabeledTotal(amounts: Amount[]): Field<number> | null {
-  const hasCharges = listCharges(amounts).length > 0;
+  const chargeCents = sumCents(listCharges(amounts));
+  const hasCharges = chargeCents !== 0;
   // `Total` also heads weights and counts, so without a currency it must equal the charges.
   const totals = amounts
     .filter((amount) => getLabelScore(amount) > 0)
+    .filter((amount) => !amount.segment.isProse || amount.cents >= chargeCents)
     .map((amount) => ({ ...amount, isSum: isSumOfCharges(amount, amounts) }))
     .filter(
       (total) => total.hasCurrency || total.role === 'carrierTotal' || (total.isSum && hasCharges),

@@ -5,8 +5,8 @@ import { buildTextSegments, PARSE_CONTEXT } from '@/tests/support/documentPages'
 
 import { findReferences } from './references';
 
-function readReferences(text, { isBillOfLading = false } = {}) {
-  return findReferences(buildTextSegments(text), PARSE_CONTEXT.carrier, isBillOfLading);
+function readReferences(text, { isBillOfLading = false, brokerName = '' } = {}) {
+  return findReferences(buildTextSegments(text), PARSE_CONTEXT.carrier, isBillOfLading, brokerName);
 }
 
 describe('findReferences', () => {
@@ -25,6 +25,14 @@ describe('findReferences', () => {
     const references = readReferences('Customer Order # 9911\nPU# 5520, 5521\nTrip # 48213');
 
     expect(references.value).toEqual(['48213', '9911', '5520', '5521']);
+  });
+
+  it("lists the number that is labeled with the broker's name first", () => {
+    const references = readReferences('PO # 9911\nSummit No. 48213', {
+      brokerName: 'Summit Freight',
+    });
+
+    expect(references.value[0]).toBe('48213');
   });
 
   it("lists a bill of lading's own number first", () => {

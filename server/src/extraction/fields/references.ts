@@ -1,3 +1,4 @@
+import { splitWords } from '../../stops/zipTable';
 import { findMaximum } from '../collections';
 import { getHorizontalGap } from '../layout/geometry';
 import type { Segment } from '../layout/segments';
@@ -15,6 +16,7 @@ import { MEASUREMENT_UNITS } from '../vocabulary/charges';
 import { RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
 import {
   BILL_OF_LADING_LABELS,
+  NUMBER_LABELS,
   REFERENCE_LABELS,
   REFERENCE_QUALIFIERS,
 } from '../vocabulary/references';
@@ -36,6 +38,7 @@ const MAX_LABEL_GAP_POINTS = 100;
 const QUALIFIED_LABEL_SCORE = 1;
 const UNLABELED_SCORE = 2;
 const OWN_BILL_OF_LADING_SCORE = 9;
+const BROKER_LABEL_SCORE = 9;
 const MIN_LOAD_NUMBER_SCORE = 8;
 const MIN_SCORE_MARGIN = 2;
 
@@ -44,6 +47,7 @@ export function findReferences(
   segments: Segment[],
   carrier: ParseContext['carrier'],
   isBillOfLading: boolean,
+  brokerName = '',
 ): Field<string[]> | null {
   const identifiers = findSpans(segments, IDENTIFIER_PATTERN)
     .filter(
@@ -53,7 +57,9 @@ export function findReferences(
     .map(includePrefix);
   const spansByText = Map.groupBy(identifiers, (span) => span.text);
   const references = identifiers.flatMap((span): Reference[] => {
-    const labelScore = scoreLabels(span, isBillOfLading);
+    const labelScore = hasBrokerLabel(span, brokerName)
+      ? BROKER_LABEL_SCORE
+      : scoreLabels(span, isBillOfLading);
     if (labelScore === 0) return [];
     const occurrenceCount = spansByText.get(span.text)?.length ?? 1;
     const score = labelScore + scorePosition(span) + Math.min(occurrenceCount - 1, 2) / 2;
@@ -63,9 +69,7 @@ export function findReferences(
   if (!loadNumber) return null;
   // A prefix of the load number is the same number, wrapped at a hyphen.
   const others = references.filter(({ text }) => !loadNumber.text.startsWith(text));
-  const texts = new Set(
-    [loadNumber, ...others.filter(isShipmentReference)].map(({ text }) => text),
-  );
+  const texts = new Set([loadNumber, ...others.filter(isShipmentReference)].map(formatReference));
   return {
     value: [...texts].slice(0, MAX_REFERENCE_COUNT),
     confidence: rateLoadNumber(loadNumber, others),
@@ -97,6 +101,19 @@ function isShipmentReference(reference: Reference): boolean {
     reference.segment.pageIndex === 0 ||
     !RATE_CONFIRMATION_TITLES.anywhere.test(reference.textBefore)
   );
+}
+
+/** OCR cannot tell the case of a letter such as C or S among digits. */
+function formatReference({ text, segment }: Span): string {
+  return segment.isOcr ? text.toUpperCase() : text;
+}
+
+/** Some brokers label the load number with their own name: `Summit No.`. */
+function hasBrokerLabel(span: Span, brokerName: string): boolean {
+  const label = getLeftLabel(span);
+  const [brokerWord] = splitWords(brokerName);
+  if (!brokerWord || !NUMBER_LABELS.atEnd.test(label)) return false;
+  return splitWords(label.replace(NUMBER_LABELS.atEnd, '')).at(-1) === brokerWord;
 }
 
 /** The label is after the value in parentheses, or to its left, or above it. */

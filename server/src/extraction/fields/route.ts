@@ -45,7 +45,7 @@ export function findRoute(
     if (!stop) return null;
     const isCertain =
       stop.hasHeading &&
-      (stop.kind ?? kind) === kind &&
+      hasExpectedKind(stop, kind, stops) &&
       !hasUnreadStop(kind, printedStops, evidence) &&
       (kind === 'pickup' || !precedesMissingPage(stop, segments));
     return { ...stop, confidence: isCertain ? CONFIDENCE.confirmed : CONFIDENCE.uncertain };
@@ -63,6 +63,11 @@ function selectEndStop(kind: StopKind, stops: ScheduledStop[]): ScheduledStop | 
   const stop = stops.find((candidate) => candidate.kind === kind);
   if (stop || stops.length < 2) return stop;
   return outermost?.heading.role === 'action' ? undefined : outermost;
+}
+
+/** A stop without a kind is suspect on a form that prints that kind for another stop. */
+function hasExpectedKind(stop: ScheduledStop, kind: StopKind, stops: ScheduledStop[]): boolean {
+  return stop.kind ? stop.kind === kind : stops.every((other) => other.kind !== kind);
 }
 
 /** The broker's address at the top of page 2 would otherwise join the last stop of page 1. */

@@ -68,7 +68,10 @@ function getGapCost(heading: Heading, box: Box): number {
 function containsBox({ heading, left, right }: Section, box: Box, tolerance: number): boolean {
   const offset = getVerticalOffset(heading, box);
   if (offset < -tolerance * getHeight(box) || box.left < left || box.left >= right) return false;
-  if (heading.role !== 'other') return true;
+  const { right: nextCell } = heading.segment.neighbors;
+  const isInNextCell =
+    !!nextCell && isSameRow(nextCell, box) && getHorizontalGap(nextCell, box) === 0;
+  if (heading.role !== 'other' || (isInNextCell && !/\w/.test(heading.textAfter))) return true;
   return (
     offset < MAX_OTHER_SECTION_HEIGHT_POINTS &&
     getHorizontalGap(heading, box) < MAX_OTHER_SECTION_GAP_POINTS

@@ -57,8 +57,12 @@ function selectDate(
     (date) => getVerticalOffset(address, date) < MAX_DATE_BELOW_CITY_POINTS,
   );
   const candidates = nearbyDates.filter((date) => !date.kind || !kind || date.kind === kind);
+  // Of two dates in adjacent cells, the second is the departure or the end of the window.
+  const startDates = candidates.filter(
+    (date) => !candidates.some((other) => other.segment === date.segment.neighbors.left),
+  );
   return findMinimum(
-    candidates,
+    startDates,
     (date) =>
       getVerticalOffset(heading, date) +
       getHorizontalGap(heading, date) * 0.05 +
@@ -67,12 +71,12 @@ function selectDate(
   );
 }
 
-/** A form repeats one layout for every stop, so each date is equally far from its heading. */
+/** A form repeats one layout for every stop, so each window starts equally far from its heading. */
 function hasUniformDates(stops: ScheduledStop[]): boolean {
   // A summary of the route names only cities, and has a layout of its own.
   const fullStops = stops.filter(({ address }) => address.street);
   const offsets = (fullStops.length >= 2 ? fullStops : stops).map(({ heading, date }) =>
-    date ? getVerticalOffset(heading, date) / getHeight(date) : NaN,
+    date && !date.isWindowEnd ? getVerticalOffset(heading, date) / getHeight(date) : NaN,
   );
   return stops.length >= 2 && Math.max(...offsets) - Math.min(...offsets) < 1.5;
 }

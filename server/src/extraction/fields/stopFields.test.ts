@@ -49,6 +49,23 @@ const STOP_LAYOUTS = {
     Delivery                    1/7/27
     Origin Materials
     Tulsa, OK 74107`,
+  'with each heading centered beside its window': `
+                                Early   1/5/27
+    Pick    Denver, CO 80216    Late    1/6/27
+
+                                Early   1/7/27
+    Drop    Tulsa, OK 74107     Late    1/8/27`,
+  'with an arrival and a departure column': `
+    Denver, CO 80216    1/5/27    1/6/27    Pickup
+    Tulsa, OK 74107     1/7/27    1/8/27    Delivery`,
+  'with dotted labels': `
+    SHIPPER..: Denver, CO 80216    P/U DATE.: 1/5/27
+    CONSIGNEE: Tulsa, OK 74107     DEL DATE.: 1/7/27`,
+  'above a charge for a stop': `
+    Pickup      Denver, CO 80216    1/5/27
+    Delivery    Tulsa, OK 74107     1/7/27
+    Stop Off    $75.00
+    Omaha, NE 68103`,
   'above a remit-to address': `
     Pickup      Denver, CO 80216    1/5/27
     Delivery    Tulsa, OK 74107     1/7/27

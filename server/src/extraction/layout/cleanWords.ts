@@ -24,6 +24,7 @@ export function cleanWords({ words, source }: Page): Word[] {
 function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
+    .replace(/\.+:/, ':')
     .replace(/_{2,}|\.{3,}/g, ' ')
     .slice(0, MAX_WORD_LENGTH)
     .replace(/[\p{Pd}\u2212\u00AD]/gu, '-')

@@ -8,7 +8,7 @@ export const CARRIER_TOTAL_LABELS = compileTerms(`
   agreed upon price, agreed amount, agreed rate, agreed price, amount due, amount to invoice,
   amount payable, gross pay, payout`);
 
-export const TOTAL_LABELS = compileTerms('total, totals, tot');
+export const TOTAL_LABELS = compileTerms('total, totals, tot, gross');
 
 /** What remains after advances. It is the total only if the document prints no other. */
 export const NET_TOTAL_LABELS = compileTerms('net pay, net amount, net due, balance, sub total');
@@ -30,7 +30,7 @@ export const EXTRA_CHARGE_LABELS = compileTerms(`
 export const OTHER_AMOUNT_LABELS = compileTerms(`
   value, valued, insurance, insured, liability, coverage, limit, declared, weight, wt, wgt, lbs,
   total miles, distance, pallets, pieces, cases, qty, quantity, temp, temperature, cod, customer,
-  penalty, fine, late, tonu, deduction, deductible`);
+  penalty, fine, late, tonu, deduct, deduction, deductible, reduce, reduced, reduction`);
 
 /** These reduce the final payment, but not the rate. */
 export const ADVANCE_LABELS = compileTerms('advance, advances, comcheck, comchek, quick pay');

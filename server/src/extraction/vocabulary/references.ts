@@ -3,6 +3,8 @@ import { compileTerms } from './terms';
 export const BILL_OF_LADING_LABELS = compileTerms(`
   bol, bol #, b l, b l #, mbol, mbol #, bill of lading, bill of lading #, shipper #`);
 
+export const NUMBER_LABELS = compileTerms('#, ref, ref #, reference, reference #, p o, p o #');
+
 /** `score` ranks how likely the labeled value is to be the broker's load number. */
 export const REFERENCE_LABELS = [
   {
@@ -10,7 +12,8 @@ export const REFERENCE_LABELS = [
     terms: compileTerms(`
       load, load #, ld #, load ref, load ref #, load reference, load reference #, broker ref,
       broker ref #, broker reference, broker reference #, billing reference, billing reference #,
-      our ref, our ref #, our reference, our reference #, load confirmation #`),
+      our ref, our ref #, our reference, our reference #, load confirmation #,
+      this #, when billing, when invoicing, on your invoice`),
   },
   {
     score: 7,
@@ -19,7 +22,7 @@ export const REFERENCE_LABELS = [
       tender, tender #, booking, booking #, dispatch #, job #, route #, file #, move #, manifest #,
       rate confirmation, rate confirmation #, load confirmation, carrier confirmation,
       carrier confirmation #, rate con #, contract #, agreement #, invoice #, movement #,
-      waybill, waybill #`),
+      waybill, waybill #, manifest`),
   },
   {
     score: 4,
@@ -39,4 +42,4 @@ export const REFERENCE_LABELS = [
 /** Before a label, these make it another party's number: `Customer Order #`. */
 export const REFERENCE_QUALIFIERS = compileTerms(`
   customer, cust, shipper, consignee, receiver, carrier, vendor, facility, pick up, p u, delivery,
-  del, drop off, appointment, appt, purchase, sales, master, document, envelope, signature`);
+  del, drop off, appointment, appt, purchase, sales, mill, master, document, envelope, signature`);

@@ -61,7 +61,7 @@ export const STOP_DATE_LABELS = {
 export const APPOINTMENT_LABELS = compileTerms(`
   date, dates, dt, day, time, appt, appointment, scheduled, sched, planned, earliest, early,
   latest, late, arrive, arrival, starts, window, between, hours, fcfs, open, close, target, ready,
-  eta, available, requested`);
+  eta, available, requested, estimated, expected, exactly`);
 
 export const OTHER_DATE_LABELS = compileTerms(`
   print, printed, created, generated, issued, booked, tender, tendered, sent, signed, signature,

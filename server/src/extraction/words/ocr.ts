@@ -1,14 +1,13 @@
 import { type Page, PAGE_SHORT_EDGE_POINTS, type Word } from '../page';
-import { decodeImage, type GrayImage, transformImage } from './grayImage';
+import { decodeImage, type GrayImage } from './grayImage';
 import { orientPage } from './orientation';
 import { removeShadows } from './shadows';
+import { sharpenImage } from './sharpen';
 import { listInkCorners } from './skew';
 import { recognizeWords } from './tesseract';
 
 const MIN_SHORT_EDGE_PIXELS = 100;
 const LETTERHEAD_HEIGHT_RATIO = 0.16;
-/** An unsharp mask about as wide as a pen stroke, which separates the letters of small print. */
-const SHARPEN_OPTIONS = { sigma: 2.2, m1: 1, m2: 2, y2: 50, y3: 50 };
 
 /** Reads a JPEG or PNG of one page, in any orientation. */
 export async function recognizePage(bytes: Uint8Array): Promise<Page> {
@@ -18,10 +17,8 @@ export async function recognizePage(bytes: Uint8Array): Promise<Page> {
   // A blank page would be tried in all four orientations.
   if (listInkCorners(evenImage).length === 0) return { source: 'ocr', words: [] };
   const uprightImage = await orientPage(evenImage);
-  const sharpImage = await transformImage(uprightImage, (pipeline) =>
-    pipeline.sharpen(SHARPEN_OPTIONS),
-  );
-  return { source: 'ocr', words: convertToPoints(await recognizeWords(sharpImage), image) };
+  const words = await recognizeWords(await sharpenImage(uprightImage));
+  return { source: 'ocr', words: convertToPoints(words, image) };
 }
 
 /** Reads only the top of an upright, evenly lit page. */
