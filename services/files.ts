@@ -1,6 +1,6 @@
 import { File, Paths, UploadType } from 'expo-file-system';
 
-export interface UploadRequest {
+interface UploadRequest {
   uri: string;
   url: string;
   method: 'POST' | 'PUT';

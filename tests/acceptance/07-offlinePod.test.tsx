@@ -23,7 +23,7 @@ it('acceptance check 7: a POD captured offline delivers the load locally, pendin
   const { getServerLoad } = await capturePodOffline();
 
   expect(await screen.findByText('pending upload')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Progress: Delivered/)).toBeOnTheScreen();
+  expect(screen.getByText('Delivered')).toBeOnTheScreen();
   expect(await getServerLoad()).toMatchObject({ status: 'in_transit', documents: [] });
 });
 

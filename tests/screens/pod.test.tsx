@@ -190,6 +190,15 @@ describe('POD upload', () => {
     await expectServerDocuments(getServerLoad, [UPLOADED_POD]);
   });
 
+  it('is counted on the sign-in screen after the session expires', async () => {
+    const { driver, device } = await queuePodOffline();
+    await driver.delete('/auth/session');
+
+    await setOnline(device, true);
+
+    expect(await screen.findByText(/1 photo from a signed-out account/)).toBeOnTheScreen();
+  });
+
   it('is not sent by the next user of the phone', async () => {
     const { admin, driver, device, getServerLoad } = await queuePodOffline();
     await driver.delete('/auth/session');
