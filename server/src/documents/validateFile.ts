@@ -5,6 +5,9 @@ import sharp from 'sharp';
 import { HttpError } from '../http/errors';
 import type { PdfInspection } from './inspectPdf';
 
+// Each image is decoded once, so libvips' cache would only hold memory.
+sharp.cache(false);
+
 /** Returns the type that the bytes really have, or throws an HttpError that names the defect. */
 export async function validateFile(
   bytes: Uint8Array,
