@@ -106,10 +106,15 @@ function classifyAmount(span: Span): AmountRole | null {
     keepLastWords(textBefore.replace(/^.*\d\.\d\d(?=.*[a-z]{3})/i, '')),
     textAfter.includes(':') ? '' : textAfter,
     ...(hasOwnLabel ? [] : leftCells.slice(0, 1).map((cell) => cell.text)),
-    /\d/.test(getCaption(span)) ? '' : getCaption(span),
+    hasValue(getCaption(span)) ? '' : getCaption(span),
     rightCell && leftCells.length === 0 && isLabelCell(rightCell) ? rightCell.text : '',
   ];
   return labels.map(classifyLabel).find(Boolean) ?? null;
+}
+
+/** The digits of a box number or a remark, as in `18. Total (15 + 16)`, are not a value. */
+function hasValue(text: string): boolean {
+  return /\d/.test(text.replace(/^\d\d?[.)] |\(.*\)/g, ''));
 }
 
 function isLabelCell({ text, isProse }: Segment): boolean {

@@ -14,6 +14,7 @@ describe('findRate', () => {
     ['under its charges', 'Line Haul   $1,500.00\nFuel          $350.00\nTotal       $1,850.00'],
     ['before its label', '$1,850.00 FLAT RATE\n$1,850.00 TOTAL'],
     ['under its label', 'Agreed Amount\n$1,850.00'],
+    ['in a numbered box', '18. TOTAL (15 + 16)\n$1,850.00'],
     ['on one line with its charges', 'Line Haul: $1750.00, Tarp: $100.00, TOTAL: $1850.00 USD'],
     ['without a label', 'Line Haul   $1,500.00\nFuel          $350.00\n            $1,850.00'],
     ['after a deduction', 'Line Haul   $1,900.00\nRental       ($50.00)\nTotal       $1,850.00'],
@@ -53,6 +54,12 @@ describe('findRate', () => {
       Flat Rate        1     $1,500.00     $1,500.00
       Fuel Surcharge   700   $0.50           $350.00
       Total`);
+
+    expect(rate.value).toBe(185_000);
+  });
+
+  it('finds a total with an unknown label as the sum of other amounts', () => {
+    const rate = readRate('Bid       $1,800.00\nReward       $50.00\nYou get   $1,850.00');
 
     expect(rate.value).toBe(185_000);
   });

@@ -11,12 +11,17 @@ const TOTAL_SCORES: Partial<Record<AmountRole, number>> = { carrierTotal: 5, tot
 const CHARGE_ROLES: (AmountRole | null)[] = ['base', 'rate', 'extra'];
 const PLAUSIBLE_RATE_CENTS = { min: 100_00, max: 20_000_00 };
 const MAX_CHARGE_PITCH_POINTS = 45;
+const MAX_CHARGE_COUNT = 10;
 const MAX_COLUMN_GAP_POINTS = 20;
 
 /** Returns the carrier's total pay, checked against the sum of the charges. */
 export function findRate(segments: Segment[]): Field<number> | null {
   const amounts = findAmounts(segments);
-  const rate = findLabeledTotal(amounts) ?? inferTotal(amounts) ?? findNetTotal(amounts);
+  const rate =
+    findLabeledTotal(amounts) ??
+    inferTotal(amounts) ??
+    findNetTotal(amounts) ??
+    findUnlabeledSum(amounts);
   if (!rate || !amountCentsSchema.safeParse(rate.value).success) return null;
   return isPlausible(rate.value) && !amounts.some(isForeignCurrency)
     ? rate
@@ -122,6 +127,20 @@ function inferTotal(amounts: Amount[]): Field<number> | null {
 function findNetTotal(amounts: Amount[]): Field<number> | null {
   const netTotal = amounts.findLast(({ role, hasCurrency }) => role === 'netTotal' && hasCurrency);
   return netTotal ? { value: netTotal.cents, confidence: CONFIDENCE.uncertain } : null;
+}
+
+/** With no known label, only arithmetic identifies a total: it equals a column of other amounts. */
+function findUnlabeledSum(amounts: Amount[]): Field<number> | null {
+  const columnSums = amounts
+    .map((amount, index) => [
+      amount,
+      ...listColumn(amount, amounts.slice(index + 1, index + MAX_CHARGE_COUNT)),
+    ])
+    .flatMap((column) => column.slice(1).map((_, index) => sumCents(column.slice(0, index + 2))));
+  const total = amounts.find(
+    ({ role, hasCurrency, cents }) => role === null && hasCurrency && columnSums.includes(cents),
+  );
+  return total ? { value: total.cents, confidence: CONFIDENCE.uncertain } : null;
 }
 
 /** The base charge and the charges listed with it, taking each row's extended amount. */

@@ -105,7 +105,7 @@ function isShipmentReference(reference: Reference): boolean {
 
 /** OCR cannot tell the case of a letter such as C or S among digits. */
 function formatReference({ text, segment }: Span): string {
-  return segment.isOcr ? text.toUpperCase() : text;
+  return segment.isOcr && !/[a-z]{3}/.test(text) ? text.toUpperCase() : text;
 }
 
 /** Some brokers label the load number with their own name: `Summit No.`. */

@@ -58,6 +58,9 @@ const STOP_LAYOUTS = {
   'with an arrival and a departure column': `
     Denver, CO 80216    1/5/27    1/6/27    Pickup
     Tulsa, OK 74107     1/7/27    1/8/27    Delivery`,
+  'with unknown event codes': `Summit Freight${'\n'.repeat(6)}
+    LLD    Denver, CO 80216    1/5/27
+    LUL    Tulsa, OK 74107     1/7/27`,
   'with dotted labels': `
     SHIPPER..: Denver, CO 80216    P/U DATE.: 1/5/27
     CONSIGNEE: Tulsa, OK 74107     DEL DATE.: 1/7/27`,

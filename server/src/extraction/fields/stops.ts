@@ -1,6 +1,7 @@
 import type { StopKind } from '@dockmile/domain/stop';
 
-import { getHeight, getHorizontalGap, getVerticalOffset } from '../layout/geometry';
+import { findMinimum } from '../collections';
+import { getHeight, getHorizontalGap, getVerticalOffset, mergeBoxes } from '../layout/geometry';
 import { compareReadingOrder } from '../layout/segments';
 import { createSpan } from '../layout/spans';
 import { NOTE_LABELS } from '../vocabulary/general';
@@ -168,8 +169,10 @@ function inferStop(address: Address, dates: DateMention[]): StopBlock | null {
   const nearbyDates = dates.filter(
     (mention) => !mention.isInNote && Math.abs(getVerticalOffset(address, mention)) < maxOffset,
   );
+  const addressBox = mergeBoxes(address.lines);
   const date =
-    nearbyDates.find((mention) => getHorizontalGap(address, mention) === 0) ?? nearbyDates[0];
+    nearbyDates.find((mention) => getHorizontalGap(address, mention) === 0) ??
+    findMinimum(nearbyDates, (mention) => Math.abs(getVerticalOffset(addressBox, mention)));
   if (!date) return null;
   const { top, bottom } = date.top < address.top ? date : address;
   const span = createSpan(address.segment, 0, 1);
