@@ -12,7 +12,7 @@ import { findStopBlocks, isSameCity } from './stops';
 import type { TimeMention } from './times';
 import { hasUnreadStop, precedesMissingPage } from './unreadStops';
 
-export interface RouteEnd extends ScheduledStop {
+interface RouteEnd extends ScheduledStop {
   /** How certain it is that this stop is the first or the last one. */
   confidence: number;
 }

@@ -8,7 +8,7 @@ export function getCenterX(box: Box): number {
   return (box.left + box.right) / 2;
 }
 
-export function getCenterY(box: Box): number {
+function getCenterY(box: Box): number {
   return (box.top + box.bottom) / 2;
 }
 
