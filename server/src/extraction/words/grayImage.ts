@@ -6,9 +6,6 @@ export const WHITE = 255;
 /** After shadow removal, a pixel below this level is ink. */
 export const INK_THRESHOLD = 170;
 
-// No image is processed twice, so the cache of libvips would only keep its buffers in memory.
-sharp.cache(false);
-
 /** One byte a pixel, row by row. */
 export interface GrayImage {
   pixels: Uint8Array;
