@@ -49,7 +49,9 @@ await seedDemoCarrier(server);
 const app = await startBrowserApp(server);
 try {
   const screenshots = await captureScreens(app);
-  await sharp(screenshots, { join: { across: screenshots.length, shim: 16, background: 'white' } }).toFile(OUTPUT_PATH);
+  await sharp(screenshots, {
+    join: { across: screenshots.length, shim: 16, background: 'white' },
+  }).toFile(OUTPUT_PATH);
 } finally {
   await app.close();
   await server.close();
