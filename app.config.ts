@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
+import { type ConfigPlugin, withAppDelegate, withInfoPlist } from 'expo/config-plugins';
 
 const COLLECTED_DATA_TYPES = [
   'Name',
@@ -71,6 +71,42 @@ const withoutBackgroundFetch: ConfigPlugin = (config) =>
     return plistConfig;
   });
 
+const FACTORY_ASSIGNMENT_SWIFT = 'reactNativeFactory = factory\n';
+// After a user's launch the scene has started the host by then, and the call does nothing. In a
+// debug build, expo-dev-client starts the host.
+const START_REACT_HOST_SWIFT = `
+#if !DEBUG
+    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: RCTDevMenuConfiguration.default()
+      )
+    }
+#endif
+`;
+
+export function insertReactHostStart(appDelegateSource: string): string {
+  if (appDelegateSource.includes(START_REACT_HOST_SWIFT)) return appDelegateSource;
+  if (!appDelegateSource.includes(FACTORY_ASSIGNMENT_SWIFT)) {
+    throw new Error(`AppDelegate.swift lacks the expected line: ${FACTORY_ASSIGNMENT_SWIFT}`);
+  }
+  return appDelegateSource.replace(
+    FACTORY_ASSIGNMENT_SWIFT,
+    FACTORY_ASSIGNMENT_SWIFT + START_REACT_HOST_SWIFT,
+  );
+}
+
+/**
+ * Expo's template starts React Native only when a scene connects. iOS connects none when it
+ * launches the app for a location update or the background task, so neither task would run.
+ */
+const withBackgroundLaunch: ConfigPlugin = (config) =>
+  withAppDelegate(config, (delegateConfig) => {
+    delegateConfig.modResults.contents = insertReactHostStart(delegateConfig.modResults.contents);
+    return delegateConfig;
+  });
+
 function assertHttpsApiUrl(apiUrl = ''): void {
   if (URL.parse(apiUrl)?.protocol === 'https:') return;
   throw new Error(
@@ -82,11 +118,12 @@ function assertHttpsApiUrl(apiUrl = ''): void {
 export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
   if (process.env.NODE_ENV === 'production') assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
   const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
-  return withoutBackgroundFetch({
+  const appConfig: ExpoConfig = {
     ...(config as ExpoConfig),
     ios: { ...config.ios, privacyManifests },
     android: { ...config.android, blockedPermissions: UNUSED_ANDROID_PERMISSIONS },
     plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
     extra: { hasAndroidGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
-  });
+  };
+  return withBackgroundLaunch(withoutBackgroundFetch(appConfig));
 }

@@ -53,7 +53,7 @@ export function startAppRuntime(services: Services): AppRuntime {
   services.backgroundSync.defineTask(runPeriodicTask);
   services.backgroundSync.scheduleTask().catch(console.warn);
 
-  // iOS renders the screens in a background launch too, and they must not poll.
+  // iOS can render the screens in a background launch too, and they must not poll.
   focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');

@@ -1,5 +1,8 @@
+import { execFileSync } from 'node:child_process';
+
 import { describe, expect, it } from 'vitest';
 
+import { insertReactHostStart } from '@/app.config';
 import { runExpo } from '@/dev/expoCli';
 
 async function introspectConfiguration(environment = {}) {
@@ -51,6 +54,30 @@ describe('iOS', () => {
     expect(dataTypes).toEqual(
       expect.arrayContaining(['PreciseLocation', 'OtherFinancialInfo', 'EmailAddress']),
     );
+  });
+});
+
+describe('insertReactHostStart', () => {
+  const templateSource = execFileSync(
+    'tar',
+    ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'],
+    { encoding: 'utf8' },
+  );
+
+  it("starts the host in didFinishLaunching of Expo's template", () => {
+    expect(insertReactHostStart(templateSource)).toMatch(
+      /let factory = .*initializeReactHost.*return super\.application/s,
+    );
+  });
+
+  it('changes nothing in a second prebuild', () => {
+    const source = insertReactHostStart(templateSource);
+
+    expect(insertReactHostStart(source)).toBe(source);
+  });
+
+  it('throws for an AppDelegate without the factory', () => {
+    expect(() => insertReactHostStart('class AppDelegate {}')).toThrow('lacks the expected line');
   });
 });
 
