@@ -5,7 +5,9 @@ import { deviceNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -40,6 +42,13 @@ it('shows a notification at once under its own id', async () => {
     content: expect.objectContaining({ title: 'Title', body: 'Body', sound: true }),
     trigger: Platform.OS === 'android' ? { channelId: 'load-updates' } : null,
   });
+});
+
+it('schedules a delayed notification with a time interval', async () => {
+  await deviceNotifications.showNotification({ ...QUESTION, delaySeconds: 1800 });
+
+  const [{ trigger }] = notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger).toMatchObject({ type: 'timeInterval', seconds: 1800 });
 });
 
 it('shows nothing without the permission', async () => {
@@ -82,6 +91,12 @@ it('dismisses a notification by its id', async () => {
   await deviceNotifications.dismissNotification('question');
 
   expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith('question');
+});
+
+it('cancels a delayed notification when it is dismissed', async () => {
+  await deviceNotifications.dismissNotification('question');
+
+  expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('question');
 });
 
 describe('addTapListener', () => {

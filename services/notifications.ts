@@ -13,6 +13,8 @@ export interface LocalNotification extends NotificationContent {
   loadId?: string;
   /** Lists the notification without a sound or a banner. */
   isSilent: boolean;
+  /** The system shows it after this delay, even if the app is no longer running. */
+  delaySeconds?: number;
 }
 
 export interface NotificationService {
@@ -20,6 +22,7 @@ export interface NotificationService {
   /** Resolves with true when the permission is granted. */
   requestPermission(): Promise<boolean>;
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Also cancels a delayed notification. */
   dismissNotification(id: string): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that removes the listener. */
   addTapListener(listener: (loadId: string) => void): () => void;
@@ -44,7 +47,7 @@ export const deviceNotifications: NotificationService = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-  async showNotification({ id, loadId, title, body, isSilent }) {
+  async showNotification({ id, loadId, title, body, isSilent, delaySeconds }) {
     // iOS rejects a notification from an app that lacks the permission.
     if (!(await hasPermission())) return;
     await createChannel();
@@ -57,10 +60,13 @@ export const deviceNotifications: NotificationService = {
         sound: !isSilent,
         interruptionLevel: isSilent ? 'passive' : 'active',
       },
-      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+      trigger: createTrigger(delaySeconds),
     });
   },
-  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+  async dismissNotification(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
   addTapListener(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
       const loadId = response?.notification.request.content.data?.loadId;
@@ -78,6 +84,13 @@ export const deviceNotifications: NotificationService = {
 
 async function hasPermission(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
+}
+
+function createTrigger(delaySeconds?: number): Notifications.NotificationTriggerInput {
+  const channel = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+  if (!delaySeconds) return channel;
+  const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
+  return { ...channel, type, seconds: delaySeconds };
 }
 
 async function createChannel(): Promise<void> {

@@ -6,6 +6,8 @@ export class FakeNotifications implements NotificationService {
   promptAnswer = true;
   /** Every notification that was shown, including the dismissed ones. */
   readonly history: LocalNotification[] = [];
+  /** The delayed notifications, which this fake never shows. */
+  readonly scheduledById = new Map<string, LocalNotification>();
   private readonly visibleById = new Map<string, LocalNotification>();
   private readonly tapListeners = new Set<(loadId: string) => void>();
 
@@ -20,11 +22,16 @@ export class FakeNotifications implements NotificationService {
 
   async showNotification(notification: LocalNotification): Promise<void> {
     if (!this.isAllowed) return;
+    if (notification.delaySeconds) {
+      this.scheduledById.set(notification.id, notification);
+      return;
+    }
     this.history.push(notification);
     this.visibleById.set(notification.id, notification);
   }
 
   async dismissNotification(id: string): Promise<void> {
+    this.scheduledById.delete(id);
     this.visibleById.delete(id);
   }
 
