@@ -3,6 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { confirmDiscard } from '@/lib/confirmDiscard';
+import { closeDialog, useDialogStore } from '@/store/dialogStore';
 
 import { OverlayHost } from './OverlayHost';
 import { type SheetProps, SheetSurface } from './SheetSurface';
@@ -24,13 +25,19 @@ export function FormSheet({
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
+  // A modal takes Android's back button from BackHandler, so DialogHost does not receive it.
+  function handleBackButton(): void {
+    if (useDialogStore.getState().dialog) closeDialog(null);
+    else void requestClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={() => void requestClose()}
+      onRequestClose={handleBackButton}
     >
       <OverlayHost>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>

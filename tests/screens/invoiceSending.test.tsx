@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDocumentInput,
@@ -207,6 +207,17 @@ describe('files', () => {
 });
 
 describe('payments', () => {
+  it("closes only the list of reasons with Android's back button", async () => {
+    await openInvoiceScreen(admin, await createSentLoad());
+    await pressButton('Mark paid');
+    await fillField('Amount received', '1940');
+    await pressButton('Reason for the difference');
+
+    await fireEvent(await screen.findByText('Why was it paid short?'), 'requestClose');
+
+    expect(screen.getByLabelText('Amount received')).toBeOnTheScreen();
+  });
+
   it('records $1,940 of $2,000 as paid, with a $60 fee and nothing outstanding', async () => {
     await openInvoiceScreen(admin, await createSentLoad());
     await pressButton('Mark paid');
