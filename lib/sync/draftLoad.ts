@@ -78,9 +78,12 @@ export function applyLoadInput(load: Load, { pickup, delivery, ...fields }: Upda
 function applyStopInput(stop: Stop, input: StopInput): Stop {
   const hasSameAddress = input.address === stop.address;
   const coordinates = getCoordinates(input);
+  // Omitted coordinates keep the location, and null ones remove a pin.
+  const isPinRemoved = input.lat === null && stop.locationPrecision === 'precise';
   return {
     ...stop,
     ...(!hasSameAddress && { ...UNKNOWN_LOCATION, cityState: null, timeZoneAbbreviation: null }),
+    ...(isPinRemoved && UNKNOWN_LOCATION),
     ...(coordinates && { ...coordinates, locationPrecision: input.locationPrecision ?? 'precise' }),
     address: input.address,
     facilityName: input.facilityName ?? null,
