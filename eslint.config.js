@@ -30,6 +30,15 @@ const IMPORT_ZONES = [
   },
 ];
 
+// Node and Chromium have these, so no test would notice that the phone's engine does not.
+const BUILT_INS_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'crypto' },
+].map((builtIn) => ({ ...builtIn, message: 'Hermes does not implement it on every platform.' }));
+
 export default defineConfig([
   globalIgnores(['**/.expo/', '**/dist/', 'ios/', 'android/', 'dev/.data/', '**/expo-env.d.ts']),
   expoConfig,
@@ -71,6 +80,7 @@ export default defineConfig([
     files: APP_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
