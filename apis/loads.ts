@@ -12,6 +12,10 @@ export function listLoads(
   return api.sendRequest((routes) => routes.loads.$get({ query }));
 }
 
+export function listLoadsByReference(api: HttpClient, referenceNumber: string): Promise<LoadPage> {
+  return api.sendRequest((routes) => routes.loads.$get({ query: { referenceNumber } }));
+}
+
 export function listMyLoads(api: HttpClient): Promise<{ loads: Load[] }> {
   return api.sendRequest((routes) => routes['my-loads'].$get());
 }

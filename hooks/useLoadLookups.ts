@@ -1,11 +1,11 @@
-import type { BrokerSuggestion, Load, LoadPage } from '@dockmile/domain/load';
-import { LOAD_STATUSES } from '@dockmile/domain/status';
-import { type InfiniteData, keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { BrokerSuggestion, Load } from '@dockmile/domain/load';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import { listBrokers } from '@/apis/brokers';
-import { listLoadsByReference } from '@/apis/referenceNumbers';
-import { LOAD_DATA_KEY, loadQueryKeys } from '@/lib/cache/queryKeys';
+import { listLoadsByReference } from '@/apis/loads';
+import { listCachedBoardLoads } from '@/lib/board/boardQuery';
+import { LOAD_DATA_KEY } from '@/lib/cache/queryKeys';
 import { selectBrokerSuggestions } from '@/lib/loadForm/brokerSuggestions';
 import { splitReferenceNumbers } from '@/lib/loadForm/formSchema';
 import { mergePendingLoads } from '@/lib/sync/pendingLoads';
@@ -55,9 +55,5 @@ export function useDuplicateLoad(loadId: string): Load | undefined {
 /** The board's cached loads with queued writes applied. Makes no request. */
 function useLocalLoads(): Load[] {
   const { queryClient } = useMember();
-  const cachedLoads = LOAD_STATUSES.flatMap(
-    (status) =>
-      queryClient.getQueryData<InfiniteData<LoadPage>>(loadQueryKeys.board(status))?.pages ?? [],
-  ).flatMap((page) => page.loads);
-  return mergePendingLoads(cachedLoads, usePendingLoads(), () => true);
+  return mergePendingLoads(listCachedBoardLoads(queryClient), usePendingLoads(), () => true);
 }

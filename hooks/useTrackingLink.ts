@@ -17,8 +17,8 @@ export function useTrackingLink({ id: loadId }: Pick<Load, 'id'>): TrackingLink 
 
   function isCreationQueued(): boolean {
     return writeQueue.storage
-      .getItems()
-      .some((item) => item.loadId === loadId && item.write.type === 'create_load');
+      .getLoadItems(loadId)
+      .some(({ write }) => write.type === 'create_load');
   }
 
   return {

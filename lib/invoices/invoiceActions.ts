@@ -182,7 +182,7 @@ async function waitForQueuedWrites(
   // flushAll ends any retry backoff. Only this load's writes are awaited.
   void writeQueue.sender.flushAll();
   await writeQueue.sender.flushLoad(loadId);
-  if (writeQueue.storage.getItems().some((item) => item.loadId === loadId && !item.refusalCode)) {
+  if (writeQueue.storage.getLoadItems(loadId).some((item) => !item.refusalCode)) {
     throw new NetworkError(`Queued writes could not be sent: loadId=${loadId}`);
   }
 }

@@ -2,6 +2,7 @@ import type { Load } from '@dockmile/domain/load';
 import type { UpdateLoadInput } from '@dockmile/domain/loadInput';
 import { type Stop, STOP_KINDS, type StopInput } from '@dockmile/domain/stop';
 
+import { pickChangedFields } from '../settings/changedFields';
 import { type LoadFormOutput, loadFormSchema } from './formSchema';
 import { createFormValues } from './formValues';
 
@@ -36,16 +37,4 @@ function buildStopUpdate(initial: StopInput, edited: StopInput, latest: Stop): S
   const hasMoved = 'address' in changes || 'lat' in changes || 'lng' in changes;
   if (!hasMoved) return update;
   return { ...update, address: edited.address, lat: edited.lat, lng: edited.lng };
-}
-
-function pickChangedFields<Fields extends object>(
-  initial: Fields,
-  edited: Fields,
-): Partial<Fields> {
-  const changes: Partial<Fields> = {};
-  for (const name in edited) {
-    if (JSON.stringify(edited[name]) !== JSON.stringify(initial[name]))
-      changes[name] = edited[name];
-  }
-  return changes;
 }

@@ -1,4 +1,5 @@
 import { getErrorCodeMessage } from '../errorMessages';
+import { formatCount } from '../formatCount';
 import { isDocumentItem, type QueueItem, type Write } from './queueItem';
 
 export const WRITE_LABELS: Record<Exclude<Write['type'], 'add_document'>, string> = {
@@ -27,7 +28,7 @@ export function summarizeItems(items: QueueItem[]): string {
     { count: countedItems.length - documents.length, noun: 'update' },
   ]
     .filter(({ count }) => count > 0)
-    .map(({ count, noun }) => `${count} ${noun}${count === 1 ? '' : 's'}`)
+    .map(({ count, noun }) => formatCount(count, noun))
     .join(', ');
 }
 

@@ -35,7 +35,6 @@ export function showWithdrawalNotification(
 /** An owner-operator can cancel or unassign their own load. */
 function hasQueuedWithdrawal({ writeQueue }: TrackingDependencies, loadId: string): boolean {
   return writeQueue.storage
-    .getItems()
-    .filter((item) => item.loadId === loadId)
+    .getLoadItems(loadId)
     .some(({ write }) => write.type === 'cancel_load' || write.type === 'assign_driver');
 }
