@@ -3,6 +3,7 @@ import { createResponse, FAULTS, waitForever } from '@/tests/support/simulatedAp
 
 import { HttpClient } from './client';
 import { NetworkError, TransferError } from './errors';
+import { extractFields } from './extraction';
 import { listMyLoads } from './loads';
 
 const UPLOAD = { method: 'PUT', path: '/file', file: { uri: 'photo', mime: 'image/jpeg' } };
@@ -37,6 +38,17 @@ it('lets an upload outlast the 60 s timeout while it makes progress', async () =
   await jest.advanceTimersByTimeAsync(100_000);
 
   expect(await upload).toBe('done');
+});
+
+it.each([
+  ['a document', 'background', (client) => client.uploadFile(UPLOAD)],
+  ['a scan', 'foreground', (client) => extractFields(client, UPLOAD.file)],
+])('uploads %s in a %s session', async (_name, sessionType, startUpload) => {
+  const uploadFile = jest.fn(async () => ({ status: 200, body: '{}' }));
+
+  await startUpload(createClient(uploadFile));
+
+  expect(uploadFile).toHaveBeenCalledWith(expect.objectContaining({ sessionType }));
 });
 
 it("counts a Wi-Fi portal's page as being offline", async () => {

@@ -27,6 +27,8 @@ interface FileRequest {
   file: LocalFile;
   /** Counted from the latest upload progress, so that a slow connection can finish. */
   idleTimeoutMs?: number;
+  /** The user waits for the response, so the upload must fail at once without a connection. */
+  isInteractive?: boolean;
 }
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -59,6 +61,7 @@ export class HttpClient {
     path,
     file,
     idleTimeoutMs = UPLOAD_IDLE_TIMEOUT_MS,
+    isInteractive,
   }: FileRequest): Promise<Body> {
     const { apiUrl, files } = this.services;
     if (!files.hasFile(file.uri)) {
@@ -71,6 +74,7 @@ export class HttpClient {
         url: apiUrl + path,
         method,
         headers,
+        sessionType: isInteractive ? 'foreground' : 'background',
         signal,
         onProgress: restartTimer,
       }),

@@ -13,5 +13,6 @@ export function extractFields(api: HttpClient, file: LocalFile): Promise<Extract
     path: '/extract',
     file,
     idleTimeoutMs: EXTRACTION_TIMEOUT_MS,
+    isInteractive: true,
   });
 }

@@ -1,37 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { showErrorToast } from '@/lib/errorMessages';
-import { type PodDraft, PodDrafts } from '@/lib/pod/podDrafts';
+import type { PodDraft } from '@/lib/pod/podDrafts';
 import type { DurablePage, WriteTarget } from '@/lib/sync/writeQueue';
 
 import type { QueryView } from './queryView';
-import { useServices } from './useAppRuntime';
 import { type PickerRequest, usePickFiles } from './usePickFiles';
 import { useMember } from './useSession';
 import { showStorageErrorToast } from './useWriteQueue';
 
 const QUERY_KEY = ['podDrafts'];
 
-function usePodDraftStorage(): PodDrafts {
-  const services = useServices();
-  const { writeQueue, user } = useMember();
-  return useMemo(
-    () => new PodDrafts(services, writeQueue, user.id),
-    [services, writeQueue, user.id],
-  );
-}
-
 export function usePodDrafts(): QueryView<PodDraft[]> {
-  const podDrafts = usePodDraftStorage();
+  const { podDrafts } = useMember();
   return useQuery({ queryKey: QUERY_KEY, queryFn: () => podDrafts.listDrafts() });
 }
 
-/** On mount, reopens POD Capture if Android destroyed the activity while the camera was open. */
+/** Reopens POD Capture if the app was closed while its picker was open. Use once, at launch. */
 export function useCaptureRecovery(): void {
-  const podDrafts = usePodDraftStorage();
-  const { queryClient } = useMember();
+  const { podDrafts, queryClient } = useMember();
   useEffect(() => {
     async function resumeCapture(): Promise<void> {
       const draft = await podDrafts.recoverCapture();
@@ -54,8 +43,7 @@ interface PodDraftActions {
 }
 
 export function usePodDraftActions(load: WriteTarget): PodDraftActions {
-  const podDrafts = usePodDraftStorage();
-  const { queryClient } = useMember();
+  const { podDrafts, queryClient } = useMember();
   const pickFiles = usePickFiles();
   const [isCapturing, setIsCapturing] = useState(false);
 

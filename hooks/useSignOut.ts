@@ -1,5 +1,4 @@
 import { showErrorToast } from '@/lib/errorMessages';
-import { PodDrafts } from '@/lib/pod/podDrafts';
 import { confirmAction } from '@/store/dialogStore';
 
 import { useAppRuntime } from './useAppRuntime';
@@ -7,14 +6,13 @@ import { useSessionState } from './useSession';
 
 /** Returns a function that signs out after the user confirms. */
 export function useSignOut(): () => Promise<void> {
-  const { services, sessionManager } = useAppRuntime();
-  const { member, session } = useSessionState();
+  const { sessionManager } = useAppRuntime();
+  const { member } = useSessionState();
 
   async function countUnsentWork(): Promise<number> {
-    if (!member || !session?.user) return 0;
-    const podDrafts = new PodDrafts(services, member.writeQueue, session.user.id);
+    if (!member) return 0;
     // Unreadable storage must not prevent signing out.
-    const drafts = await podDrafts.listDrafts().catch(() => []);
+    const drafts = await member.podDrafts.listDrafts().catch(() => []);
     return member.writeQueue.storage.getItems().length + drafts.length;
   }
 

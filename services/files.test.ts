@@ -1,13 +1,18 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { deviceFiles } from './files';
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   UploadType: { BINARY_CONTENT: 0 },
+  Directory: class {
+    constructor(parentUri, name) {
+      this.uri = `${parentUri}/${name}`;
+    }
+  },
   File: class {
     constructor(...segments) {
-      this.uri = segments.join('/');
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
   },
 }));
@@ -17,6 +22,7 @@ const fileMethods = File.prototype;
 beforeEach(() => {
   Paths.document = 'file:///documents';
   for (const name of ['copy', 'create', 'write', 'delete', 'upload']) fileMethods[name] = jest.fn();
+  Object.assign(Directory.prototype, { exists: true, create: jest.fn(), delete: jest.fn() });
 });
 
 it('copies a durable file into the document directory', async () => {
@@ -67,9 +73,22 @@ it('rejects when the asynchronous write of a cache file fails', async () => {
   await expect(deviceFiles.writeCacheFile('pod.jpg', new Uint8Array(1))).rejects.toThrow();
 });
 
-it('uploads the raw bytes with the method, headers, signal and progress callback', async () => {
+it('creates the directory of a cache copy, which File.copy does not do', async () => {
+  await deviceFiles.copyToCache('file:///printed.pdf', 'Invoice-1001.pdf');
+
+  expect(Directory.prototype.create.mock.contexts).toEqual([{ uri: 'file:///cache/Downloads' }]);
+});
+
+it.each(['Downloads', 'ImagePicker'])('deletes the %s directory with the cache', (name) => {
+  deviceFiles.clearCache();
+
+  expect(Directory.prototype.delete.mock.contexts).toContainEqual({ uri: `file:///cache/${name}` });
+});
+
+it('uploads the raw bytes with the given method and options', async () => {
   const options = {
     headers: { Authorization: 'Bearer token' },
+    sessionType: 'foreground',
     signal: new AbortController().signal,
     onProgress: jest.fn(),
   };

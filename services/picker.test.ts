@@ -1,9 +1,12 @@
+import { reloadAppAsync } from 'expo';
 import * as DocumentPicker from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { devicePicker } from './picker';
 
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -26,6 +29,7 @@ beforeEach(() => {
   context = { renderAsync: jest.fn(async () => image), release: jest.fn() };
   ImageManipulator.manipulate.mockReset().mockReturnValue(context);
   ImagePicker.launchCameraAsync.mockResolvedValue(HEIC_RESULT);
+  reloadAppAsync.mockClear();
 });
 
 it('re-encodes a HEIC photo as a JPEG', async () => {
@@ -92,4 +96,25 @@ it.each([
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
   expect(await devicePicker.recoverPendingPhotos()).toEqual(expectedFiles);
+});
+
+it('reloads the app on Android when a launch has not settled', async () => {
+  const launch = Promise.withResolvers();
+  ImagePicker.launchCameraAsync.mockReturnValue(launch.promise);
+  const photo = devicePicker.takePhoto();
+
+  await devicePicker.recoverPendingPhotos();
+  launch.resolve({ assets: null });
+  await photo;
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});
+
+it('does not reload the app after a failed launch', async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('No camera'));
+  await devicePicker.takePhoto().catch(() => undefined);
+
+  await devicePicker.recoverPendingPhotos();
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
 });

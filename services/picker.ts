@@ -1,7 +1,9 @@
 import type { DocumentMimeType } from '@dockmile/domain/document';
+import { reloadAppAsync } from 'expo';
 import * as DocumentPicker from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /** A file in the cache directory, which the system may delete at any time. */
 export interface LocalFile {
@@ -15,7 +17,7 @@ export interface PickerService {
   takePhoto(): Promise<LocalFile[]>;
   pickPhotos(): Promise<LocalFile[]>;
   pickFiles(): Promise<LocalFile[]>;
-  /** Returns what the picker produced if Android destroyed the activity while it was open. */
+  /** Returns the result of a picker whose activity Android destroyed. No picker may be open. */
   recoverPendingPhotos(): Promise<LocalFile[]>;
 }
 
@@ -23,20 +25,21 @@ export interface PickerService {
 const MAX_EDGE_PIXELS = 2400;
 const JPEG_QUALITY = 0.75;
 
+let pendingLaunchCount = 0;
+
 export const devicePicker: PickerService = {
   requestCameraPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
-  async takePhoto() {
-    const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
-    return convertAssets(assets ?? []);
-  },
-  async pickPhotos() {
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-    });
-    return convertAssets(assets ?? []);
-  },
+  takePhoto: () => awaitImagePicker(ImagePicker.launchCameraAsync({ mediaTypes: ['images'] })),
+
+  pickPhotos: () =>
+    awaitImagePicker(
+      ImagePicker.launchImageLibraryAsync({
+        mediaTypes: ['images'],
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+      }),
+    ),
+
   async pickFiles() {
     const { assets } = await DocumentPicker.getDocumentAsync({
       type: ['application/pdf', 'image/*'],
@@ -45,6 +48,12 @@ export const devicePicker: PickerService = {
     return convertAssets(assets ?? []);
   },
   async recoverPendingPhotos() {
+    // If Android destroys the activity but not the process, the launch never settles, and
+    // expo-image-picker cancels every later one until its native module is created again.
+    if (Platform.OS === 'android' && pendingLaunchCount > 0) {
+      await reloadAppAsync('The activity was destroyed during an image picker launch');
+      return [];
+    }
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result ? convertAssets(result.assets ?? []) : [];
   },
@@ -53,6 +62,14 @@ export const devicePicker: PickerService = {
 interface PickedAsset {
   uri: string;
   mimeType?: string;
+}
+
+async function awaitImagePicker(
+  launch: Promise<ImagePicker.ImagePickerResult>,
+): Promise<LocalFile[]> {
+  pendingLaunchCount += 1;
+  const { assets } = await launch.finally(() => (pendingLaunchCount -= 1));
+  return convertAssets(assets ?? []);
 }
 
 async function convertAssets(assets: PickedAsset[]): Promise<LocalFile[]> {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { createTabOptions, useTabBarOptions } from '@/components/navigation/tabOptions';
 import { useMyLoads } from '@/hooks/useLoads';
+import { useCaptureRecovery } from '@/hooks/usePodDrafts';
 import { useMember } from '@/hooks/useSession';
 import { useNotificationNavigation } from '@/hooks/useTracking';
 
@@ -11,6 +12,7 @@ export default function TabsLayout(): ReactElement {
   const dispatchedCount = useMyLoads().data?.filter((load) => load.status === 'dispatched').length;
   const isAdmin = user.role === 'admin';
   useNotificationNavigation();
+  useCaptureRecovery();
   return (
     <Tabs screenOptions={useTabBarOptions()}>
       <Tabs.Protected guard={isAdmin} redirectTo="my-loads">

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { TrackingBanner } from '@/components/driver/TrackingBanner';
-import { useCaptureRecovery } from '@/hooks/usePodDrafts';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { Banner } from './Banner';
@@ -10,7 +9,6 @@ import { PodDraftBanners } from './PodDraftBanners';
 /** The phone-wide states that tab screens and load screens show above their content. */
 export function StatusBanners(): ReactElement {
   const { isOffline, waitingSummary, refusedSummary } = useSyncStatus();
-  useCaptureRecovery();
 
   return (
     <>

@@ -29,6 +29,7 @@ export async function openBrowserFiles(): Promise<(deviceFetch: typeof fetch) =>
       return URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type }));
     },
     copyToCache: async (sourceUri) => sourceUri,
+    clearCache() {},
     async uploadFile({ uri, url, method, headers, signal }) {
       const response = await deviceFetch(url, {
         method,

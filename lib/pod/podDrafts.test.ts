@@ -141,13 +141,47 @@ describe('after the process ends with the camera open', () => {
   });
 });
 
-it("does not take another screen's recovered photo", async () => {
-  await capturePages(0, ['first']);
-  picker.pendingPhotos = [phone.createPhoto('rate confirmation')];
+describe("another screen's recovered photo", () => {
+  beforeEach(() => capturePages(0, ['first']));
+
+  async function recoverReceipt() {
+    picker.pendingPhotos = [phone.createPhoto('receipt')];
+    await drafts.recoverCapture();
+  }
+
+  it('does not become a page', async () => {
+    await recoverReceipt();
+
+    expect(await listDraftContents()).toEqual(['first']);
+  });
+
+  it('does not become a page of a later interrupted capture', async () => {
+    await recoverReceipt();
+    await drafts.beginCapture(load, 1);
+
+    await drafts.recoverCapture();
+
+    expect(await listDraftContents()).toEqual(['first']);
+  });
+
+  it('does not replace a page whose retake could not be stored', async () => {
+    await drafts.beginCapture(load, 0);
+    const missingFile = { uri: 'cache/missing', mime: 'image/jpeg' };
+    await drafts.finishCapture(load, 0, [missingFile]).catch(() => undefined);
+
+    await recoverReceipt();
+
+    expect(await listDraftContents()).toEqual(['first']);
+  });
+});
+
+it('gives a recovered photo to neither of two interrupted captures', async () => {
+  for (const target of phone.api.loads) await drafts.beginCapture(target, 0);
+  picker.pendingPhotos = [phone.createPhoto('page')];
 
   await drafts.recoverCapture();
 
-  expect(picker.pendingPhotos).toHaveLength(1);
+  expect(await listDraftContents()).toEqual([]);
 });
 
 it.each([

@@ -25,22 +25,17 @@ export interface PodDraft {
   pendingPageIndex?: number;
 }
 
-// Each screen has its own instance, so the instances of one session share a lock.
-const mutexByQueue = new WeakMap<WriteQueue, Mutex>();
-
 /** One user's POD drafts. A resolved call survives a restart. */
 export class PodDrafts {
   private readonly keyPrefix: string;
-  private readonly mutex: Mutex;
+  private readonly mutex = new Mutex();
 
   constructor(
     private readonly services: Pick<Services, 'storage' | 'files' | 'picker'>,
     private readonly writeQueue: WriteQueue,
     userId: string,
   ) {
-    this.keyPrefix = `podDraft:${userId}:`;
-    this.mutex = mutexByQueue.get(writeQueue) ?? new Mutex();
-    mutexByQueue.set(writeQueue, this.mutex);
+    this.keyPrefix = getKeyPrefix(userId);
   }
 
   /** Returns the drafts that have at least one page. */
@@ -67,13 +62,16 @@ export class PodDrafts {
   /** Finishes a capture whose picker never returned, and resolves with its draft if it has pages. */
   recoverCapture(): Promise<PodDraft | null> {
     return this.mutex.runExclusive(async () => {
-      for (const draft of await this.readDrafts()) {
-        if (draft.pendingPageIndex === undefined) continue;
-        const files = await this.services.picker.recoverPendingPhotos();
-        const recoveredDraft = await this.insertPages(draft, draft.pendingPageIndex, files);
-        if (recoveredDraft.pages.length > 0) return recoveredDraft;
+      // Always read: a scan, receipt or BOL photo that stayed would become a page of a later capture.
+      const files = await this.services.picker.recoverPendingPhotos().catch(() => []);
+      const pendingDrafts = (await this.readDrafts()).filter(hasPendingCapture);
+      // With several interrupted captures, the photo's load is unknown.
+      const podFiles = pendingDrafts.length === 1 ? files : [];
+      const drafts: PodDraft[] = [];
+      for (const draft of pendingDrafts) {
+        drafts.push(await this.insertPages(draft, draft.pendingPageIndex, podFiles));
       }
-      return null;
+      return drafts.find((draft) => draft.pages.length > 0) ?? null;
     });
   }
 
@@ -105,8 +103,9 @@ export class PodDrafts {
     pageIndex: number,
     files: LocalFile[],
   ): Promise<PodDraft> {
-    if (files.length === 0) return this.writeDraft(draft);
-
+    // Clears pendingPageIndex first. After a failed copy it would claim another screen's photo.
+    await this.writeDraft(draft);
+    if (files.length === 0) return draft;
     const pagesBefore = draft.pages.slice(0, pageIndex);
     const [replacedPage, ...pagesAfter] = draft.pages.slice(pageIndex);
     const freePageCount = MAX_PAGE_COUNT - pagesBefore.length - pagesAfter.length;
@@ -152,4 +151,24 @@ export class PodDrafts {
     await (isEmpty ? storage.removeValues([key]) : storage.setValues({ [key]: draft }));
     return draft;
   }
+}
+
+/** Deletes the drafts of a user who may not be signed in, with their files. */
+export async function deletePodDrafts(
+  { storage, files }: Pick<Services, 'storage' | 'files'>,
+  userId: string,
+): Promise<void> {
+  const drafts = await storage.listValues<PodDraft>(getKeyPrefix(userId));
+  for (const page of drafts.flatMap((draft) => draft.pages)) {
+    files.deleteDurableFile(getDurableFileName(page));
+  }
+  await storage.removeValuesByPrefix(getKeyPrefix(userId));
+}
+
+function hasPendingCapture(draft: PodDraft): draft is PodDraft & { pendingPageIndex: number } {
+  return draft.pendingPageIndex !== undefined;
+}
+
+function getKeyPrefix(userId: string): string {
+  return `podDraft:${userId}:`;
 }

@@ -6,18 +6,20 @@ import type { Services } from '@/services/services';
 
 import { LoadCache } from '../cache/loadCache';
 import { QueryPersistence } from '../cache/queryPersistence';
+import { PodDrafts } from '../pod/podDrafts';
 import { QueueSender } from '../sync/queueSender';
 import { QueueStorage } from '../sync/queueStorage';
 import { WriteQueue } from '../sync/writeQueue';
 import { TrackedLoads } from '../tracking/trackedLoads';
 import { Tracker } from '../tracking/tracker';
 
-/** One user's cache, write queue and tracker, bound to that user's token. Needs no screen. */
+/** One user's cache, write queue, POD drafts and tracker, bound to their token. Needs no screen. */
 export interface MemberRuntime {
   api: HttpClient;
   queryClient: QueryClient;
   loadCache: LoadCache;
   writeQueue: WriteQueue;
+  podDrafts: PodDrafts;
   tracker: Tracker;
   /** Stops tracking and deletes the cache. Unsent writes stay until the same user signs in again. */
   close(): Promise<void>;
@@ -55,10 +57,12 @@ export async function openMemberRuntime(
     queryClient,
     loadCache,
     writeQueue,
+    podDrafts: new PodDrafts(services, writeQueue, user.id),
     tracker,
     async close() {
       sender.stopSending();
       queryClient.clear();
+      services.files.clearCache();
       await Promise.all([tracker.stopTracking(), persistence.deleteStoredQueries()]);
     },
   };

@@ -7,8 +7,7 @@ import { hasErrorCode, NetworkError } from '@/apis/errors';
 import type { Services } from '@/services/services';
 
 import type { AppRuntime } from '../appRuntime';
-import { getDurableFileName } from '../documents/documentFiles';
-import type { PodDraft } from '../pod/podDrafts';
+import { deletePodDrafts } from '../pod/podDrafts';
 import { QueueStorage } from '../sync/queueStorage';
 
 /** Deletes the account on the server, removes its unsent work from the phone, and signs out. */
@@ -45,15 +44,6 @@ async function deleteQueuedWrites({ files }: Services, queueStorage: QueueStorag
     if (write.type === 'add_document') files.deleteDurableFile(write.fileName);
   }
   await queueStorage.removeItems(items);
-}
-
-async function deletePodDrafts({ storage, files }: Services, userId: string): Promise<void> {
-  const keyPrefix = `podDraft:${userId}:`;
-  const drafts = await storage.listValues<PodDraft>(keyPrefix);
-  for (const page of drafts.flatMap((draft) => draft.pages)) {
-    files.deleteDurableFile(getDurableFileName(page));
-  }
-  await storage.removeValuesByPrefix(keyPrefix);
 }
 
 function hasSessionEnded(api: HttpClient): Promise<boolean> {

@@ -147,9 +147,9 @@ describe('refusals', () => {
     const { writeQueue } = phone.member;
     const capture = { type: 'rate_con', files: [phone.createPhoto('rate con')] };
     setRefusal('POST /loads', 'forbidden');
-    await writeQueue.enqueueWrites(input, [
+    await writeQueue.enqueueChanges(input, [
       { type: 'create_load', input },
-      ...(await writeQueue.prepareDocumentWrites(input, capture)),
+      capture,
       { type: 'update_load', input: { brokerName: 'edit' } },
     ]);
     await flushPromises();

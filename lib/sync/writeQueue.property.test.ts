@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
-import { PodDrafts } from '@/lib/pod/podDrafts';
-import { FAULTS, SIMULATED_USER } from '@/tests/support/simulatedApi';
+import { FAULTS } from '@/tests/support/simulatedApi';
 import { createSimulatedPhone, flushPromises } from '@/tests/support/simulatedPhone';
 
 const RUN_COUNT = Number(process.env.QUEUE_TEST_RUN_COUNT ?? 300);
@@ -43,13 +42,9 @@ const schedule = fc.record({
   }),
 });
 
-function openPodDrafts(phone) {
-  return new PodDrafts(phone.services, phone.member.writeQueue, SIMULATED_USER.id);
-}
-
 /** Resolves once the draft holds the photos. From then on they must reach the server. */
 async function capturePod(phone, load, markers) {
-  const drafts = openPodDrafts(phone);
+  const drafts = phone.member.podDrafts;
   const files = markers.map((marker) => phone.createPhoto(marker));
   await drafts.beginCapture(load, 0);
   await drafts.finishCapture(load, 0, files);
@@ -103,7 +98,7 @@ async function confirmOfferedDrafts(phone) {
   const { remainingOperationCount } = process;
   phone.disk = { remainingWriteCount: Infinity };
   process.remainingOperationCount = Infinity;
-  const drafts = openPodDrafts(phone);
+  const drafts = phone.member.podDrafts;
   for (const { load } of await drafts.listDrafts()) await drafts.confirmDraft(load);
   phone.disk = disk;
   process.remainingOperationCount = remainingOperationCount;

@@ -13,9 +13,9 @@ it('rejects a receipt with two files, which would be billed twice', async () => 
   const files = [phone.createPhoto('front'), phone.createPhoto('back')];
   const capture = { type: 'receipt', receiptKind: 'lumper', amountCents: 18_500, files };
 
-  const preparation = phone.member.writeQueue.prepareDocumentWrites(load, capture);
+  const result = phone.member.writeQueue.enqueueChanges(load, [capture]);
 
-  await expect(preparation).rejects.toThrow('fileCount=2');
+  await expect(result).rejects.toThrow('fileCount=2');
 });
 
 it('deletes the earlier copies when a later page cannot be copied', async () => {
@@ -34,6 +34,15 @@ it('stores no cache entry for an upload that finishes after sign-out', async () 
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
   expect(Object.keys(phone.storageRecord).filter((key) => key.startsWith('cache:'))).toEqual([]);
+});
+
+it('deletes the cached copy of an uploaded document at sign-out', async () => {
+  await phone.enqueuePhotos(load, ['photo']);
+  await flushPromises();
+
+  await phone.sessionManager.signOut();
+
+  expect(phone.listCacheUris()).toEqual([]);
 });
 
 it('starts no upload after sign-out', async () => {
@@ -124,6 +133,12 @@ describe('the upload reminder', () => {
     expect(phone.notifications.listVisibleTitles()).toEqual(['POD not uploaded yet']);
   });
 
+  it('is repeated with a sound after 30 minutes', () => {
+    expect([...phone.notifications.scheduledById.values()]).toMatchObject([
+      { isSilent: false, delaySeconds: 1800 },
+    ]);
+  });
+
   it('is dismissed when a later process uploads the POD', async () => {
     phone.api.chooseFault = () => FAULTS.none;
 
@@ -131,5 +146,6 @@ describe('the upload reminder', () => {
     await flushPromises();
 
     expect(phone.notifications.listVisibleTitles()).toEqual([]);
+    expect(phone.notifications.scheduledById.size).toBe(0);
   });
 });

@@ -68,7 +68,10 @@ export class WriteQueue {
   }
 
   /** Copies the capture's files to durable storage, and returns the writes that upload them. */
-  async prepareDocumentWrites(load: WriteTarget, { files, ...fields }: Capture): Promise<Write[]> {
+  private async prepareDocumentWrites(
+    load: WriteTarget,
+    { files, ...fields }: Capture,
+  ): Promise<Write[]> {
     // Each receipt document becomes an invoice line, so a second page would bill the amount again.
     if (fields.type === 'receipt' && files.length > 1) {
       throw new Error(`A receipt must be one file: fileCount=${files.length}`);

@@ -105,6 +105,18 @@ describe('location status', () => {
     expect((await fetchLoad()).isLocationOff).toBe(true);
   });
 
+  it('sends queued writes from the periodic task when the access cannot be read', async () => {
+    const trip = await startHeadlessTrip();
+    const { sender } = getMember(trip.device).writeQueue;
+    jest.spyOn(sender, 'flushLoad').mockResolvedValueOnce();
+    await enqueuePod(trip);
+    jest.spyOn(trip.device.location, 'getAccess').mockRejectedValue(new Error('Read failed'));
+
+    await trip.device.backgroundSync.runTask();
+
+    expect((await trip.fetchLoad()).status).toBe('delivered');
+  });
+
   it('starts updates when quick settings close, which only Android reports as focus', async () => {
     const { device } = await startHeadlessTrip({}, createDeviceWithAccess('services_off'));
     device.location.access = 'always';

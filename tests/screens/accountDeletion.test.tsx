@@ -3,7 +3,6 @@ import { readdirSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { getLatestCode, signIn } from '@/dev/apiClient';
-import { PodDrafts } from '@/lib/pod/podDrafts';
 
 import {
   createInTransitLoad,
@@ -26,8 +25,7 @@ async function renderDriverWithUnsentPod() {
   device.network.interceptor = ({ url }, forwardRequest) =>
     url.includes('/documents') ? Promise.reject(new TypeError('Upload failed')) : forwardRequest();
   const { writeQueue } = await signInDevice(device, carrier.driver);
-  const writes = await writeQueue.prepareDocumentWrites(load, { type: 'pod', files: [PHOTO] });
-  await writeQueue.enqueueWrites(load, writes);
+  await writeQueue.enqueueChanges(load, [{ type: 'pod', files: [PHOTO] }]);
   await renderApp({ device, url: DELETION_URL });
   return { ...carrier, device, load };
 }
@@ -37,8 +35,7 @@ async function renderDriverWithPodDraft() {
   const carrier = await createTestCarrier(server);
   const load = await createInTransitLoad(carrier);
   const device = createTestDevice();
-  const { writeQueue } = await signInDevice(device, carrier.driver);
-  const podDrafts = new PodDrafts(device.services, writeQueue, carrier.driver.user.id);
+  const { podDrafts } = await signInDevice(device, carrier.driver);
   await podDrafts.finishCapture(load, 0, [PHOTO]);
   await renderApp({ device, url: DELETION_URL });
   return { ...carrier, device };

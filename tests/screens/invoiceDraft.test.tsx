@@ -63,7 +63,7 @@ function rejectRequest() {
 /** Queues a one-page POD, and waits for the first attempt to send it. */
 async function queuePod(writeQueue, load) {
   const capture = { type: 'pod', files: [{ uri: 'tests/fixtures/photo.jpg', mime: 'image/jpeg' }] };
-  await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+  await writeQueue.enqueueChanges(load, [capture]);
   await writeQueue.sender.flushAll();
 }
 

@@ -98,6 +98,10 @@ class SimulatedPhone {
     return entries.map(([, content]) => content);
   }
 
+  listCacheUris() {
+    return [...this.contentByUri.keys()].filter((uri) => uri.startsWith('cache/'));
+  }
+
   /** The load as a screen would show it. */
   getVisibleLoad(loadId) {
     const items = this.listItems().filter((item) => item.loadId === loadId);
@@ -140,6 +144,7 @@ class SimulatedPhone {
       files: {
         getDurableUri: (fileName) => `documents/${fileName}`,
         hasFile: (uri) => contentByUri.has(uri),
+        clearCache: () => this.listCacheUris().forEach((uri) => contentByUri.delete(uri)),
         ...bindToProcess(process, {
           saveDurableFile: (sourceUri, fileName) => copyFile(sourceUri, `documents/${fileName}`),
           copyToCache: (sourceUri, fileName) => copyFile(sourceUri, `cache/${fileName}`),

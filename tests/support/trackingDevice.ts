@@ -55,5 +55,5 @@ export async function enqueuePod({ device, load }) {
   const { writeQueue } = getMember(device);
   const uri = await device.files.copyToCache('tests/fixtures/photo.jpg', 'pod.jpg');
   const capture = { type: 'pod', files: [{ uri, mime: 'image/jpeg' }] };
-  await writeQueue.enqueueWrites(load, await writeQueue.prepareDocumentWrites(load, capture));
+  await writeQueue.enqueueChanges(load, [capture]);
 }
