@@ -212,8 +212,10 @@ describe('payments', () => {
     await pressButton('Mark paid');
     await fillField('Amount received', '1940');
     await pressButton('Reason for the difference');
+    await screen.findByText('Why was it paid short?');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
 
-    await fireEvent(await screen.findByText('Why was it paid short?'), 'requestClose');
+    await fireEvent(modal, 'requestClose');
 
     expect(screen.getByLabelText('Amount received')).toBeOnTheScreen();
   });
