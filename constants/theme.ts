@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 export const palette = {
   background: '#0F131C',
   raised: '#1C1F29',
+  floating: '#31353F',
   card: 'rgba(255, 255, 255, 0.04)',
   cardBorder: 'rgba(255, 255, 255, 0.08)',
   control: 'rgba(255, 255, 255, 0.06)',
@@ -70,3 +71,16 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
 } as const satisfies Record<string, TextStyle>;
+
+/** The largest system text scale that each style follows. Large styles grow less, as on iOS. */
+export const maxFontScales: Record<keyof typeof textStyles, number> = {
+  display: 1.2,
+  title: 1.25,
+  section: 1.6,
+  body: 2,
+  bodyStrong: 2,
+  small: 2,
+  smallStrong: 2,
+  caption: 2,
+  label: 2,
+};

@@ -37,6 +37,6 @@ export function useRevokeInvite(): (invite: Invite) => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await revokeCode(code).then(() => showToast('Invite revoked.', 'success'), showErrorToast);
+    await revokeCode(code).then(() => showToast('Invite revoked', 'success'), showErrorToast);
   };
 }

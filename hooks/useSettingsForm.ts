@@ -44,7 +44,7 @@ export function useSettingsForm<Values extends FieldValues, Output>({
     } catch (error) {
       return showSubmitError(form, error);
     }
-    showToast('Changes saved.', 'success');
+    showToast('Changes saved', 'success');
     disableDiscardGuard();
     // The user may have left during a slow request.
     if (navigation.isFocused()) goBack();

@@ -42,7 +42,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     showToast('We sent a new code.', 'success');
   }
 
-  const submitLabel = error instanceof NetworkError ? 'Retry' : 'Sign in';
+  const submitLabel = error instanceof NetworkError ? 'Try again' : 'Sign in';
   return (
     <Screen hasGlow footer={<Button label={submitLabel} isBusy={isPending} onPress={submitCode} />}>
       <AuthHeading title="Check your email" subtitle={`We sent a 6-digit code to ${email}.`} />

@@ -36,7 +36,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       hasGlow
       footer={
         <Button
-          label={error ? 'Retry' : 'Email me a code'}
+          label={error ? 'Try again' : 'Email me a code'}
           isBusy={isPending}
           onPress={submitEmail}
         />

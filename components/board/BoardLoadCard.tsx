@@ -10,8 +10,8 @@ import { Text } from '@/components/core/Text';
 import { LoadCard } from '@/components/loads/LoadCard';
 import { palette, spacing } from '@/constants/theme';
 
-import { LoadAlertBadges } from './LoadAlertBadges';
-import { TruckProgress } from './TruckProgress';
+import { LoadAlertBadges } from '@/components/loads/LoadAlertBadges';
+import { TruckProgress } from '@/components/loads/TruckProgress';
 
 interface BoardLoadCardProps {
   load: Load;
@@ -30,14 +30,15 @@ export const BoardLoadCard = memo(function BoardLoadCard({
           variant="section"
           color={load.status === 'cancelled' ? 'textMuted' : 'success'}
           isTabular
-          style={styles.rate}
         >
           {formatCents(load.rateCents ?? 0)}
         </Text>
-        <Icon name={load.driver ? 'person' : 'person-off'} size={16} color={driverColor} />
-        <Text variant="small" color={driverColor} numberOfLines={1}>
-          {load.driver?.name ?? 'No driver'}
-        </Text>
+        <View style={styles.driver}>
+          <Icon name={load.driver ? 'person' : 'person-off'} size={16} color={driverColor} />
+          <Text variant="small" color={driverColor} numberOfLines={1}>
+            {load.driver?.name ?? 'No driver'}
+          </Text>
+        </View>
       </View>
     </LoadCard>
   );
@@ -51,11 +52,19 @@ function hasEqualLoad(previous: BoardLoadCardProps, next: BoardLoadCardProps): b
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.md,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: palette.cardBorder,
   },
-  rate: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
+  driver: {
+    flexGrow: 1,
+    flexBasis: 132,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
 });

@@ -1,7 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { fontFamilies, palette, sizes, spacing, textStyles } from '@/constants/theme';
+import {
+  fontFamilies,
+  maxFontScales,
+  palette,
+  sizes,
+  spacing,
+  textStyles,
+} from '@/constants/theme';
 
 export type BareTextInputProps = ComponentProps<typeof TextInput>;
 
@@ -12,7 +19,7 @@ export function BareTextInput({ style, ...props }: BareTextInputProps): ReactEle
       keyboardAppearance="dark"
       placeholderTextColor={palette.textMuted}
       selectionColor={palette.actionTint}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />

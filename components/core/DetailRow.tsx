@@ -11,10 +11,11 @@ interface DetailRowProps {
   valueColor?: ColorName;
 }
 
+/** A label and its value, which takes its own line when both do not fit on one. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Text variant="small" color="textSecondary" style={styles.label}>
+      <Text variant="small" color="textSecondary">
         {label}
       </Text>
       <Text variant="smallStrong" color={valueColor} isTabular style={styles.value}>
@@ -25,7 +26,6 @@ export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg },
-  label: { flexShrink: 0, maxWidth: '60%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  value: { flexGrow: 1, textAlign: 'right' },
 });

@@ -65,9 +65,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    // An accessory that leaves less than this width moves to its own line.
+    flexBasis: 200,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  accessory: { paddingRight: spacing.lg },
+  accessory: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
   pressed: { backgroundColor: palette.pressed },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, spacing } from '@/constants/theme';
 
-import { Text } from './Text';
+import { SectionTitle } from './SectionTitle';
 
 /** An uppercase title over grouped rows. */
 export function ListSection({
@@ -15,11 +15,7 @@ export function ListSection({
 }): ReactElement {
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <Text role="heading" variant="label" color="textMuted" style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <View style={styles.group}>
         {Children.toArray(children)
           .filter(isValidElement)
@@ -35,7 +31,6 @@ export function ListSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  title: { marginLeft: spacing.xs, marginTop: spacing.xs },
   group: {
     overflow: 'hidden',
     borderRadius: radii.card,

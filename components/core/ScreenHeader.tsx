@@ -15,6 +15,9 @@ interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
+// The header does not scroll, so larger text would take the content's room.
+const MAX_FONT_SCALE = 1.2;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -25,11 +28,21 @@ export function ScreenHeader({
     <View style={styles.header}>
       <IconButton icon="arrow-back" label="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant="section" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" color="textMuted" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, palette, textStyles } from '@/constants/theme';
+import { type ColorName, maxFontScales, palette, textStyles } from '@/constants/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -21,7 +21,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         textStyles[variant],
         { color: palette[color] },
@@ -36,7 +36,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -50,14 +50,23 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.xl, right: spacing.xl },
+  container: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.input,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
     borderWidth: 1,
-    backgroundColor: palette.raised,
+    backgroundColor: palette.floating,
+    boxShadow: `0 8px 24px ${palette.scrim}`,
   },
 });

@@ -1,15 +1,11 @@
 import { isPositionGap } from '@dockmile/domain/departure';
 import { type Detention, isDetentionNoticeDue } from '@dockmile/domain/detention';
 import type { Load } from '@dockmile/domain/load';
-import { formatCents } from '@dockmile/domain/money';
 import { formatStopTime } from '@dockmile/domain/stopTimeFormat';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/core/Notice';
-import { Row } from '@/components/core/Row';
-import { Text } from '@/components/core/Text';
 import { useMember } from '@/hooks/useSession';
-import { formatClockStatus } from '@/lib/detention/detentionText';
 
 import { DepartureActions } from './DepartureActions';
 import { DetentionDetails } from './DetentionDetails';
@@ -24,19 +20,11 @@ interface DetentionClockProps {
 
 export function DetentionClock({ load, detention, now }: DetentionClockProps): ReactElement {
   const { user } = useMember();
-  const { stopKind, departure, amountCents } = detention;
+  const { stopKind, departure } = detention;
   const stop = load[stopKind];
   const isBilled = load.invoiceId !== null || load.status === 'paid';
   return (
     <>
-      <Row isSpread canWrap>
-        <Text variant="section">{formatClockStatus(detention)}</Text>
-        {amountCents !== null && amountCents > 0 && (
-          <Text variant="section" color="gold" isTabular>
-            {formatCents(amountCents)}
-          </Text>
-        )}
-      </Row>
       {!departure && <FreeTimeBar detention={detention} />}
       <DetentionDetails detention={detention} stop={stop} />
       {!departure && stop.lastInsideAt !== null && isPositionGap(stop.lastInsideAt, now) && (

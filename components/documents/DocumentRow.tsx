@@ -48,7 +48,7 @@ export function DocumentRow({
         <View style={styles.details}>
           <View>
             <Text variant="smallStrong">{label}</Text>
-            <Text variant="small" color="textMuted" numberOfLines={1}>
+            <Text variant="small" color="textMuted">
               {caption}
             </Text>
           </View>

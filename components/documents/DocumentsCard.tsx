@@ -11,7 +11,7 @@ import { useDocumentActions } from '@/hooks/useDocumentActions';
 import { useMember } from '@/hooks/useSession';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 import { canRemoveDocument } from '@/lib/documents/documentActions';
-import { formatDeviceTime } from '@/lib/formatDeviceTime';
+import { formatStopTime } from '@dockmile/domain/stopTimeFormat';
 import { findDocumentItem, listRefusedItems } from '@/lib/sync/queueItem';
 
 import { DocumentRow } from './DocumentRow';
@@ -48,7 +48,7 @@ export function DocumentsCard({ load }: { load: Load }): ReactElement {
             key={document.id}
             document={document}
             uploadStatus={document.uploaded ? 'uploaded' : 'pending'}
-            caption={formatDeviceTime(document.capturedAt)}
+            caption={formatCaptureTime(document, load)}
             onRemove={isRemovable ? () => removeDocument(document) : undefined}
           />
         );
@@ -67,6 +67,13 @@ export function DocumentsCard({ load }: { load: Load }): ReactElement {
       />
     </Card>
   );
+}
+
+/** Uses the same zones as the timeline: the delivery's once the truck is there, else the pickup's. */
+function formatCaptureTime({ type, capturedAt }: LoadDocument, load: Load): string {
+  const arrivedAt = load.delivery.arrivedAt ?? load.deliveredAt;
+  const isAtDelivery = type === 'pod' || (arrivedAt !== null && capturedAt >= arrivedAt);
+  return formatStopTime(capturedAt, isAtDelivery ? load.delivery : load.pickup);
 }
 
 function comparePodFirst(left: LoadDocument, right: LoadDocument): number {

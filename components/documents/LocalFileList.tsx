@@ -11,7 +11,7 @@ import { LocalFileButton } from './LocalFileButton';
 
 interface LocalFileListProps {
   files: readonly LocalFile[];
-  onRemove?: (file: LocalFile, index: number) => void;
+  onRemove?: (file: LocalFile) => void;
 }
 
 /** Picked files that are not saved yet. A tap opens one in the system's viewer. */
@@ -31,7 +31,7 @@ export function LocalFileList({ files, onRemove }: LocalFileListProps): ReactEle
                 icon="close"
                 color="textMuted"
                 label={`Remove page ${index + 1}`}
-                onPress={() => onRemove(file, index)}
+                onPress={() => onRemove(file)}
               />
             )}
           </Row>

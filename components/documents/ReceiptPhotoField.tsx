@@ -39,7 +39,7 @@ export function ReceiptPhotoField({ control }: { control: ReceiptControl }): Rea
           />
           <Button
             isCompact
-            label="Choose file"
+            label={file ? 'Choose another' : 'Choose a photo or file'}
             variant="text"
             onPress={() => pickPhoto('stored')}
           />

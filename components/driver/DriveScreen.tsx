@@ -30,6 +30,7 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
   const isDriving = isOwnLoad && load.status === 'in_transit';
   const canAccept = isOwnLoad && load.status === 'dispatched';
   const isDelivered = load.deliveredAt !== null;
+  const isAtStop = load.subStatus === 'at_pickup' || load.subStatus === 'at_delivery';
   const isCancelled = load.status === 'cancelled';
   const header = (
     <ScreenHeader title={`Load ${getLoadLabel(load)}`} subtitle={load.brokerName}>
@@ -45,6 +46,8 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
 
   return (
     <Screen
+      // Remounting scrolls to the top, where the delivery and its POD are shown.
+      key={String(isDelivered)}
       header={header}
       footer={(isDriving || canAccept) && <DriveFooter load={load} />}
       onRefresh={onRefresh}
@@ -57,9 +60,10 @@ export function DriveScreen({ load, onRefresh }: DriveScreenProps): ReactElement
       {!isCancelled && load.acceptedAt !== null && <LoadProgressStepper load={load} />}
       {/* After the delivery, the POD's upload status is what the driver checks. */}
       {isDelivered && <DocumentsCard load={load} />}
+      {isAtStop && <DetentionCard load={load} />}
       <DriverStopsCard load={load} />
       <LoadFactsCard load={load} />
-      <DetentionCard load={load} />
+      {!isAtStop && <DetentionCard load={load} />}
       {!isDelivered && <DocumentsCard load={load} />}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { CopyAddressButton } from './CopyAddressButton';
 
 export function DriverStopsCard({ load }: { load: Load }): ReactElement {
   const isInTransit = load.status === 'in_transit';
+  const isActive = isInTransit || load.status === 'dispatched';
 
   function renderStopFooter(stopKind: StopKind): ReactElement {
     const { address, arrivedAt, locationPrecision } = load[stopKind];
@@ -28,7 +29,7 @@ export function DriverStopsCard({ load }: { load: Load }): ReactElement {
     <StopTimeline
       load={load}
       isPickupCollapsed={isInTransit && getCurrentStopKind(load) === 'delivery'}
-      renderStopFooter={renderStopFooter}
+      renderStopFooter={isActive ? renderStopFooter : undefined}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core/EmptyState';
 import { ListRow } from '@/components/core/ListRow';
 import { ListSection } from '@/components/core/ListSection';
-import { Text } from '@/components/core/Text';
+import { SectionTitle } from '@/components/core/SectionTitle';
 import { useQueueItems } from '@/hooks/useWriteQueue';
 import { groupMyLoads } from '@/lib/myLoadSections';
 
@@ -21,11 +21,7 @@ export function MyLoadList({ loads }: { loads: Load[] }): ReactElement {
       {activeLoads.map((load) => (
         <MyLoadCard key={load.id} load={load} />
       ))}
-      {waitingUploads.length > 0 && (
-        <Text role="heading" variant="label" color="textMuted">
-          Waiting to upload
-        </Text>
-      )}
+      {waitingUploads.length > 0 && <SectionTitle>Waiting to upload</SectionTitle>}
       {waitingUploads.map((upload) => (
         <WaitingUploadCard key={upload.loadId} upload={upload} />
       ))}

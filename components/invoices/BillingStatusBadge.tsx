@@ -14,7 +14,7 @@ export function BillingStatusBadge({
 }: BillingStatusBadgeProps): ReactElement {
   if (load.status === 'paid') return <Badge label="Paid" tone="success" icon="check-circle" />;
   if (!load.invoice) return <Badge label="Not invoiced" />;
-  if (!load.invoice.sentAt) return <Badge label="Not sent yet" tone="gold" icon="schedule" />;
+  if (!load.invoice.sentAt) return <Badge label="Invoice not sent" tone="gold" icon="schedule" />;
   if (daysOverdue > 0) return <Badge label="Overdue" tone="error" icon="error-outline" />;
-  return <Badge label="Sent" tone="action" icon="send" />;
+  return <Badge label="Invoice sent" tone="action" icon="send" />;
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/core/Button';
-import { DateTimeField } from '@/components/core/DateTimeField';
+import { FormDateTimeField } from '@/components/core/FormDateTimeField';
 import { FormSheet } from '@/components/core/FormSheet';
 import { FormTextField } from '@/components/core/FormTextField';
 import { AMOUNT_INPUT } from '@/components/core/inputPresets';
@@ -47,7 +47,6 @@ export function MarkPaidSheet({ load, onClose }: MarkPaidSheetProps): ReactEleme
       shortPayReason: null,
     },
   });
-  const { field: dateField } = useController({ control, name: 'paidDate' });
   const { field: reasonField } = useController({ control, name: 'shortPayReason' });
   const amountText = useWatch({ control, name: 'paidAmountCents' });
   const differenceCents = amountDueCents - (parseAmountCents(amountText) ?? amountDueCents);
@@ -87,13 +86,7 @@ export function MarkPaidSheet({ load, onClose }: MarkPaidSheetProps): ReactEleme
           onPress={chooseReason}
         />
       )}
-      <DateTimeField
-        mode="date"
-        label="Date received"
-        value={dateField.value}
-        errorMessage={formState.errors.paidDate?.message}
-        onChange={dateField.onChange}
-      />
+      <FormDateTimeField control={control} name="paidDate" mode="date" label="Date received" />
     </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
+import { BrokerDetailsCard } from './BrokerDetailsCard';
 import { getLoadLabel, type Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
 
-import { TruckProgress } from '@/components/board/TruckProgress';
+import { TruckProgress } from '@/components/loads/TruckProgress';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { Screen } from '@/components/core/Screen';
@@ -28,7 +29,7 @@ interface LoadDetailProps {
 
 export function LoadDetail({ load, onRefresh }: LoadDetailProps): ReactElement {
   const actions = useDispatchActions(load);
-  const isDelivered = load.deliveredAt !== null;
+  const hasPod = load.documents.some(({ type }) => type === 'pod');
   const isAtStop = load.subStatus === 'at_pickup' || load.subStatus === 'at_delivery';
   return (
     <Screen
@@ -53,15 +54,16 @@ export function LoadDetail({ load, onRefresh }: LoadDetailProps): ReactElement {
       )}
       <LoadBillingCard load={load} />
       {/* The POD is what a dispatcher checks before invoicing. */}
-      {isDelivered && <DocumentsCard load={load} />}
+      {hasPod && <DocumentsCard load={load} />}
       <DispatchSection load={load} onRevokeLink={actions.confirmRevokeLink} />
       {isAtStop && <DetentionCard load={load} />}
       <StopTimeline
         load={load}
         renderStopFooter={(stopKind) => <StopLocationNote load={load} stopKind={stopKind} />}
       />
+      <BrokerDetailsCard load={load} />
       {!isAtStop && <DetentionCard load={load} />}
-      {!isDelivered && <DocumentsCard load={load} />}
+      {!hasPod && <DocumentsCard load={load} />}
       <StatusTimelineCard load={load} />
     </Screen>
   );

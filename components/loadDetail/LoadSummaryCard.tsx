@@ -2,27 +2,23 @@ import type { Load } from '@dockmile/domain/load';
 import { calculateRatePerMileCents, estimateLoadMiles } from '@dockmile/domain/mileage';
 import { formatCents } from '@dockmile/domain/money';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { LoadAlertBadges } from '@/components/board/LoadAlertBadges';
+import { AccessoryRow } from '@/components/core/AccessoryRow';
 import { Card } from '@/components/core/Card';
-import { DetailRow } from '@/components/core/DetailRow';
 import { Text } from '@/components/core/Text';
+import { LoadAlertBadges } from '@/components/loads/LoadAlertBadges';
 import { LoadStatusBadge } from '@/components/loads/LoadStatusBadge';
-import { palette, spacing } from '@/constants/theme';
 
 export function LoadSummaryCard({ load }: { load: Load }): ReactElement {
-  const { brokerName, brokerEmail, referenceNumbers } = load;
+  const { pickup, delivery } = load;
   const miles = estimateLoadMiles(load);
   const ratePerMileCents = calculateRatePerMileCents(load);
   return (
     <Card>
-      <View style={styles.header}>
-        <Text variant="bodyStrong" style={styles.brokerName}>
-          {brokerName}
-        </Text>
-        <LoadStatusBadge load={load} />
-      </View>
+      <AccessoryRow accessory={<LoadStatusBadge load={load} />}>
+        <Text variant="bodyStrong">{load.brokerName}</Text>
+      </AccessoryRow>
       <View>
         <Text
           variant="title"
@@ -31,6 +27,11 @@ export function LoadSummaryCard({ load }: { load: Load }): ReactElement {
         >
           {formatCents(load.rateCents ?? 0)}
         </Text>
+        {pickup.cityState !== null && delivery.cityState !== null && (
+          <Text variant="smallStrong">
+            {pickup.cityState} to {delivery.cityState}
+          </Text>
+        )}
         {miles !== null && ratePerMileCents !== null && (
           <Text variant="small" color="textSecondary">
             About {miles.toLocaleString('en-US')} mi · {formatCents(ratePerMileCents)} per mile
@@ -38,24 +39,6 @@ export function LoadSummaryCard({ load }: { load: Load }): ReactElement {
         )}
       </View>
       <LoadAlertBadges load={load} />
-      <View style={styles.details}>
-        <DetailRow
-          label={referenceNumbers.length > 1 ? 'References' : 'Reference'}
-          value={referenceNumbers.join('\n') || 'None'}
-        />
-        {brokerEmail !== null && <DetailRow label="Email" value={brokerEmail} />}
-      </View>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  brokerName: { flex: 1 },
-  details: {
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: palette.cardBorder,
-  },
-});

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/core/Badge';
 import { Text } from '@/components/core/Text';
 
-const LABEL_BY_PRECISION = { approximate: 'Approximate location', unknown: 'Location unknown' };
+const LABEL_BY_PRECISION = { approximate: 'Approximate location', unknown: 'Unknown location' };
 
 /** Warns that GPS cannot detect the arrival at a stop that the truck has yet to reach. */
 export function StopLocationNote({
@@ -25,7 +25,7 @@ export function StopLocationNote({
     <>
       <Badge tone="gold" icon="location-searching" label={LABEL_BY_PRECISION[locationPrecision]} />
       <Text variant="small" color="textMuted">
-        The driver confirms this arrival. Edit the load to set the exact spot.
+        The driver confirms this arrival. Edit the load to set the exact location.
       </Text>
     </>
   );

@@ -36,7 +36,7 @@ export function BrokerCard({ loadId, savedLoad }: BrokerCardProps): ReactElement
         multiline
         name="referenceNumbers"
         label="Reference numbers"
-        hint="Load number first. Use commas."
+        hint="Load number first, separated by commas."
       />
       <DuplicateLoadNotice loadId={loadId} />
     </Card>

@@ -13,21 +13,26 @@ import { formatOptionalCents } from '@/lib/loadForm/formValues';
 
 import { LoadTextField } from './LoadTextField';
 
-/** Stays expanded once opened, so that a field with an error is never hidden. */
-export function DetentionTerms(): ReactElement {
+/**
+ * Absent when neither the company nor the load has detention terms. Stays expanded once opened, so
+ * that a field with an error is never hidden.
+ */
+export function DetentionTerms(): ReactElement | null {
   const { company } = useMember();
   const { control } = useLoadFormContext();
   const terms = useWatch({ control, name: ['detentionFreeMinutes', 'detentionHourlyRateCents'] });
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!isExpanded) {
+    const hasOwnTerms = terms.some(Boolean);
+    if (!hasOwnTerms && company.detentionHourlyRateCents === null) return null;
     return (
       <ListSection>
         <ListRow
           icon="timer"
           tone="gold"
           label="Detention terms"
-          description={terms.some(Boolean) ? 'Set for this load' : 'Company defaults'}
+          description={hasOwnTerms ? 'Set for this load' : 'Company defaults'}
           onPress={() => setIsExpanded(true)}
         />
       </ListSection>
@@ -36,16 +41,16 @@ export function DetentionTerms(): ReactElement {
   return (
     <Card title="Detention terms">
       <LoadTextField
+        {...AMOUNT_INPUT}
+        name="detentionHourlyRateCents"
+        label="Hourly rate"
+        placeholder={formatOptionalCents(company.detentionHourlyRateCents) || 'Not billed'}
+      />
+      <LoadTextField
         name="detentionFreeMinutes"
         label="Free time (hours)"
         keyboardType="decimal-pad"
         placeholder={formatFreeHours(company.detentionFreeMinutes)}
-      />
-      <LoadTextField
-        {...AMOUNT_INPUT}
-        name="detentionHourlyRateCents"
-        label="Detention per hour"
-        placeholder={formatOptionalCents(company.detentionHourlyRateCents) || 'Not billed'}
       />
       <Text variant="small" color="textMuted">
         For this load only. An empty field uses your company default.

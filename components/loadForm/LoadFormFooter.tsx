@@ -22,8 +22,8 @@ const FIELD_LABELS: [FieldName, string][] = [
   ['delivery.facilityName', 'Delivery facility'],
   ['delivery.address', 'Delivery address'],
   ['delivery.localDate', 'Delivery date'],
-  ['detentionFreeMinutes', 'Free time'],
-  ['detentionHourlyRateCents', 'Detention per hour'],
+  ['detentionHourlyRateCents', 'Detention hourly rate'],
+  ['detentionFreeMinutes', 'Detention free time'],
 ];
 
 export function LoadFormFooter({ editor }: { editor: LoadEditor }): ReactElement {

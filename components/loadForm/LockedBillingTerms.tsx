@@ -16,11 +16,11 @@ export function LockedBillingTerms({ load }: { load: Load }): ReactElement {
     <>
       <DetailRow label="Rate" value={formatOptionalCents(rateCents)} />
       {detentionFreeMinutes !== null && (
-        <DetailRow label="Free time" value={formatMinutes(detentionFreeMinutes)} />
+        <DetailRow label="Detention free time" value={formatMinutes(detentionFreeMinutes)} />
       )}
       {detentionHourlyRateCents !== null && (
         <DetailRow
-          label="Detention per hour"
+          label="Detention hourly rate"
           value={formatOptionalCents(detentionHourlyRateCents)}
         />
       )}

@@ -1,12 +1,12 @@
+import { AccessoryRow } from '@/components/core/AccessoryRow';
 import type { Load } from '@dockmile/domain/load';
 import { STOP_KINDS } from '@dockmile/domain/stop';
 import { formatAppointment } from '@dockmile/domain/stopTimeFormat';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
-import { spacing } from '@/constants/theme';
 
 import { LoadStatusBadge } from './LoadStatusBadge';
 import { StopRow } from './StopRow';
@@ -23,17 +23,14 @@ interface LoadCardProps {
 export function LoadCard({ load, onPress, children, footer }: LoadCardProps): ReactElement {
   return (
     <Card onPress={onPress} footer={footer}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {load.brokerName}
-          </Text>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
-            {load.referenceNumbers[0] ?? 'No load number'}
-          </Text>
-        </View>
-        <LoadStatusBadge load={load} />
-      </View>
+      <AccessoryRow accessory={<LoadStatusBadge load={load} />}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {load.brokerName}
+        </Text>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          {load.referenceNumbers[0] ?? 'No load number'}
+        </Text>
+      </AccessoryRow>
       <View>
         {STOP_KINDS.map((stopKind) => (
           <StopRow key={stopKind} stopKind={stopKind}>
@@ -41,7 +38,7 @@ export function LoadCard({ load, onPress, children, footer }: LoadCardProps): Re
               {load[stopKind].cityState ?? load[stopKind].address}
             </Text>
             <Text variant="small" color="textMuted">
-              {formatAppointment(load[stopKind]) ?? 'No date'}
+              {formatAppointment(load[stopKind]) ?? 'No appointment'}
             </Text>
           </StopRow>
         ))}
@@ -50,8 +47,3 @@ export function LoadCard({ load, onPress, children, footer }: LoadCardProps): Re
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.md },
-  titles: { flex: 1 },
-});

@@ -11,7 +11,7 @@ const TONE_BY_STATUS: Record<LoadStatus, Tone> = {
   dispatched: 'gold',
   in_transit: 'success',
   delivered: 'success',
-  paid: 'gold',
+  paid: 'success',
   cancelled: 'neutral',
 };
 

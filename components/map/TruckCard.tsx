@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { LoadAlertBadges } from '@/components/board/LoadAlertBadges';
-import { TruckProgress } from '@/components/board/TruckProgress';
+import { LoadAlertBadges } from '@/components/loads/LoadAlertBadges';
+import { TruckProgress } from '@/components/loads/TruckProgress';
 import { Card } from '@/components/core/Card';
 import { Row } from '@/components/core/Row';
 import { Text } from '@/components/core/Text';

@@ -27,26 +27,28 @@ export function TruckCarousel({ loads, onSelect }: TruckCarouselProps): ReactEle
   }
 
   return (
-    <ScrollView
-      testID="truck-carousel"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      snapToInterval={SNAP_INTERVAL}
-      decelerationRate="fast"
-      onScroll={(event) => scheduleSelection(event.nativeEvent.contentOffset.x)}
-      style={styles.scrollView}
-      contentContainerStyle={styles.cards}
-    >
-      {loads.map((load) => (
-        <TruckCard key={load.id} load={load} style={styles.card} />
-      ))}
+    <ScrollView alwaysBounceVertical={false} style={styles.verticalScrollView}>
+      <ScrollView
+        testID="truck-carousel"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={SNAP_INTERVAL}
+        decelerationRate="fast"
+        onScroll={(event) => scheduleSelection(event.nativeEvent.contentOffset.x)}
+
+        contentContainerStyle={styles.cards}
+      >
+        {loads.map((load) => (
+          <TruckCard key={load.id} load={load} style={styles.card} />
+        ))}
+      </ScrollView>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   // Leaves room for the map when the system text is large.
-  scrollView: { flexGrow: 0, maxHeight: '55%' },
+  verticalScrollView: { flexGrow: 0, maxHeight: '55%' },
   cards: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   card: { width: CARD_WIDTH },
 });

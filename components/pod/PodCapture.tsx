@@ -54,8 +54,8 @@ export function PodCapture({ load, pages }: PodCaptureProps): ReactElement {
   if (pages.length === 0) {
     const captureButtons = (
       <>
-        <Button isCompact label={STORED_FILE_LABEL} variant="text" onPress={chooseStoredFile} />
         <Button label="Take photo" icon="photo-camera" onPress={takePhoto} />
+        <Button isCompact label={STORED_FILE_LABEL} variant="text" onPress={chooseStoredFile} />
       </>
     );
     return (

@@ -28,7 +28,7 @@ export function OverdueInvoiceCard({ invoice }: { invoice: OverdueInvoice }): Re
       onPress={() => router.push(`/loads/${invoice.loadId}`)}
       footer={
         isPaymentQueued ? (
-          <Badge tone="success" icon="sync" label="Paid, waiting to sync" />
+          <Badge tone="success" icon="cloud-upload" label="Marked paid on this phone" />
         ) : (
           <Row isSpread canWrap>
             <Row>

@@ -1,3 +1,4 @@
+import { AccessoryRow } from '@/components/core/AccessoryRow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,14 +19,17 @@ export function ReceivableSummary({
 }: ReceivableSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
-      <View style={styles.titleRow}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.brokerName}>
+      <AccessoryRow
+        accessory={
+          <Text variant="bodyStrong" color="gold" isTabular>
+            {formatTotal(amountCents)}
+          </Text>
+        }
+      >
+        <Text variant="bodyStrong" numberOfLines={2}>
           {brokerName}
         </Text>
-        <Text variant="bodyStrong" color="gold" isTabular>
-          {formatTotal(amountCents)}
-        </Text>
-      </View>
+      </AccessoryRow>
       <Text variant="small" color="textMuted">
         {description}
       </Text>
@@ -33,8 +37,4 @@ export function ReceivableSummary({
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
-  titleRow: { flexDirection: 'row', gap: spacing.md },
-  brokerName: { flex: 1 },
-});
+const styles = StyleSheet.create({ summary: { gap: spacing.xs } });

@@ -30,7 +30,7 @@ export function RevenueSummary({ query }: { query: QueryView<Revenue> }): ReactE
           tone="neutral"
           icon="history"
           message={`Last updated ${formatFullDate(revenue.today)}`}
-          action={{ label: 'Retry', onPress: query.refetch }}
+          action={{ label: 'Try again', onPress: query.refetch }}
         />
       )}
       <RevenueTotals revenue={revenue} />

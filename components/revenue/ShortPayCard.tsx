@@ -1,4 +1,4 @@
-import { formatCents } from '@dockmile/domain/money';
+import { formatTotal } from '@/lib/revenue/revenueText';
 import { SHORT_PAY_REASON_LABELS } from '@dockmile/domain/payment';
 import type { ShortPayTotal } from '@dockmile/domain/revenue';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ export function ShortPayCard({ totals }: { totals: ShortPayTotal[] }): ReactElem
         <DetailRow
           key={reason}
           label={`${SHORT_PAY_REASON_LABELS[reason]} · ${formatCount(loadCount, 'load')}`}
-          value={formatCents(differenceCents)}
+          value={formatTotal(differenceCents)}
           valueColor="gold"
         />
       ))}

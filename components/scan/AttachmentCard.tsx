@@ -58,7 +58,9 @@ function summarizeAttachment({ pages, documentType }: Scan): AttachmentSummary {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
     borderColor: palette.cardBorder,
     backgroundColor: palette.card,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: 112 },
 });

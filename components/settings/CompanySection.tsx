@@ -50,5 +50,5 @@ export function CompanySection({ company }: { company: Company }): ReactElement 
 
 function describeDetention({ detentionHourlyRateCents, detentionFreeMinutes }: Company): string {
   if (detentionHourlyRateCents === null) return 'Off until you set a rate';
-  return `${formatCents(detentionHourlyRateCents)} an hour after ${formatMinutes(detentionFreeMinutes)}`;
+  return `${formatCents(detentionHourlyRateCents)}/hr after ${formatMinutes(detentionFreeMinutes)}`;
 }

@@ -37,7 +37,7 @@ export function MemberRow({ member }: { member: TeamMember }): ReactElement {
           <Text variant="bodyStrong" numberOfLines={2}>
             {member.id === user.id ? `${member.name} (you)` : member.name}
           </Text>
-          <Text variant="small" color="textMuted" numberOfLines={2}>
+          <Text variant="small" color="textMuted">
             {describeMember(member)}
           </Text>
           {(member.currentLoad !== null || isDrivingAdmin) && (

@@ -8,6 +8,7 @@ import {
   createInTransitLoad,
   createTestCarrier,
   createTestLoad,
+  uploadTestDocument,
 } from '../support/factories';
 import { waitForQueries } from '../support/queries';
 import { fillField, pressButton, pressTab, renderApp, setOnline } from '../support/renderApp';
@@ -61,6 +62,18 @@ describe('cards', () => {
     expect(await screen.findByRole('button', { name: /Summit/ })).toHaveTextContent(
       /Near Seattle, WA.*Pickup ETA.*Running late/,
     );
+  });
+
+  it('marks a cancelled load whose POD arrived afterward', async () => {
+    const carrier = await createTestCarrier(server);
+    const load = await createInTransitLoad(carrier);
+    await carrier.admin.post(`/loads/${load.id}/cancel`);
+    await uploadTestDocument(carrier.driver, load);
+    await renderApp({ client: carrier.admin });
+
+    await pressTab('Cancelled, 1');
+
+    expect(await screen.findByText('POD received')).toBeOnTheScreen();
   });
 
   it('shows the invoice state of a delivered load', async () => {

@@ -17,6 +17,7 @@ const PHOENIX_OFFSET_MS = -7 * HOUR_MS;
 const TRACES = {
   waiting: [[-20, 50], [-18, 50]],
   departed: [[-20, 50], [-18, 50], [209, 400], [210, 700]],
+  departedInFreeTime: [[-20, 50], [-18, 50], [59, 400], [60, 700]],
   positionGap: [[-20, 50], [-18, 50], [30, 50], [360, 300_000]],
   late: [[20, 50], [22, 50]],
 };
@@ -79,6 +80,21 @@ describe('detention clock', () => {
 
     await screen.findByText('1 hr 30 min over');
     expect(screen.queryByText(/\$/)).toBeNull();
+  });
+
+  it('collapses a stop that was left within free time', async () => {
+    await openAsAdmin(await createTrackedLoad(TRACES.departedInFreeTime));
+
+    await screen.findByText('Left within free time');
+    expect(screen.queryByText('Free until')).toBeNull();
+  });
+
+  it('offers the correction of a collapsed stop once it is expanded', async () => {
+    await openAsAdmin(await createTrackedLoad(TRACES.departedInFreeTime));
+
+    await pressButton(/Left within free time/);
+
+    expect(screen.getByRole('button', { name: 'Correct pickup out time' })).toBeOnTheScreen();
   });
 
   it('explains that a late arrival earns none', async () => {

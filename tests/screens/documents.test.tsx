@@ -1,3 +1,4 @@
+import { HOUR_MS, shiftTimestamp } from '@dockmile/domain/time';
 import { readFileSync } from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -60,6 +61,25 @@ describe('documents', () => {
     await expectServerDocuments(getServerLoad, [{ type: 'bol', uploaded: true }]);
     expect((await getServerLoad()).status).toBe('in_transit');
   });
+
+  it.each([
+    [
+      'before',
+      'pickup',
+      { capturedAt: shiftTimestamp(new Date().toISOString(), -HOUR_MS) },
+      /M[SD]T/,
+    ],
+    ['after', 'delivery', {}, /C[SD]T/],
+  ])(
+    "times a document taken %s the arrival at the delivery in the %s's zone",
+    async (_order, _stopKind, overrides, expectedZone) => {
+      await openLoad('admin', { type: 'bol', ...overrides });
+
+      expect(screen.getByLabelText('View Bill of lading, uploaded')).toHaveTextContent(
+        expectedZone,
+      );
+    },
+  );
 
   it('removes a wrong document after the admin confirms', async () => {
     const { getServerLoad } = await openLoad('admin', { type: 'bol' });

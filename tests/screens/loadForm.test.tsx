@@ -51,9 +51,6 @@ describe('new load', () => {
     await fillField('Broker email', ' AP@Summit.test ');
     await fillField('Reference numbers', 'SF-48213\nPO 77120');
     await fillField('Rate', '$1,850.50');
-    await pressButton('Detention terms');
-    await fillField('Free time (hours)', '1.5');
-    await fillField('Detention per hour', '60');
 
     const load = await saveNewLoad(admin);
 
@@ -62,9 +59,28 @@ describe('new load', () => {
       brokerEmail: 'ap@summit.test',
       referenceNumbers: ['SF-48213', 'PO 77120'],
       rateCents: 185_050,
-      detentionFreeMinutes: 90,
-      detentionHourlyRateCents: 6000,
     });
+  });
+
+  it("saves the load's own detention terms", async () => {
+    const admin = await createTestAdmin(server);
+    await admin.patch('/company', { detentionHourlyRateCents: 5000 });
+    await renderApp({ client: admin, url: '/loads/new' });
+    await fillRequiredFields();
+    await pressButton('Detention terms');
+    await fillField('Hourly rate', '60');
+    await fillField('Free time (hours)', '1.5');
+
+    const load = await saveNewLoad(admin);
+
+    expect(load).toMatchObject({ detentionFreeMinutes: 90, detentionHourlyRateCents: 6000 });
+  });
+
+  it('offers no detention terms while the company has no hourly rate', async () => {
+    await renderAdminRoute('/loads/new');
+
+    await screen.findByLabelText('Broker');
+    expect(screen.queryByText('Detention terms')).toBeNull();
   });
 
   it("opens the load's detail after an offline save", async () => {
@@ -172,7 +188,7 @@ describe('edit', () => {
 
   it('has no rate or detention fields on a paid load', async () => {
     const carrier = await createTestCarrier(server);
-    const load = await createDeliveredLoad(carrier);
+    const load = await createDeliveredLoad(carrier, { detentionHourlyRateCents: 6000 });
     await carrier.admin.post(`/loads/${load.id}/mark-paid`);
 
     await renderEditForm(carrier.admin, load);

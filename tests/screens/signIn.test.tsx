@@ -36,7 +36,7 @@ describe('sign-in', () => {
 
     await pressButton('Email me a code');
 
-    await screen.findByRole('button', { name: 'Retry' });
+    await screen.findByRole('button', { name: 'Try again' });
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@bluemesa.test');
   });
 

@@ -31,7 +31,7 @@ export default function InvoiceDefaultsRoute(): ReactElement {
           name="invoicePrefix"
           label="Invoice prefix"
           placeholder="Optional"
-          hint="Goes before the number: INV- gives INV-1001."
+          hint="INV- turns 1001 into INV-1001."
         />
         <FormTextField
           control={form.control}

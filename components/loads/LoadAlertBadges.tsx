@@ -1,3 +1,4 @@
+import { getPodProgress } from '@dockmile/domain/document';
 import { isRunningLate } from '@dockmile/domain/eta';
 import type { Load } from '@dockmile/domain/load';
 import type { ReactElement } from 'react';
@@ -28,6 +29,9 @@ export function LoadAlertBadges({
     ),
     load.status === 'in_transit' && load.isLocationOff && (
       <Badge key="locationOff" tone="gold" icon="location-off" label="Location off" />
+    ),
+    load.deliveredAt === null && getPodProgress(load.documents).uploadedCount > 0 && (
+      <Badge key="pod" tone="gold" icon="assignment-late" label="POD received" />
     ),
     showsBillingStatus && load.status === 'delivered' && (
       <BillingStatusBadge key="billing" load={load} />

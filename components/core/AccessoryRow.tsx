@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+interface AccessoryRowProps {
+  /** A badge or an amount. It moves to its own line when large text would crowd `children`. */
+  accessory: ReactNode;
+  children: ReactNode;
+}
+
+export function AccessoryRow({ accessory, children }: AccessoryRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.content}>{children}</View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  content: { flexGrow: 1, flexBasis: 168 },
+});

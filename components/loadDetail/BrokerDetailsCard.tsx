@@ -1,0 +1,14 @@
+import type { Load } from '@dockmile/domain/load';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/core/Card';
+import { DetailRow } from '@/components/core/DetailRow';
+
+export function BrokerDetailsCard({ load }: { load: Load }): ReactElement {
+  return (
+    <Card title="Details">
+      <DetailRow label="References" value={load.referenceNumbers.join('\n') || 'None'} />
+      <DetailRow label="Broker email" value={load.brokerEmail ?? 'None'} />
+    </Card>
+  );
+}
