@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -9,10 +9,13 @@ interface AccessoryRowProps {
   children: ReactNode;
 }
 
+const MIN_CONTENT_WIDTH = 140;
+
 export function AccessoryRow({ accessory, children }: AccessoryRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>{children}</View>
       {accessory}
     </View>
   );
@@ -20,5 +23,5 @@ export function AccessoryRow({ accessory, children }: AccessoryRowProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  content: { flexGrow: 1, flexBasis: 168 },
+  content: { flexGrow: 1, flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function SheetSurface({ title, children, footer, onClose }: SheetProps): 
         style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="section">
+          <Text role="heading" variant="section" numberOfLines={3}>
             {title}
           </Text>
           <IconButton isPlain icon="close" label="Close" color="textMuted" onPress={onClose} />

@@ -83,7 +83,7 @@ export function InvoiceDraftScreen({ load, refetchLoad }: InvoiceDraftScreenProp
       {queryError && (
         <Notice
           tone="neutral"
-          icon="cloud-off"
+          icon="error-outline"
           message={getErrorMessage(queryError)}
           action={{ label: 'Try again', onPress: refetchQueries }}
         />

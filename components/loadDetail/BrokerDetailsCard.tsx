@@ -6,9 +6,9 @@ import { DetailRow } from '@/components/core/DetailRow';
 
 export function BrokerDetailsCard({ load }: { load: Load }): ReactElement {
   return (
-    <Card title="Details">
+    <Card title="Broker">
       <DetailRow label="References" value={load.referenceNumbers.join('\n') || 'None'} />
-      <DetailRow label="Broker email" value={load.brokerEmail ?? 'None'} />
+      <DetailRow label="Email" value={load.brokerEmail ?? 'None'} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { STOP_KIND_LABELS } from '@dockmile/domain/statusLabels';
 import type { Stop, StopKind } from '@dockmile/domain/stop';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
@@ -21,6 +21,8 @@ interface StopCardProps {
   savedStop?: Stop;
 }
 
+const MIN_TIME_FIELD_WIDTH = 130;
+
 export function StopCard({ stopKind, savedStop }: StopCardProps): ReactElement {
   const { control } = useLoadFormContext();
   const [pickupDate, startTime, endTime] = useWatch({
@@ -28,6 +30,8 @@ export function StopCard({ stopKind, savedStop }: StopCardProps): ReactElement {
     name: ['pickup.localDate', `${stopKind}.localStartTime`, `${stopKind}.localEndTime`],
   });
   const location = useStopLocation(stopKind);
+  const { fontScale } = useWindowDimensions();
+  const timeFieldStyle = [styles.time, { flexBasis: MIN_TIME_FIELD_WIDTH * fontScale }];
   const stopLabel = STOP_KIND_LABELS[stopKind];
   const endsNextDay = endTime !== '' && endTime < startTime;
 
@@ -63,7 +67,7 @@ export function StopCard({ stopKind, savedStop }: StopCardProps): ReactElement {
         suggestedValue={pickupDate}
       />
       <View style={styles.window}>
-        <View style={styles.time}>
+        <View style={timeFieldStyle}>
           <AppointmentField
             name={`${stopKind}.localStartTime`}
             mode="time"
@@ -71,7 +75,7 @@ export function StopCard({ stopKind, savedStop }: StopCardProps): ReactElement {
             accessibilityLabel={`${stopLabel} from`}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeFieldStyle}>
           <AppointmentField
             name={`${stopKind}.localEndTime`}
             mode="time"
@@ -91,5 +95,5 @@ export function StopCard({ stopKind, savedStop }: StopCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   window: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  time: { flexGrow: 1, flexBasis: 130 },
+  time: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function TruckCard({ load, style }: TruckCardProps): ReactElement {
     <Card style={style} onPress={() => router.navigate(`/loads/${load.id}`)}>
       <View style={styles.content}>
         <View>
-          <Row isSpread>
+          <Row isSpread canWrap>
             <Text variant="bodyStrong" numberOfLines={1}>
               {getTruckName(load)}
             </Text>
