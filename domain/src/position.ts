@@ -16,11 +16,15 @@ export interface Position extends Coordinates {
   accuracyMeters?: number | null;
 }
 
+export interface LoadPosition extends Position {
+  loadId: string;
+}
+
 // iOS reports an unknown measurement as -1.
 const measurementSchema = z
   .number()
-  .transform((value) => (value < 0 ? null : value))
-  .nullish();
+  .nullish()
+  .transform((value) => (value == null || value < 0 ? null : value));
 
 export const loadPositionSchema = coordinatesSchema.extend({
   loadId: idSchema,
@@ -29,7 +33,6 @@ export const loadPositionSchema = coordinatesSchema.extend({
   heading: measurementSchema,
   accuracyMeters: measurementSchema,
 });
-export type LoadPosition = z.output<typeof loadPositionSchema>;
 
 /** Items are validated singly, so that one invalid position does not reject its batch. */
 export const positionBatchSchema = z.object({

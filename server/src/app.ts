@@ -12,6 +12,7 @@ import { limitBodySize } from './http/bodyLimits';
 import type { AppEnvironment } from './http/context';
 import { handleError, HttpError } from './http/errors';
 import { logRequest } from './http/requestLog';
+import { paymentRoutes } from './invoices/paymentRoutes';
 import { invoiceRoutes } from './invoices/routes';
 import { loadRoutes } from './loads/routes';
 import { loadStatusRoutes } from './loads/statusRoutes';
@@ -45,6 +46,7 @@ const apiRoutes = new Hono<AppEnvironment>()
   .route('/', extractionRoutes)
   .route('/', detentionRoutes)
   .route('/', invoiceRoutes)
+  .route('/', paymentRoutes)
   .route('/', revenueRoutes);
 
 /** The type from which the app derives its HTTP client. */

@@ -1,10 +1,9 @@
 import { requestCodeSchema, verifyCodeSchema } from '@dockmile/domain/session';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { getClientAddress } from '../http/clientAddress';
 import type { AppEnvironment } from '../http/context';
-import { rejectInvalid } from '../http/validation';
+import { validateJson } from '../http/validation';
 import { requireSession } from './middleware';
 import { consumeOneTimeCode, sendOneTimeCode } from './oneTimeCodes';
 import { enforceDailyRateLimit, enforceRateLimit } from './rateLimits';
@@ -14,7 +13,7 @@ import { buildSessionResponse, createSession, deleteSession } from './sessions';
 const DAILY_LIMIT_FACTOR = 4;
 
 export const authRoutes = new Hono<AppEnvironment>()
-  .post('/auth/code', zValidator('json', requestCodeSchema, rejectInvalid), async (context) => {
+  .post('/auth/code', validateJson(requestCodeSchema), async (context) => {
     const { dependencies } = context.var;
     const { email } = context.req.valid('json');
     const { perEmail, perClientAddress } = dependencies.settings.codeRequestLimits;
@@ -25,7 +24,7 @@ export const authRoutes = new Hono<AppEnvironment>()
     await sendOneTimeCode(dependencies, email, 'sign_in');
     return context.body(null, 204);
   })
-  .post('/auth/verify', zValidator('json', verifyCodeSchema, rejectInvalid), async (context) => {
+  .post('/auth/verify', validateJson(verifyCodeSchema), async (context) => {
     const { dependencies } = context.var;
     const { email, code } = context.req.valid('json');
     const { perClientAddress } = dependencies.settings.codeAttemptLimits;

@@ -1,5 +1,4 @@
 import { purchaseSchema, upgradeRequestSchema } from '@dockmile/domain/plan';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireAdmin } from '../auth/middleware';
@@ -7,7 +6,7 @@ import { enforceRateLimit } from '../auth/rateLimits';
 import type { AppEnvironment } from '../http/context';
 import { HttpError } from '../http/errors';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid } from '../http/validation';
+import { validateJson } from '../http/validation';
 import { flushOutbox } from '../mail/outbox';
 import { getEntitlement, setPlan } from './entitlements';
 import { requestUpgrade } from './requestUpgrade';
@@ -22,7 +21,7 @@ export const billingRoutes = new Hono<AppEnvironment>()
   .post(
     '/billing/upgrade-requests',
     requireAdmin,
-    zValidator('json', upgradeRequestSchema, rejectInvalid),
+    validateJson(upgradeRequestSchema),
     async (context) => {
       const { dependencies, actor } = context.var;
       const { plan } = context.req.valid('json');
@@ -34,18 +33,13 @@ export const billingRoutes = new Hono<AppEnvironment>()
       return context.json(entitlement, 202);
     },
   )
-  .post(
-    '/billing/purchases',
-    requireAdmin,
-    zValidator('json', purchaseSchema, rejectInvalid),
-    async (context) => {
-      const { dependencies, actor } = context.var;
-      const { receipt } = context.req.valid('json');
-      const plan = await dependencies.purchaseVerifier.verifyReceipt(receipt, actor.company.id);
-      if (!plan) throw new HttpError(400, 'invalid_receipt', 'The receipt could not be verified');
-      const entitlement = await runIdempotentWrite(context, (transaction) =>
-        setPlan(transaction, actor.company.id, plan, actor.now),
-      );
-      return context.json(entitlement);
-    },
-  );
+  .post('/billing/purchases', requireAdmin, validateJson(purchaseSchema), async (context) => {
+    const { dependencies, actor } = context.var;
+    const { receipt } = context.req.valid('json');
+    const plan = await dependencies.purchaseVerifier.verifyReceipt(receipt, actor.company.id);
+    if (!plan) throw new HttpError(400, 'invalid_receipt', 'The receipt could not be verified');
+    const entitlement = await runIdempotentWrite(context, (transaction) =>
+      setPlan(transaction, actor.company.id, plan, actor.now),
+    );
+    return context.json(entitlement);
+  });

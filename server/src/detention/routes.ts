@@ -1,18 +1,17 @@
 import { confirmDeparture, confirmDepartureSchema } from '@dockmile/domain/departure';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireMember } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { validateIdParameter, validateJson } from '../http/validation';
 import { changeLoad } from '../loads/changeStatus';
 
 export const detentionRoutes = new Hono<AppEnvironment>().post(
   '/loads/:id/departure',
   requireMember,
   validateIdParameter,
-  zValidator('json', confirmDepartureSchema, rejectInvalid),
+  validateJson(confirmDepartureSchema),
   async (context) => {
     const load = await runIdempotentWrite(context, (transaction, actor) =>
       changeLoad(transaction, actor, context.req.valid('param').id, (lockedLoad) =>

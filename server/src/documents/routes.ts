@@ -1,5 +1,4 @@
 import { createDocumentSchema } from '@dockmile/domain/document';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireMember } from '../auth/middleware';
@@ -7,26 +6,21 @@ import { limitFileSize } from '../http/bodyLimits';
 import type { AppEnvironment } from '../http/context';
 import { createNotFoundError } from '../http/errors';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { validateIdParameter, validateJson } from '../http/validation';
 import { getDocument } from './access';
 import { createDocument } from './createDocument';
 import { deleteDocument } from './deleteDocument';
 import { storeContent } from './storeContent';
 
 export const documentRoutes = new Hono<AppEnvironment>()
-  .post(
-    '/documents',
-    requireMember,
-    zValidator('json', createDocumentSchema, rejectInvalid),
-    async (context) => {
-      const document = await runIdempotentWrite(context, (transaction, actor) =>
-        createDocument(transaction, actor, context.req.valid('json')),
-      );
-      const { publicUrl } = context.var.dependencies.settings;
-      const uploadUrl = `${publicUrl}/documents/${document.id}/content`;
-      return context.json({ document, uploadUrl }, 201);
-    },
-  )
+  .post('/documents', requireMember, validateJson(createDocumentSchema), async (context) => {
+    const document = await runIdempotentWrite(context, (transaction, actor) =>
+      createDocument(transaction, actor, context.req.valid('json')),
+    );
+    const { publicUrl } = context.var.dependencies.settings;
+    const uploadUrl = `${publicUrl}/documents/${document.id}/content`;
+    return context.json({ document, uploadUrl }, 201);
+  })
   .delete('/documents/:id', requireMember, validateIdParameter, async (context) => {
     const storageKeys = await runIdempotentWrite(context, (transaction, actor) =>
       deleteDocument(transaction, actor, context.req.valid('param').id),

@@ -1,12 +1,11 @@
 import { timedActionSchema } from '@dockmile/domain/loadInput';
 import { markPaidSchema, undoPayment } from '@dockmile/domain/payment';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireAdmin } from '../auth/middleware';
 import { type AppEnvironment, resolveActionTime } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { validateIdParameter, validateJson } from '../http/validation';
 import { changeLoad } from '../loads/changeStatus';
 import { markLoadPaid } from './markPaid';
 
@@ -15,7 +14,7 @@ export const paymentRoutes = new Hono<AppEnvironment>()
     '/loads/:id/mark-paid',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', markPaidSchema, rejectInvalid),
+    validateJson(markPaidSchema),
     async (context) => {
       const load = await runIdempotentWrite(context, (transaction, actor) =>
         markLoadPaid(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
@@ -27,7 +26,7 @@ export const paymentRoutes = new Hono<AppEnvironment>()
     '/loads/:id/undo-paid',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', timedActionSchema, rejectInvalid),
+    validateJson(timedActionSchema),
     async (context) => {
       const { occurredAt } = context.req.valid('json');
       const load = await runIdempotentWrite(context, (transaction, actor) =>

@@ -9,17 +9,15 @@ import { requireAdmin } from '../auth/middleware';
 import { invoices } from '../db/schema/invoices';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { rejectInvalidInput, validateIdParameter, validateJson } from '../http/validation';
 import { getLoad } from '../loads/readLoads';
 import { markInvoiceSent, voidInvoice } from './changeInvoice';
 import { createInvoice } from './createInvoice';
 import { previewNumberAndDates } from './invoiceNumbers';
 import { buildMergedPdf } from './mergedPdf/buildMergedPdf';
-import { paymentRoutes } from './paymentRoutes';
 import { findInvoices, getInvoice } from './readInvoices';
 
 export const invoiceRoutes = new Hono<AppEnvironment>()
-  .route('/', paymentRoutes)
   .get('/loads/:id/invoice-preview', requireAdmin, validateIdParameter, async (context) => {
     const { actor } = context.var;
     const { database } = context.var.dependencies;
@@ -34,17 +32,12 @@ export const invoiceRoutes = new Hono<AppEnvironment>()
     const loadInvoices = await findInvoices(database, actor, eq(invoices.loadId, load.id));
     return context.json({ invoices: loadInvoices });
   })
-  .post(
-    '/invoices',
-    requireAdmin,
-    zValidator('json', createInvoiceSchema, rejectInvalid),
-    async (context) => {
-      const invoice = await runIdempotentWrite(context, (transaction, actor) =>
-        createInvoice(transaction, actor, context.req.valid('json')),
-      );
-      return context.json(invoice, 201);
-    },
-  )
+  .post('/invoices', requireAdmin, validateJson(createInvoiceSchema), async (context) => {
+    const invoice = await runIdempotentWrite(context, (transaction, actor) =>
+      createInvoice(transaction, actor, context.req.valid('json')),
+    );
+    return context.json(invoice, 201);
+  })
   .get('/invoices/:id', requireAdmin, validateIdParameter, async (context) => {
     const { dependencies, actor } = context.var;
     const { id } = context.req.valid('param');
@@ -54,7 +47,7 @@ export const invoiceRoutes = new Hono<AppEnvironment>()
     '/invoices/:id/merged-pdf',
     requireAdmin,
     validateIdParameter,
-    zValidator('query', z.object({ omitPending: z.stringbool().optional() }), rejectInvalid),
+    zValidator('query', z.object({ omitPending: z.stringbool().optional() }), rejectInvalidInput),
     async (context) => {
       const { dependencies, actor } = context.var;
       const invoice = await getInvoice(dependencies.database, actor, context.req.valid('param').id);
@@ -69,7 +62,7 @@ export const invoiceRoutes = new Hono<AppEnvironment>()
     '/invoices/:id/mark-sent',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', timedActionSchema, rejectInvalid),
+    validateJson(timedActionSchema),
     async (context) => {
       const { occurredAt } = context.req.valid('json');
       const invoice = await runIdempotentWrite(context, (transaction, actor) =>

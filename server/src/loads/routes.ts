@@ -10,7 +10,7 @@ import { Hono } from 'hono';
 import { requireAdmin, requireMember } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { rejectInvalidInput, validateIdParameter, validateJson } from '../http/validation';
 import { createLoad, deleteLoad, updateLoad } from './editLoads';
 import { listBrokers } from './listBrokers';
 import { listLoads } from './listLoads';
@@ -22,7 +22,7 @@ export const loadRoutes = new Hono<AppEnvironment>()
   .get(
     '/loads',
     requireMember,
-    zValidator('query', listLoadsSchema, rejectInvalid),
+    zValidator('query', listLoadsSchema, rejectInvalidInput),
     async (context) => {
       const { dependencies, actor } = context.var;
       return context.json(
@@ -41,24 +41,19 @@ export const loadRoutes = new Hono<AppEnvironment>()
   .get(
     '/brokers',
     requireAdmin,
-    zValidator('query', listBrokersSchema, rejectInvalid),
+    zValidator('query', listBrokersSchema, rejectInvalidInput),
     async (context) => {
       const { dependencies, actor } = context.var;
       const { searchText = '' } = context.req.valid('query');
       return context.json({ brokers: await listBrokers(dependencies.database, actor, searchText) });
     },
   )
-  .post(
-    '/loads',
-    requireAdmin,
-    zValidator('json', createLoadSchema, rejectInvalid),
-    async (context) => {
-      const load = await runIdempotentWrite(context, (transaction, actor) =>
-        createLoad(transaction, actor, context.req.valid('json')),
-      );
-      return context.json(load, 201);
-    },
-  )
+  .post('/loads', requireAdmin, validateJson(createLoadSchema), async (context) => {
+    const load = await runIdempotentWrite(context, (transaction, actor) =>
+      createLoad(transaction, actor, context.req.valid('json')),
+    );
+    return context.json(load, 201);
+  })
   .get('/loads/:id', requireMember, validateIdParameter, async (context) => {
     const { dependencies, actor } = context.var;
     return context.json(await getLoad(dependencies.database, actor, context.req.valid('param').id));
@@ -67,7 +62,7 @@ export const loadRoutes = new Hono<AppEnvironment>()
     '/loads/:id',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', updateLoadSchema, rejectInvalid),
+    validateJson(updateLoadSchema),
     async (context) => {
       const load = await runIdempotentWrite(context, (transaction, actor) =>
         updateLoad(transaction, actor, context.req.valid('param').id, context.req.valid('json')),

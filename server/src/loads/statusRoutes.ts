@@ -4,13 +4,12 @@ import {
   setSubStatusSchema,
   timedActionSchema,
 } from '@dockmile/domain/loadInput';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireAdmin, requireMember } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { validateIdParameter, validateJson } from '../http/validation';
 import { flushOutbox } from '../mail/outbox';
 import { assignDriver } from './assignDriver';
 import { acceptLoad, cancelLoad, setLocationStatus, setSubStatus } from './changeStatus';
@@ -20,7 +19,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
     '/loads/:id/assign',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', assignDriverSchema, rejectInvalid),
+    validateJson(assignDriverSchema),
     async (context) => {
       const load = await runIdempotentWrite(context, (transaction, actor) =>
         assignDriver(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
@@ -33,7 +32,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
     '/loads/:id/accept',
     requireMember,
     validateIdParameter,
-    zValidator('json', timedActionSchema, rejectInvalid),
+    validateJson(timedActionSchema),
     async (context) => {
       const { occurredAt } = context.req.valid('json');
       const load = await runIdempotentWrite(context, (transaction, actor) =>
@@ -46,7 +45,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
     '/loads/:id/cancel',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', timedActionSchema, rejectInvalid),
+    validateJson(timedActionSchema),
     async (context) => {
       const { occurredAt } = context.req.valid('json');
       const load = await runIdempotentWrite(context, (transaction, actor) =>
@@ -60,7 +59,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
     '/loads/:id/sub-status',
     requireMember,
     validateIdParameter,
-    zValidator('json', setSubStatusSchema, rejectInvalid),
+    validateJson(setSubStatusSchema),
     async (context) => {
       const load = await runIdempotentWrite(context, (transaction, actor) =>
         setSubStatus(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
@@ -72,7 +71,7 @@ export const loadStatusRoutes = new Hono<AppEnvironment>()
     '/loads/:id/location-status',
     requireMember,
     validateIdParameter,
-    zValidator('json', locationStatusSchema, rejectInvalid),
+    validateJson(locationStatusSchema),
     async (context) => {
       const { isLocationOff } = context.req.valid('json');
       const load = await runIdempotentWrite(context, (transaction, actor) =>

@@ -1,12 +1,11 @@
 import { deleteAccountSchema } from '@dockmile/domain/accountDeletion';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireSession } from '../auth/middleware';
 import { consumeOneTimeCode, sendOneTimeCode } from '../auth/oneTimeCodes';
 import { enforceRateLimit } from '../auth/rateLimits';
 import type { AppEnvironment } from '../http/context';
-import { rejectInvalid } from '../http/validation';
+import { validateJson } from '../http/validation';
 import { flushOutbox } from '../mail/outbox';
 import { renderPage } from '../pages/renderPage';
 import {
@@ -33,23 +32,18 @@ export const privacyRoutes = new Hono<AppEnvironment>()
     await sendOneTimeCode(dependencies, session.email, 'delete_account');
     return context.body(null, 204);
   })
-  .post(
-    '/account/deletion',
-    requireSession,
-    zValidator('json', deleteAccountSchema, rejectInvalid),
-    async (context) => {
-      const { dependencies, session } = context.var;
-      const { database, getCurrentTime } = dependencies;
-      const { email } = session;
-      const { code, isCompanyDeletionConfirmed } = context.req.valid('json');
-      // deleteAccount repeats this check under a lock. Refusing here leaves the code usable.
-      const { willDeleteCompany } = await previewAccountDeletion(database, session);
-      if (willDeleteCompany) assertCompanyDeletionConfirmed(isCompanyDeletionConfirmed);
+  .post('/account/deletion', requireSession, validateJson(deleteAccountSchema), async (context) => {
+    const { dependencies, session } = context.var;
+    const { database, getCurrentTime } = dependencies;
+    const { email } = session;
+    const { code, isCompanyDeletionConfirmed } = context.req.valid('json');
+    // deleteAccount repeats this check under a lock. Refusing here leaves the code usable.
+    const { willDeleteCompany } = await previewAccountDeletion(database, session);
+    if (willDeleteCompany) assertCompanyDeletionConfirmed(isCompanyDeletionConfirmed);
 
-      await consumeOneTimeCode(dependencies, email, 'delete_account', code);
-      await deleteAccount(database, { email, isCompanyDeletionConfirmed, now: getCurrentTime() });
-      await deletePendingMedia(dependencies);
-      void flushOutbox(dependencies);
-      return context.body(null, 204);
-    },
-  );
+    await consumeOneTimeCode(dependencies, email, 'delete_account', code);
+    await deleteAccount(database, { email, isCompanyDeletionConfirmed, now: getCurrentTime() });
+    await deletePendingMedia(dependencies);
+    void flushOutbox(dependencies);
+    return context.body(null, 204);
+  });

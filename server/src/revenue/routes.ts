@@ -4,11 +4,11 @@ import { Hono } from 'hono';
 
 import { requireAdmin } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
-import { rejectInvalid } from '../http/validation';
+import { rejectInvalidInput } from '../http/validation';
 import { exportLoads } from './exportLoads';
 import { getRevenue } from './getRevenue';
 
-const validateDateRange = zValidator('query', dateRangeSchema, rejectInvalid);
+const validateDateRange = zValidator('query', dateRangeSchema, rejectInvalidInput);
 
 export const revenueRoutes = new Hono<AppEnvironment>()
   .get('/revenue', requireAdmin, validateDateRange, async (context) => {

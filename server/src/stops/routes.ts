@@ -5,14 +5,14 @@ import * as z from 'zod';
 
 import { requireAdmin } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
-import { rejectInvalid } from '../http/validation';
+import { rejectInvalidInput } from '../http/validation';
 import { deleteFacility } from './facilities';
 import { previewStopLocation } from './resolveStop';
 
 const validateAddressQuery = zValidator(
   'query',
   z.object({ address: addressSchema }),
-  rejectInvalid,
+  rejectInvalidInput,
 );
 
 export const stopRoutes = new Hono<AppEnvironment>()

@@ -9,25 +9,20 @@ import { redactCompany } from '../companies/redactCompany';
 import { getClientAddress } from '../http/clientAddress';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid } from '../http/validation';
+import { rejectInvalidInput, validateJson } from '../http/validation';
 import { createInvite, redeemInvite, revokeInvite } from './invites';
 
 export const inviteRoutes = new Hono<AppEnvironment>()
-  .post(
-    '/invites',
-    requireAdmin,
-    zValidator('json', createInviteSchema, rejectInvalid),
-    async (context) => {
-      const invite = await runIdempotentWrite(context, (transaction, actor) =>
-        createInvite(transaction, actor, context.req.valid('json').role),
-      );
-      return context.json(invite, 201);
-    },
-  )
+  .post('/invites', requireAdmin, validateJson(createInviteSchema), async (context) => {
+    const invite = await runIdempotentWrite(context, (transaction, actor) =>
+      createInvite(transaction, actor, context.req.valid('json').role),
+    );
+    return context.json(invite, 201);
+  })
   .delete(
     '/invites/:code',
     requireAdmin,
-    zValidator('param', z.object({ code: inviteCodeSchema }), rejectInvalid),
+    zValidator('param', z.object({ code: inviteCodeSchema }), rejectInvalidInput),
     async (context) => {
       await runIdempotentWrite(context, (transaction, actor) =>
         revokeInvite(transaction, actor, context.req.valid('param').code),
@@ -35,19 +30,14 @@ export const inviteRoutes = new Hono<AppEnvironment>()
       return context.body(null, 204);
     },
   )
-  .post(
-    '/invites/redeem',
-    requireSession,
-    zValidator('json', redeemInviteSchema, rejectInvalid),
-    async (context) => {
-      const { dependencies, session } = context.var;
-      const { codeAttemptLimits, trustedProxyCount } = dependencies.settings;
-      const { perEmail, perClientAddress } = codeAttemptLimits;
-      const clientAddress = getClientAddress(context, trustedProxyCount);
-      await enforceRateLimit(dependencies, `redeem-address:${clientAddress}`, perClientAddress);
-      await enforceRateLimit(dependencies, `redeem-email:${session.email}`, perEmail);
-      const input = context.req.valid('json');
-      const { user, company } = await redeemInvite(dependencies, session.email, input);
-      return context.json({ user, company: redactCompany(company, user) });
-    },
-  );
+  .post('/invites/redeem', requireSession, validateJson(redeemInviteSchema), async (context) => {
+    const { dependencies, session } = context.var;
+    const { codeAttemptLimits, trustedProxyCount } = dependencies.settings;
+    const { perEmail, perClientAddress } = codeAttemptLimits;
+    const clientAddress = getClientAddress(context, trustedProxyCount);
+    await enforceRateLimit(dependencies, `redeem-address:${clientAddress}`, perClientAddress);
+    await enforceRateLimit(dependencies, `redeem-email:${session.email}`, perEmail);
+    const input = context.req.valid('json');
+    const { user, company } = await redeemInvite(dependencies, session.email, input);
+    return context.json({ user, company: redactCompany(company, user) });
+  });

@@ -1,11 +1,10 @@
 import { updateMemberSchema, updateProfileSchema } from '@dockmile/domain/user';
-import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 
 import { requireAdmin, requireMember } from '../auth/middleware';
 import type { AppEnvironment } from '../http/context';
 import { runIdempotentWrite } from '../http/idempotency';
-import { rejectInvalid, validateIdParameter } from '../http/validation';
+import { validateIdParameter, validateJson } from '../http/validation';
 import { deactivateMember, reactivateMember, updateMember } from './editMembers';
 import { getTeam } from './getTeam';
 
@@ -18,7 +17,7 @@ export const teamRoutes = new Hono<AppEnvironment>()
     '/users/:id',
     requireAdmin,
     validateIdParameter,
-    zValidator('json', updateMemberSchema, rejectInvalid),
+    validateJson(updateMemberSchema),
     async (context) => {
       const member = await runIdempotentWrite(context, (transaction, actor) =>
         updateMember(transaction, actor, context.req.valid('param').id, context.req.valid('json')),
@@ -38,14 +37,9 @@ export const teamRoutes = new Hono<AppEnvironment>()
     );
     return context.json(member);
   })
-  .patch(
-    '/profile',
-    requireMember,
-    zValidator('json', updateProfileSchema, rejectInvalid),
-    async (context) => {
-      const user = await runIdempotentWrite(context, (transaction, actor) =>
-        updateMember(transaction, actor, actor.user.id, context.req.valid('json')),
-      );
-      return context.json(user);
-    },
-  );
+  .patch('/profile', requireMember, validateJson(updateProfileSchema), async (context) => {
+    const user = await runIdempotentWrite(context, (transaction, actor) =>
+      updateMember(transaction, actor, actor.user.id, context.req.valid('json')),
+    );
+    return context.json(user);
+  });
