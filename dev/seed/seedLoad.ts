@@ -6,6 +6,7 @@ import { MAX_POSITIONS_PER_BATCH, type Position } from '@dockmile/domain/positio
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, shiftTimestamp } from '@dockmile/domain/time';
 
 import type { ApiClient } from '../apiClient';
+import { interpolateCoordinates } from '../truckSimulator';
 import { DEMO_STAGES, type DemoLoad } from './demoLoads';
 
 export interface SeedContext {
@@ -97,11 +98,7 @@ function createTrip(
     if (recordedAt > now) break;
     const drivenMs = stage === 'at_pickup' ? 0 : Math.max(0, elapsedMs - LOADING_DURATION_MS);
     progress = Math.min(1, drivenMs / drivingDurationMs);
-    positions.push({
-      lat: from.lat + (to.lat - from.lat) * progress,
-      lng: from.lng + (to.lng - from.lng) * progress,
-      recordedAt,
-    });
+    positions.push({ ...interpolateCoordinates(from, to, progress), recordedAt });
   }
   return positions;
 }

@@ -45,7 +45,7 @@ export function calculateDetention(
 
   const { arrival, departure, isDepartureUncertain } = visit;
   const startedAt = arrival.at > windowStart ? arrival.at : windowStart;
-  const freeMinutes = load.detentionFreeMinutes ?? company.detentionFreeMinutes;
+  const freeMinutes = getFreeMinutes(load, company);
   const freeTimeEndsAt = shiftTimestamp(startedAt, freeMinutes * MINUTE_MS);
   const elapsedMinutes = countClockMinutes(startedAt, departure?.at ?? now);
   const billableMinutes = Math.max(0, elapsedMinutes - freeMinutes);
@@ -78,6 +78,10 @@ export function isDetentionNoticeDue(detention: Detention): boolean {
 export function hasDetentionTerms(load: DetentionLoad, company: DetentionDefaults): boolean {
   if (isDriverView(load)) return load.detentionFreeMinutes !== null;
   return getVisibleHourlyRateCents(load, company) !== null;
+}
+
+export function getFreeMinutes(load: DetentionLoad, company: DetentionDefaults): number {
+  return load.detentionFreeMinutes ?? company.detentionFreeMinutes;
 }
 
 /** Returns null before the arrival, and for a stop that can earn detention. */

@@ -8,6 +8,9 @@ export const LOAD_STATUSES = [
 ] as const;
 export type LoadStatus = (typeof LOAD_STATUSES)[number];
 
+/** The statuses in which a load occupies its driver. */
+export const ACTIVE_LOAD_STATUSES: LoadStatus[] = ['dispatched', 'in_transit'];
+
 /** In the order that a load passes through them. */
 export const SUB_STATUSES = [
   'none',
@@ -32,6 +35,10 @@ export interface StatusEvent {
   to: LoadStatus | SubStatus;
   source: EventSource;
   at: string;
+}
+
+export function createZeroStatusCounts(): Record<LoadStatus, number> {
+  return { new: 0, dispatched: 0, in_transit: 0, delivered: 0, paid: 0, cancelled: 0 };
 }
 
 export function hasReachedSubStatus(current: SubStatus, target: SubStatus): boolean {

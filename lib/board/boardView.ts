@@ -1,5 +1,6 @@
 import type { Load } from '@dockmile/domain/load';
 import { matchesSearchText } from '@dockmile/domain/loadSearch';
+import { createZeroStatusCounts } from '@dockmile/domain/status';
 
 import { adjustStatusCounts } from '../cache/statusCounts';
 import { mergePendingLoads, type PendingLoad } from '../sync/pendingLoads';
@@ -46,7 +47,7 @@ export function buildBoardView(
 }
 
 function countByStatus(loads: Load[]): StatusCounts {
-  const counts = { new: 0, dispatched: 0, in_transit: 0, delivered: 0, paid: 0, cancelled: 0 };
+  const counts = createZeroStatusCounts();
   for (const { status } of loads) counts[status] += 1;
   return counts;
 }

@@ -1,4 +1,5 @@
 import type { Load } from '@dockmile/domain/load';
+import { findDeletionBlocker } from '@dockmile/domain/loadDeletion';
 import {
   hasReachedSubStatus,
   STOP_SUB_STATUSES,
@@ -49,8 +50,7 @@ export function listMenuOptions(load: Load, now: string): Options<LoadMenuAction
     share_link: isTrackable(load, now),
     revoke_link: load.trackingActive && isTrackable(load, now),
     cancel: canTransition(load.status, 'cancel'),
-    // An unassigned load is new again, but can hold its former driver's POD.
-    delete: load.status === 'new' && !load.documents.some(({ type }) => type === 'pod'),
+    delete: findDeletionBlocker(load) === null,
   };
   return MENU_OPTIONS.filter(({ value }) => isAllowedByAction[value]);
 }

@@ -2,6 +2,7 @@ import { confirmDeparture } from '@dockmile/domain/departure';
 import type { CreateDocumentInput, LoadDocument } from '@dockmile/domain/document';
 import { applyPositions } from '@dockmile/domain/geofence';
 import type { Load, LoadChange, LoadDriver } from '@dockmile/domain/load';
+import { findDeletionBlocker } from '@dockmile/domain/loadDeletion';
 import {
   applyPayment,
   getAmountDueCents,
@@ -33,7 +34,7 @@ export function applyWrite(
     case 'update_load':
       return applyLoadInput(load, write.input);
     case 'delete_load':
-      return load.status === 'new' ? null : load;
+      return findDeletionBlocker(load) ? load : null;
     case 'assign_driver':
       return assignDriver(load, write.driver, occurredAt);
     case 'accept_load':

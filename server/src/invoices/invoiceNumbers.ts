@@ -1,4 +1,4 @@
-import type { Company } from '@dockmile/domain/company';
+import { type Company, getNextInvoiceNumber } from '@dockmile/domain/company';
 import type { InvoicePreview } from '@dockmile/domain/invoice';
 import { shiftDate } from '@dockmile/domain/time';
 import { eq, sql } from 'drizzle-orm';
@@ -55,7 +55,7 @@ function buildNumberAndDates(
 ): InvoicePreview {
   const issuedAt = getLocalDate(now, company.timeZone);
   return {
-    number: `${company.invoicePrefix}${sequenceNumber}`,
+    number: getNextInvoiceNumber({ ...company, nextInvoiceNo: sequenceNumber }),
     issuedAt,
     dueAt: shiftDate(issuedAt, company.paymentTermsDays),
   };

@@ -1,5 +1,6 @@
 import { RuleViolationError } from '@dockmile/domain/errors';
 import type { Load } from '@dockmile/domain/load';
+import { findDeletionBlocker } from '@dockmile/domain/loadDeletion';
 import {
   type CreateLoadInput,
   hasOrderedStopDates,
@@ -83,19 +84,16 @@ export async function deleteLoad(
   loadId: string,
 ): Promise<string[]> {
   const { status } = await lockLoad(transaction, actor, loadId);
-  if (status !== 'new') {
-    throw new RuleViolationError(
-      'load_not_deletable',
-      `Only a new load can be deleted: loadId=${loadId}, status=${status}`,
-    );
-  }
   const loadDocuments = await transaction
     .select()
     .from(documents)
     .where(eq(documents.loadId, loadId));
-  // An unassigned load is new again, but can hold its former driver's POD.
-  if (loadDocuments.some((document) => document.type === 'pod')) {
-    throw new RuleViolationError('load_has_pod', `Load has a POD: loadId=${loadId}`);
+  const blocker = findDeletionBlocker({ status, documents: loadDocuments });
+  if (blocker) {
+    throw new RuleViolationError(
+      blocker,
+      `Load cannot be deleted: loadId=${loadId}, status=${status}, blocker=${blocker}`,
+    );
   }
   await transaction.delete(loads).where(eq(loads.id, loadId));
   return loadDocuments.map((document) => document.storageKey);

@@ -1,6 +1,7 @@
 import { idSchema, timestampSchema } from '@dockmile/domain/fields';
 import type { LoadPage } from '@dockmile/domain/load';
 import type { ListLoadsInput } from '@dockmile/domain/loadInput';
+import { createZeroStatusCounts } from '@dockmile/domain/status';
 import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -55,7 +56,7 @@ async function countLoadsByStatus(
     .from(loads)
     .where(and(isVisibleTo(actor), condition))
     .groupBy(loads.status);
-  const counts = { new: 0, dispatched: 0, in_transit: 0, delivered: 0, paid: 0, cancelled: 0 };
+  const counts = createZeroStatusCounts();
   for (const { status, loadCount } of rows) counts[status] = loadCount;
   return counts;
 }

@@ -1,3 +1,4 @@
+import { getFreeMinutes, hasDetentionTerms } from '@dockmile/domain/detention';
 import { isVisibleToDriver } from '@dockmile/domain/document';
 import { calculateEta } from '@dockmile/domain/eta';
 import type { AdminOnlyLoadFields, Load } from '@dockmile/domain/load';
@@ -97,8 +98,8 @@ function getLastPosition({
 function redactForDriver(load: Load, { company }: Actor): Load {
   const documents = load.documents.filter((document) => isVisibleToDriver(document.type));
   // A driver sees no hourly rate, so the free time is what says that detention applies.
-  const hasDetention = (load.detentionHourlyRateCents ?? company.detentionHourlyRateCents) !== null;
-  const freeMinutes = load.detentionFreeMinutes ?? company.detentionFreeMinutes;
-  const detentionFreeMinutes = hasDetention ? freeMinutes : null;
+  const detentionFreeMinutes = hasDetentionTerms(load, company)
+    ? getFreeMinutes(load, company)
+    : null;
   return { ...load, ...REDACTED_ADMIN_FIELDS, documents, detentionFreeMinutes };
 }

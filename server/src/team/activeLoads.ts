@@ -1,3 +1,4 @@
+import { ACTIVE_LOAD_STATUSES } from '@dockmile/domain/status';
 import type { ActiveLoadSummary } from '@dockmile/domain/team';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
@@ -19,7 +20,7 @@ export function findActiveLoads(
       referenceNumbers: loads.referenceNumbers,
     })
     .from(loads)
-    .where(and(condition, inArray(loads.status, ['dispatched', 'in_transit'])))
+    .where(and(condition, inArray(loads.status, ACTIVE_LOAD_STATUSES)))
     .orderBy(desc(eq(loads.status, 'in_transit')), loads.createdAt);
 }
 
