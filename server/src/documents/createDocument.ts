@@ -37,7 +37,7 @@ export async function createDocument(
     .returning();
   if (!document) return getRepeatedDocument(transaction, actor, input);
 
-  if (input.type === 'pod' && canDeliver(actor, load)) {
+  if (input.type === 'pod' && (await canDeliver(transaction, actor, load, capturedAt))) {
     const change = applyTransition(load, { type: 'deliver' }, capturedAt);
     await saveLoadChange(transaction, load, change, actor.now);
     await saveFacilities(transaction, actor, [load.pickup, load.delivery]);
@@ -71,9 +71,18 @@ async function lockTargetLoad(
   return load;
 }
 
-function canDeliver({ user }: Actor, load: StoredLoad): boolean {
-  const isResponsible = user.role === 'admin' || load.driverId === user.id;
-  return isResponsible && canTransition(load.status, 'deliver');
+async function canDeliver(
+  transaction: Transaction,
+  actor: Actor,
+  load: StoredLoad,
+  capturedAt: string,
+): Promise<boolean> {
+  if (!canTransition(load.status, 'deliver')) return false;
+  if (load.driverId === actor.user.id) return true;
+  if (actor.user.role !== 'admin') return false;
+  // An admin who drove the load before its current driver did counts as a former driver.
+  const isBeforeAcceptance = load.acceptedAt !== null && capturedAt < load.acceptedAt;
+  return !(isBeforeAcceptance && (await wasEverAssigned(transaction, actor, load.id)));
 }
 
 async function getCurrentInvoiceId(

@@ -2,12 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import {
   buildDocumentInput,
+  createDispatchedLoad,
   createInTransitLoad,
   createTestCarrier,
   createTestLoad,
   SAMPLE_JPEG,
   uploadTestDocument,
 } from '@/tests/support/factories';
+import { createTwoDriverCarrier } from '@/tests/support/teamFactories';
 import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
@@ -52,6 +54,30 @@ describe('POST /documents', () => {
         status,
         documents: [{ type: 'pod', uploaded: true }],
       });
+    },
+  );
+
+  it("delivers a driver's load when an admin attaches the POD", async () => {
+    const load = await createInTransitLoad(carrier);
+
+    await admin.post('/documents', buildDocumentInput(load));
+
+    expect((await admin.get(`/loads/${load.id}`)).status).toBe('delivered');
+  });
+
+  it.each(['driver', 'admin'])(
+    'leaves a reassigned load in transit after the queued POD of the %s who had it',
+    async (role) => {
+      const newCarrier = await createTwoDriverCarrier(server);
+      const { admin: owner, secondDriver, [role]: formerDriver } = newCarrier;
+      await owner.patch('/profile', { hasDriverRole: true });
+      const load = await createDispatchedLoad({ admin: owner, driver: formerDriver });
+      await owner.post(`/loads/${load.id}/assign`, { driverId: secondDriver.user.id });
+      await secondDriver.post(`/loads/${load.id}/accept`);
+
+      await uploadTestDocument(formerDriver, load, { capturedAt: load.updatedAt });
+
+      expect((await owner.get(`/loads/${load.id}`)).status).toBe('in_transit');
     },
   );
 

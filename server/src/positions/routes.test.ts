@@ -64,6 +64,20 @@ it('completes a dwell whose batches arrive out of order', async () => {
   ]);
 });
 
+it("ignores an earlier assignment's dwell when a batch arrives out of order", async () => {
+  const load = await createInTransitLoad(carrier);
+  await sendPositions(buildDwell(load));
+  await admin.post(`/loads/${load.id}/assign`, { driverId: null });
+  await admin.post(`/loads/${load.id}/assign`, { driverId: driver.user.id });
+  await driver.post(`/loads/${load.id}/accept`);
+  const highwayCoordinates = offsetNorth(PICKUP_COORDINATES, 50_000);
+
+  await sendPositions([buildPosition(load, -2 * MINUTE_MS, highwayCoordinates)]);
+  await sendPositions([buildPosition(load, -MINUTE_MS, highwayCoordinates)]);
+
+  expect((await admin.get(`/loads/${load.id}`)).subStatus).toBe('en_route');
+});
+
 it.each([
   ['latitude 999', MINUTE_MS, { lat: 999 }],
   ['a time over 10 minutes in the future', -11 * MINUTE_MS, {}],

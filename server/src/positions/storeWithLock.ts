@@ -1,9 +1,10 @@
 import { applyPositions } from '@dockmile/domain/geofence';
 import { INITIAL_GEOFENCE_STATE, type LoadChange } from '@dockmile/domain/load';
 import { isRecordedAfter, type LoadPosition } from '@dockmile/domain/position';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, max } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../db/database';
+import { type Database, getSingleRow, type Transaction } from '../db/database';
+import { statusEvents } from '../db/schema/loads';
 import { positions } from '../db/schema/positions';
 import type { Actor } from '../http/context';
 import { lockCompanyLoad, saveLoadChange, type StoredLoad } from '../loads/loadStore';
@@ -59,9 +60,28 @@ async function reevaluatePositions(
   actor: Actor,
   load: StoredLoad,
 ): Promise<LoadChange<StoredLoad>> {
+  // The positions of an earlier assignment would restore the stop times that unassigning cleared.
+  const unassignedAt = await findLastUnassignmentTime(transaction, load.id);
   const storedPositions = await transaction
     .select(POSITION_COLUMNS)
     .from(positions)
-    .where(and(eq(positions.loadId, load.id), eq(positions.driverId, actor.user.id)));
+    .where(
+      and(
+        eq(positions.loadId, load.id),
+        eq(positions.driverId, actor.user.id),
+        unassignedAt ? gt(positions.recordedAt, unassignedAt) : undefined,
+      ),
+    );
   return applyPositions({ ...load, geofenceState: INITIAL_GEOFENCE_STATE }, storedPositions);
+}
+
+async function findLastUnassignmentTime(
+  transaction: Transaction,
+  loadId: string,
+): Promise<string | null> {
+  const rows = await transaction
+    .select({ unassignedAt: max(statusEvents.at) })
+    .from(statusEvents)
+    .where(and(eq(statusEvents.loadId, loadId), eq(statusEvents.to, 'new')));
+  return getSingleRow(rows).unassignedAt;
 }
