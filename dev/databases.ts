@@ -12,6 +12,7 @@ export interface ScratchDatabase {
 /** Creates the database that `databaseUrl` names, unless it exists. */
 export async function ensureDatabase(databaseUrl: string): Promise<void> {
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  if (!name) throw new Error('DATABASE_URL must end with a database name, such as /dockmile_dev.');
   const existing = await runServerQuery(
     databaseUrl,
     `select from pg_database where datname = ${pg.escapeLiteral(name)}`,
@@ -48,17 +49,18 @@ async function runServerQuery(databaseUrl: string, statement: string): Promise<p
     await client.connect();
     return await client.query(statement);
   } catch (error) {
-    throw new Error(describeFailure(new URL(databaseUrl), error), { cause: error });
+    throw new Error(describeFailure(new URL(databaseUrl), error as Error), { cause: error });
   } finally {
     await client.end();
   }
 }
 
-function describeFailure({ host, username }: URL, error: unknown): string {
-  const problem =
-    error instanceof pg.DatabaseError
-      ? `PostgreSQL at ${host} refused the user "${username}": ${error.message}.`
-      : `PostgreSQL is not reachable at ${host}.`;
+function describeFailure({ host, username }: URL, error: Error): string {
+  // pg raises a SASL error itself when the server asks for a password and the URL has none.
+  const isRefusal = error instanceof pg.DatabaseError || error.message.startsWith('SASL');
+  const problem = isRefusal
+    ? `PostgreSQL at ${host} refused the user "${username}": ${error.message}.`
+    : `PostgreSQL is not reachable at ${host}.`;
   return [
     problem,
     'Start PostgreSQL and create the development user, with the password "dockmile":',
