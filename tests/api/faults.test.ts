@@ -170,7 +170,7 @@ describe('dropped database connections', () => {
 });
 
 describe('an unwritable media directory', () => {
-  /** A file in the directory's place blocks writes for every user, including root. */
+  /** A regular file at the directory's path blocks writes for every user, including root. */
   async function uploadWhileUnwritable({ contentPath }) {
     await rename(MEDIA_DIRECTORY, `${MEDIA_DIRECTORY}.moved`);
     await writeFile(MEDIA_DIRECTORY, '');

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
 import { signIn } from '@/dev/apiClient';
@@ -10,16 +8,10 @@ import {
   createTestCarrier,
   generateEmail,
 } from '@/tests/support/factories';
+import { createTestInvoice, FACTORING_SETTINGS } from '@/tests/support/invoiceFactories';
 import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
-
-const FACTORING_SETTINGS = {
-  factorName: 'High Plains Capital',
-  remitToAddress: 'PO Box 410, Omaha, NE 68101',
-  submissionEmail: 'invoices@highplains.test',
-  noticeOfAssignment: 'This invoice is assigned and payable only to High Plains Capital.',
-};
 
 async function getCompany(client) {
   return (await client.get('/auth/session')).company;
@@ -117,7 +109,7 @@ describe('PATCH /company after invoice 1001', () => {
   async function issueFirstInvoice() {
     const { admin, driver } = await createTestCarrier(server);
     const load = await createDeliveredLoad({ admin, driver });
-    return { admin, invoice: await admin.post('/invoices', { id: randomUUID(), loadId: load.id }) };
+    return { admin, invoice: await createTestInvoice(admin, load) };
   }
 
   async function getErrorFields(admin, changes) {

@@ -40,12 +40,17 @@ async function createLoadWithPartialPod() {
 }
 
 describe('numbers', () => {
-  it('issues 1001 and advances nextInvoiceNo to 1002', async () => {
-    const newCarrier = await createTestCarrier(server);
-
-    const load = await createInvoicedLoad(newCarrier);
+  it('issues 1001 first', async () => {
+    const load = await createInvoicedLoad(await createTestCarrier(server));
 
     expect(load.invoice.number).toBe('1001');
+  });
+
+  it('advances nextInvoiceNo to 1002', async () => {
+    const newCarrier = await createTestCarrier(server);
+
+    await createInvoicedLoad(newCarrier);
+
     expect((await newCarrier.admin.get('/auth/session')).company.nextInvoiceNo).toBe(1002);
   });
 
