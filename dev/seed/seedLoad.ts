@@ -32,6 +32,9 @@ export async function seedLoad(
   const loadId = randomUUID();
   const pickupAt = shiftTimestamp(now, demoLoad.pickupOffsetHours * HOUR_MS);
   const [pickup, delivery] = demoLoad.route;
+  const createAppointment = hasReached('at_pickup')
+    ? createEnclosingAppointment
+    : createDaytimeAppointment;
 
   setServerTime(shiftTimestamp(pickupAt < now ? pickupAt : now, -HOUR_MS));
   await admin.post('/loads', {
@@ -73,13 +76,21 @@ export async function seedLoad(
 }
 
 /** A window that holds `timestamp` in both the Mountain and the Central zone. */
-function createAppointment(timestamp: string): Record<string, string> {
+function createEnclosingAppointment(timestamp: string): Record<string, string> {
   const start = shiftTimestamp(timestamp, -7 * HOUR_MS);
   const end = shiftTimestamp(timestamp, -4 * HOUR_MS);
   return {
     localDate: start.slice(0, 10),
     localStartTime: `${start.slice(11, 13)}:00`,
     localEndTime: `${end.slice(11, 13)}:00`,
+  };
+}
+
+function createDaytimeAppointment(timestamp: string): Record<string, string> {
+  return {
+    ...createEnclosingAppointment(timestamp),
+    localStartTime: '08:00',
+    localEndTime: '14:00',
   };
 }
 
