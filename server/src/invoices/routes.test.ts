@@ -11,7 +11,7 @@ import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
 const carrier = await createTestCarrier(server);
-const { admin, driver } = carrier;
+const { admin } = carrier;
 const invoicedLoad = await createInvoicedLoad(carrier);
 
 describe('POST /invoices/:id/mark-sent', () => {

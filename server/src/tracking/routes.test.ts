@@ -5,7 +5,6 @@ import { ApiClient } from '@/dev/apiClient';
 import { sendPositions } from '@/tests/support/driving';
 import {
   createInTransitLoad,
-  createTestAdmin,
   createTestCarrier,
   createTestLoad,
   uploadTestDocument,
