@@ -32,7 +32,7 @@ export function ReceiptPhotoField({ control }: { control: ReceiptControl }): Rea
         <View style={styles.buttons}>
           <Button
             isCompact
-            label={file ? 'Retake' : 'Take photo'}
+            label={file ? 'Retake' : 'Take a photo'}
             variant="secondary"
             icon="photo-camera"
             onPress={() => pickPhoto('camera')}

@@ -54,7 +54,7 @@ export function PodCapture({ load, pages }: PodCaptureProps): ReactElement {
   if (pages.length === 0) {
     const captureButtons = (
       <>
-        <Button label="Take photo" icon="photo-camera" onPress={takePhoto} />
+        <Button label="Take a photo" icon="photo-camera" onPress={takePhoto} />
         <Button isCompact label={STORED_FILE_LABEL} variant="text" onPress={chooseStoredFile} />
       </>
     );

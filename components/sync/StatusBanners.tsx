@@ -30,7 +30,7 @@ export function StatusBanners(): ReactElement {
         />
       )}
       {waitingSummary === '' && isOffline && (
-        <Banner tone="neutral" icon="cloud-off" message="Offline. Changes are sent later." />
+        <Banner tone="neutral" icon="cloud-off" message="Offline. Load updates are sent later." />
       )}
       <TrackingBanner />
     </>

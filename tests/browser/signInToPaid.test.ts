@@ -36,7 +36,7 @@ async function deliverLoad(page) {
   await driveToStop(page, 'pickup');
   await driveToStop(page, 'delivery');
   await clickButton(page, 'Capture POD');
-  await pickFiles(page, 'Take photo', ['tests/fixtures/photo.jpg']);
+  await pickFiles(page, 'Take a photo', ['tests/fixtures/photo.jpg']);
   await clickButton(page, 'Confirm POD');
   await page.getByText('uploaded', { exact: true }).waitFor();
 }

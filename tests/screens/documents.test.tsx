@@ -34,7 +34,7 @@ async function chooseDocumentType(label) {
 
 async function saveReceipt(amountText) {
   await fillField('Amount', amountText);
-  await pressButton('Take photo');
+  await pressButton('Take a photo');
   await screen.findByRole('button', { name: 'View receipt' });
   await pressButton('Save receipt');
 }

@@ -72,7 +72,7 @@ async function captureReceiptOffline(load, amountText) {
   const device = await renderApp({ client: carrier.driver, url: `/loads/${load.id}/receipt` });
   await fillField('Amount', amountText);
   await setOnline(device, false);
-  await pressButton('Take photo');
+  await pressButton('Take a photo');
   await screen.findByRole('button', { name: 'View receipt' });
   await pressButton('Save receipt');
   await waitFor(() => expect(screen.queryByText('Save receipt')).not.toBeOnTheScreen());

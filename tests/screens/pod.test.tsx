@@ -27,7 +27,7 @@ async function openPodCapture() {
   await renderApp({ client: scenario.driver, device });
   await pressButton(/Summit Freight/);
   await pressButton('Capture POD');
-  await screen.findByRole('button', { name: 'Take photo' });
+  await screen.findByRole('button', { name: 'Take a photo' });
   return { ...scenario, device };
 }
 
@@ -75,7 +75,7 @@ describe('POD Capture', () => {
     device.picker.isCameraAllowed = false;
     device.pickedPaths = [PDF_PATH];
 
-    await pressButton('Take photo');
+    await pressButton('Take a photo');
     await pressDialogButton('Camera is off', 'Choose a file');
     await pressButton('Confirm POD');
 

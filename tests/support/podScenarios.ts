@@ -14,7 +14,7 @@ export async function createLoadAtDelivery() {
 /** Takes `pageCount` photos on POD Capture, without confirming them. */
 export async function takePodPhotos(pageCount) {
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
-    await pressButton(pageNumber === 1 ? 'Take photo' : 'Add page');
+    await pressButton(pageNumber === 1 ? 'Take a photo' : 'Add page');
     await screen.findByText(`Page ${pageNumber} of ${pageNumber}`);
   }
 }
