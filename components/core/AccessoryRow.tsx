@@ -23,5 +23,6 @@ export function AccessoryRow({ accessory, children }: AccessoryRowProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  content: { flexGrow: 1, flexShrink: 1 },
+  // Has no flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks.
+  content: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -45,10 +45,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     borderWidth: 1,
   },
+  // Has no flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks.
   message: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 220,
+    maxWidth: '100%',
     flexDirection: 'row',
     gap: spacing.sm,
     padding: spacing.md,
