@@ -40,7 +40,7 @@ export function clickButton(page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-export function fillInput(page, name: string | RegExp, text: string) {
+function fillInput(page, name: string | RegExp, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
