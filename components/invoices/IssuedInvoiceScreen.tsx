@@ -75,7 +75,7 @@ export function IssuedInvoiceScreen({
         details={invoice}
         totalCents={invoice.totalCents}
         paymentTermsDays={snapshot.paymentTermsDays}
-        badge={<BillingStatusBadge load={load} daysOverdue={invoice.daysOverdue} />}
+        badge={<BillingStatusBadge load={load} />}
       >
         {sentAt && <DetailRow label="Sent on" value={formatFullDate(sentAt)} />}
         <PaymentDetails load={load} />

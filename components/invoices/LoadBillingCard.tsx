@@ -34,7 +34,7 @@ function DeliveredLoadBilling({ load }: { load: Load }): ReactElement {
         <Text variant="title" color="gold" isTabular>
           {formatCents(getAmountDueCents(load))}
         </Text>
-        <BillingStatusBadge load={load} daysOverdue={fullInvoice?.daysOverdue} />
+        <BillingStatusBadge load={load} />
       </Row>
       {invoice && status === 'delivered' && (
         <DetailRow label="Due" value={formatFullDate(invoice.dueAt)} />

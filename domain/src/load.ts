@@ -51,6 +51,7 @@ interface InvoiceSummary {
   totalCents: number;
   dueAt: string;
   sentAt: string | null;
+  daysOverdue: number;
 }
 
 /** Every field is null in a driver's view of the load. */

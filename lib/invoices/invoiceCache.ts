@@ -18,10 +18,10 @@ export async function cacheInvoice(
   const load = loadCache.findLoad(invoice.loadId);
   if (!load) return loadCache.refetchLoads();
 
-  const { id, number, totalCents, dueAt, sentAt } = invoice;
+  const { id, number, totalCents, dueAt, sentAt, daysOverdue } = invoice;
   const updatedLoad = invoice.voidedAt
     ? { ...load, invoiceId: null, invoice: null }
-    : { ...load, invoiceId: id, invoice: { id, number, totalCents, dueAt, sentAt } };
+    : { ...load, invoiceId: id, invoice: { id, number, totalCents, dueAt, sentAt, daysOverdue } };
   const cachedInvoices = queryClient.getQueryData<Invoice[]>(getInvoiceListKey(load)) ?? [];
   const otherInvoices = cachedInvoices.filter((cachedInvoice) => cachedInvoice.id !== id);
   queryClient.setQueryData(getInvoiceListKey(updatedLoad), [invoice, ...otherInvoices]);

@@ -1,5 +1,4 @@
 import { getInvoiceRecipient, type Invoice } from '@dockmile/domain/invoice';
-import { countDaysBetween } from '@dockmile/domain/time';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../db/database';
@@ -8,7 +7,7 @@ import { invoices } from '../db/schema/invoices';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
-import { getLocalDate } from '../timeZones';
+import { countDaysOverdue } from './countDaysOverdue';
 
 /** The condition that joins a load to its one invoice that is not void. */
 export const IS_CURRENT_INVOICE = sql`${invoices.loadId} = ${loads.id} and ${invoices.voidedAt} is null`;
@@ -22,9 +21,10 @@ export const INVOICE_DOCUMENT_ID = sql<string | null>`(
 /** Returns the company's invoices that match `condition`: current ones, then the last voided. */
 export async function findInvoices(
   executor: QueryExecutor,
-  { company, now }: Actor,
+  actor: Actor,
   condition: SQL,
 ): Promise<Invoice[]> {
+  const { company } = actor;
   const rows = await executor
     .select({
       invoice: invoices,
@@ -36,13 +36,11 @@ export async function findInvoices(
     .innerJoin(loads, eq(loads.id, invoices.loadId))
     .where(and(eq(invoices.companyId, company.id), condition))
     .orderBy(desc(invoices.voidedAt));
-  const today = getLocalDate(now, company.timeZone);
   return rows.map(({ invoice: { companyId, ...invoice }, documentId, paidAt, brokerEmail }) => ({
     ...invoice,
     documentId,
     paidAt: invoice.voidedAt ? null : paidAt,
-    daysOverdue:
-      paidAt || invoice.voidedAt ? 0 : Math.max(0, countDaysBetween(invoice.dueAt, today)),
+    daysOverdue: paidAt || invoice.voidedAt ? 0 : countDaysOverdue(actor, invoice.dueAt),
     recipientEmail: getInvoiceRecipient(invoice.snapshot.factoring, { brokerEmail }, company),
   }));
 }

@@ -99,4 +99,10 @@ describe('daysOverdue', () => {
       expect((await admin.get(path)).daysOverdue).toBe(expectedDaysOverdue);
     },
   );
+
+  it("is part of the load's invoice summary", async () => {
+    server.setCurrentTime(`${shiftDate(invoicedLoad.invoice.dueAt, 3)}T12:00-07:00`);
+
+    expect((await admin.get(`/loads/${invoicedLoad.id}`)).invoice.daysOverdue).toBe(3);
+  });
 });

@@ -9,6 +9,7 @@ import type { QueryExecutor } from '../db/database';
 import { loads } from '../db/schema/loads';
 import type { Actor } from '../http/context';
 import { createNotFoundError } from '../http/errors';
+import { countDaysOverdue } from '../invoices/countDaysOverdue';
 import { findRecentPositions } from '../positions/recentPositions';
 import { findNearestCity } from '../stops/nearestCity';
 import { convertStopRows, omitInternalFields } from '../stops/stopRows';
@@ -67,7 +68,10 @@ export async function findLoads(
     const load: Load = {
       ...storedLoad,
       currency: 'USD',
-      invoice,
+      invoice: invoice && {
+        ...invoice,
+        daysOverdue: row.paidAt ? 0 : countDaysOverdue(actor, invoice.dueAt),
+      },
       invoiceId: invoice?.id ?? null,
       trackingActive: row.trackingToken !== null && isTrackable(row, actor.now),
       lastPosition: getLastPosition(row),
