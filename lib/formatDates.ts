@@ -6,7 +6,7 @@ export function formatFullDate(dateOrTimestamp: string): string {
   return format(parseISO(dateOrTimestamp), 'MMM d, yyyy');
 }
 
-/** The phone's current date as `YYYY-MM-DD`. */
-export function getDeviceDate(): string {
-  return format(new Date(), 'yyyy-MM-dd');
+/** The date of `time` in the phone's zone, as `YYYY-MM-DD`. */
+export function getDeviceDate(time = new Date()): string {
+  return format(time, 'yyyy-MM-dd');
 }

@@ -13,6 +13,7 @@ import { applyManualSubStatus } from '@dockmile/domain/subStatus';
 import { applyTransition, canTransition } from '@dockmile/domain/transitions';
 import type { User } from '@dockmile/domain/user';
 
+import { getDeviceDate } from '../formatDates';
 import { applyLoadInput, createDraftLoad } from './draftLoad';
 import type { QueueItem } from './queueItem';
 
@@ -71,8 +72,9 @@ function assignDriver(load: Load, driver: LoadDriver | null, occurredAt: string)
 }
 
 function markPaid(load: Load, input: MarkPaidInput, occurredAt: string): Load {
+  const isBackdated = input.paidDate && input.paidDate < getDeviceDate(new Date(occurredAt));
   // 18:00 UTC falls on the same date in every US time zone.
-  const paidAt = input.paidDate ? `${input.paidDate}T18:00:00.000Z` : occurredAt;
+  const paidAt = isBackdated ? `${input.paidDate}T18:00:00.000Z` : occurredAt;
   return mergeChange(applyPayment(load, input, getAmountDueCents(load), paidAt));
 }
 
