@@ -18,11 +18,15 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     const hasUnsentWork = (await countUnsentWork()) > 0;
+    const isSharingLocation = Boolean(member?.tracker.sharing.store.getState().noticeTitle);
+    const message = hasUnsentWork
+      ? "Some photos or updates haven't been sent. They stay on this phone, and are sent only when you sign in here again."
+      : "You'll need a new email code to sign in again.";
     const isConfirmed = await confirmAction({
       title: hasUnsentWork ? 'Sign out with unsent work?' : 'Sign out?',
-      message: hasUnsentWork
-        ? "Some photos or updates haven't been sent. They stay on this phone, and are sent only when you sign in here again."
-        : "You'll need a new email code to sign in again.",
+      message: isSharingLocation
+        ? `Location sharing stops, so your load's status and ETA won't update.\n\n${message}`
+        : message,
       confirmLabel: 'Sign out',
       isDestructive: true,
     });

@@ -117,3 +117,13 @@ describe('sections', () => {
     expect(await screen.findAllByRole('button', { name: /^(POD|Receipt)$/ })).toHaveLength(2);
   });
 });
+
+it('warns at sign-out that location sharing stops', async () => {
+  const { device } = await startHeadlessTrip();
+  await renderApp({ device, url: '/driver-settings' });
+  await screen.findByText('Stops sharing your location');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Location sharing stops/)).toBeOnTheScreen();
+});
