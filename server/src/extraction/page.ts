@@ -1,5 +1,7 @@
 /** The width of US Letter. Every page is scaled so that its shorter edge has this length. */
 export const PAGE_SHORT_EDGE_POINTS = 612;
+/** Below this OCR confidence, a misread character is likely enough to ask for a check. */
+export const MIN_TRUSTED_OCR_CONFIDENCE = 0.8;
 
 /** In points, from the top left corner of the upright page. */
 export interface Box {

@@ -23,6 +23,8 @@ const MAX_READ_PAGE_COUNT = 6;
 const MAX_OVERLAY_WORD_COUNT = 150;
 const MIN_OCR_DURATION_MS = 4000;
 const RESPONSE_MARGIN_MS = 1500;
+/** Nearer to the deadline, the time is kept for a further page instead of a second reading. */
+const REREAD_MARGIN_MS = 8000;
 const MIN_LOGO_WORD_CONFIDENCE = 0.6;
 
 export async function readDocument(
@@ -30,7 +32,10 @@ export async function readDocument(
   deadlineMs: number,
 ): Promise<ExtractionResult> {
   if ((await validateFile(request.bytes, inspectPdf)) !== 'application/pdf') {
-    return parseFields([await recognizePage(request.bytes)], request);
+    return parseFields(
+      [await recognizePage(request.bytes, deadlineMs - REREAD_MARGIN_MS)],
+      request,
+    );
   }
   const pdf = await openPdf(request.bytes, MAX_READ_PAGE_COUNT);
   try {
@@ -56,7 +61,7 @@ async function readPdfPages(
   for (const [pageIndex, page] of textPages.entries()) {
     if (!isScanned(page, hasStopsInText)) continue;
     if (hasCoreFields(result) || (pageIndex > 0 && !hasTimeForOcr())) break;
-    const recognition = recognizePage(await renderPage(page.proxy));
+    const recognition = recognizePage(await renderPage(page.proxy), deadlineMs - REREAD_MARGIN_MS);
     // The fields of the earlier pages are worth more than a timeout.
     const ocrPage = await (pageIndex === 0
       ? recognition

@@ -22,6 +22,7 @@ describe('findAddresses', () => {
     'Address: 40 Mill Rd\nCity: Fort Worth   State: TX   Zip: 76106',
     'Acme Foods    Fort Worth    TX 76106\n40 Mill Rd',
     '40 Mill Rd    Fort Worth    TX    76106',
+    'Street        City, ST Zip\n40 Mill Rd    Fort Worth, TX 76106',
   ])('reads %j', (text) => {
     expect(readAddresses(text).map(formatAddress)).toEqual(['40 Mill Rd, Fort Worth, TX 76106']);
   });
@@ -55,6 +56,7 @@ describe('findAddresses', () => {
   it.each([
     ['Chattanooga, IN 37406', 'Chattanooga, TN 37406'],
     ['Boise, 1D 83712', 'Boise, ID 83712'],
+    ['Boise         83712', 'Boise, ID 83712'],
     ['Gatfney, SC 29341', 'Gaffney, SC 29341'],
   ])('corrects the OCR text %s from its ZIP code', (text, expected) => {
     expect(readAddresses(text, { source: 'ocr' }).map(formatAddress)).toEqual([expected]);

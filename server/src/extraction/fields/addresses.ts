@@ -13,6 +13,7 @@ import {
 import { matchCity } from './city';
 import { CONFIDENCE } from './field';
 import { removeStopHeading, startsWithStopHeading } from './headings';
+import { compactText } from './similarity';
 import { parseStreetBlock, type StreetBlock } from './street';
 
 /** The box is that of the line from the city to the state. */
@@ -60,12 +61,24 @@ export function formatAddress({ street, city, stateCode, zipCode }: Address): st
 }
 
 function findStateMentions(segment: Segment): StateMention[] {
+  const unreadState = inferUnreadState(segment);
+  if (unreadState) return [unreadState];
   const pattern = /\b(?:(?:new|north|south|west|rhode) )?(?:[a-z]{2,}|\w\w(?= \d{5}|$))/gi;
   return [...segment.text.matchAll(pattern)].flatMap(({ 0: text, index }) => {
     const textAfter = segment.text.slice(index + text.length);
     const stateCode = findStateCode(text) ?? inferMisreadState(segment, text, textAfter);
     return stateCode ? [{ span: createSpan(segment, index, index + text.length), stateCode }] : [];
   });
+}
+
+/** OCR can skip a state code that is alone in its cell, between a city and that city's ZIP code. */
+function inferUnreadState(segment: Segment): StateMention | null {
+  const { text, isOcr } = segment;
+  const locality = isOcr && findZipCode(readLeadingZipCode(listZipCells(segment)) ?? '');
+  if (!locality || findStateCode(text)) return null;
+  if (compactText(text) !== compactText(locality.city)) return null;
+  const span = { ...createSpan(segment, 0, text.length), text: '', textBefore: text };
+  return { span, stateCode: locality.stateCode };
 }
 
 /** OCR often confuses the letters of a state code, as in `1D` for `ID`. */
@@ -143,11 +156,20 @@ function findZipSpan({ segment, textAfter }: Span, stateCode: string): Span | nu
   }
   if (/\w/.test(textAfter)) return null;
   const rowBelow = below ? [below, ...listNeighbors(below, 'right', 1)] : [];
-  for (const cells of [listNeighbors(segment, 'right', 2), rowBelow, rowBelow.slice(1)]) {
-    const zipCode = ZIP_AFTER_STATE.exec(cells.map((cell) => cell.text).join(' '))?.[1];
+  for (const cells of [listZipCells(segment), rowBelow, rowBelow.slice(1)]) {
+    const zipCode = readLeadingZipCode(cells);
     if (zipCode && findZipCode(zipCode)?.stateCode === stateCode) return locateText(cells, zipCode);
   }
   return null;
+}
+
+/** The cells to the right of `segment` that can hold a ZIP code and its label. */
+function listZipCells(segment: Segment): Segment[] {
+  return listNeighbors(segment, 'right', 3).filter(({ text }) => !STATE_LABELS.whole.test(text));
+}
+
+function readLeadingZipCode(cells: Segment[]): string | undefined {
+  return ZIP_AFTER_STATE.exec(cells.map((cell) => cell.text).join(' '))?.[1];
 }
 
 function locateText(segments: Segment[], text: string): Span | null {

@@ -28,6 +28,10 @@ describe('brokerName', () => {
     },
   );
 
+  it('is never a stop heading', () => {
+    expect(parsePageTexts('PICK UPS\n40 Mill Rd').brokerName).toBeNull();
+  });
+
   it('is uncertain when only an email domain names the broker', () => {
     const { confidence } = parsePageTexts('ap@summit.test');
 

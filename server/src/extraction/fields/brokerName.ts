@@ -14,6 +14,7 @@ import { findCompanyNames, hasCompanyEnding } from './companyNames';
 import { DATE_PATTERN } from './dates';
 import { listDomainNames } from './emails';
 import { CONFIDENCE, type Field, type ParseContext } from './field';
+import { removeStopHeading } from './headings';
 import { compactText, isSameCompany } from './similarity';
 import type { StopBlock } from './stops';
 
@@ -58,7 +59,7 @@ export function findBrokerName(
   const fullName = findFullName(best, candidates);
   return {
     value: formatName(fullName),
-    confidence: rateCandidate({ ...fullName, score: best.score }, candidates),
+    confidence: getNameConfidence({ ...fullName, score: best.score }, candidates),
   };
 }
 
@@ -89,12 +90,13 @@ function isOtherCompany(name: Span, stops: StopBlock[], carrier: ParseContext['c
     isLabeledOtherParty(name) ||
     (VENDOR_WORDS.anywhere.test(name.text) && !INDUSTRY_WORDS.anywhere.test(name.text)) ||
     /^\d+ $/.test(name.textBefore) ||
+    removeStopHeading(name.text) === '' ||
     (name.text + name.textAfter).search(DATE_PATTERN) === 0 ||
     (!isLabeledBroker(name) && stops.some(({ address }) => address.lines.includes(name.segment)))
   );
 }
 
-function rateCandidate(best: Candidate, candidates: Candidate[]): number {
+function getNameConfidence(best: Candidate, candidates: Candidate[]): number {
   if (best.score < MIN_SCORE) return CONFIDENCE.doubtful;
   // An acronym is usually the short form of the full name, and not another company.
   const hasRival = candidates
@@ -110,7 +112,9 @@ function rateCandidate(best: Candidate, candidates: Candidate[]): number {
   return Math.min(confidence, best.legibility);
 }
 
-/** OCR often reads the comma before a legal suffix as a period. */
+/** OCR often reads the comma before a legal suffix as a period, and a serif of `LLC` as another. */
 function formatName({ text, segment }: Span): string {
-  return segment.isOcr ? text.replace(/(?<=\w{5})\.(?= )/, ',') : text;
+  return segment.isOcr
+    ? text.replace(/(?<=\w{5})\.(?= )/, ',').replace(/\b(?:L\.LC|LL\.C)$/, 'LLC')
+    : text;
 }

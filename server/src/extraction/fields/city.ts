@@ -47,7 +47,7 @@ export function matchCity({ text, stateCode, zipCode, isOcr }: CityQuery): CityM
     unwrappedCities[0];
   if (known) {
     const confidence = zipCode
-      ? rateZipCode(known.locality, zipLocality, isOcr || !isDelimited(known))
+      ? getZipCodeConfidence(known.locality, zipLocality, isOcr || !isDelimited(known))
       : CONFIDENCE.likely;
     return {
       city: known.city.replaceAll('\n', ' '),
@@ -85,7 +85,11 @@ function matchUnlistedCity(
   };
 }
 
-function rateZipCode(city: Locality, zipLocality: Locality | null, mayBeMisread: boolean): number {
+function getZipCodeConfidence(
+  city: Locality,
+  zipLocality: Locality | null,
+  mayBeMisread: boolean,
+): number {
   if (zipLocality?.city === city.city) return CONFIDENCE.confirmed;
   if (!zipLocality || calculateDistanceMeters(city, zipLocality) > MAX_CITY_TO_ZIP_METERS) {
     return CONFIDENCE.doubtful;

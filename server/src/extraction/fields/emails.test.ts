@@ -4,13 +4,17 @@ import { buildTextSegments, PARSE_CONTEXT } from '@/tests/support/documentPages'
 
 import { findBrokerEmail } from './emails';
 
-function readBrokerEmail(text) {
-  return findBrokerEmail(buildTextSegments(text), PARSE_CONTEXT.carrier)?.value;
+function readBrokerEmail(text, options = {}) {
+  return findBrokerEmail(buildTextSegments(text, options), PARSE_CONTEXT.carrier)?.value;
 }
 
 describe('findBrokerEmail', () => {
   it('reads the address under an invoicing label in lowercase', () => {
     expect(readBrokerEmail('Send invoices to:\nLoads@Summit.test')).toBe('loads@summit.test');
+  });
+
+  it.each(['ap @summit.test', 'ap@summit. test'])('joins %j, which OCR has split', (text) => {
+    expect(readBrokerEmail(text, { source: 'ocr' })).toBe('ap@summit.test');
   });
 
   it('prefers standard invoicing to quick pay', () => {

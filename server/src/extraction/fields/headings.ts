@@ -49,11 +49,24 @@ export function findHeadings(segments: Segment[]): Heading[] {
     if (match && isUsedAsHeading(segment, match.length)) {
       return [{ ...createSpan(segment, 0, match.length), role: match.role, kind: match.kind }];
     }
+    if (isLoadHeading(segment, segments)) {
+      return [{ ...createSpan(segment, 0, segment.text.length), role: 'action', kind: 'pickup' }];
+    }
     const otherLength = OTHER_HEADING.exec(segment.text)?.[0].length;
     if (!otherLength) return [];
     return [{ ...createSpan(segment, 0, otherLength), role: 'other', kind: null }];
   });
   return joinRowHeadings(headings);
+}
+
+/** `Load` usually labels the load's number, and is a pickup only when it is aligned with `Unload`. */
+function isLoadHeading(segment: Segment, segments: Segment[]): boolean {
+  if (!/^\d?\W*load\W*$/i.test(segment.text)) return false;
+  return segments.some(
+    (other) =>
+      /^\d?\W*unload\W*$/i.test(other.text) &&
+      (isSameRow(segment, other) || getHorizontalGap(segment, other) === 0),
+  );
 }
 
 /** `Stop 2` with `Delivery` further along its row is one heading. */

@@ -84,12 +84,12 @@ function findLabeledTotal(amounts: Amount[]): Field<number> | null {
   if (total.isSum) return { value: total.cents, confidence: CONFIDENCE.confirmed };
   return {
     value: total.cents,
-    confidence: hasCharges ? CONFIDENCE.uncertain : rateUnconfirmedAmount(total),
+    confidence: hasCharges ? CONFIDENCE.uncertain : getAmountConfidence(total),
   };
 }
 
 /** OCR can read a dollar sign as a digit, so an amount without one needs a check. */
-function rateUnconfirmedAmount({ segment, hasCurrency, legibility }: Amount): number {
+function getAmountConfidence({ segment, hasCurrency, legibility }: Amount): number {
   if (segment.isProse || (segment.isOcr && !hasCurrency)) return CONFIDENCE.uncertain;
   return Math.min(CONFIDENCE.likely, legibility);
 }
@@ -120,7 +120,7 @@ function inferTotal(amounts: Amount[]): Field<number> | null {
     );
   return {
     value,
-    confidence: isOnlyPrice ? rateUnconfirmedAmount(lastCharge) : CONFIDENCE.uncertain,
+    confidence: isOnlyPrice ? getAmountConfidence(lastCharge) : CONFIDENCE.uncertain,
   };
 }
 

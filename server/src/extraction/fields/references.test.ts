@@ -16,6 +16,7 @@ describe('findReferences', () => {
     ['Load # 48213.1', '48213.1'],
     ['Order No.     0048213', '0048213'],
     ['Shipment ID\nSF-48213-A', 'SF-48213-A'],
+    ['No. 48213', '48213'],
     ['RATE CONFIRMATION FOR PO# 48213', '48213'],
   ])('reads %j as %s', (text, expected) => {
     expect(readReferences(text).value).toEqual([expected]);

@@ -11,7 +11,6 @@ import {
   type Span,
   startsSegment,
 } from '../layout/spans';
-import { STREET_TYPES } from '../vocabulary/addresses';
 import { MEASUREMENT_UNITS } from '../vocabulary/charges';
 import { RATE_CONFIRMATION_TITLES } from '../vocabulary/general';
 import {
@@ -22,6 +21,7 @@ import {
 } from '../vocabulary/references';
 import { DATE_PATTERN } from './dates';
 import { CONFIDENCE, type Field, type ParseContext } from './field';
+import { isHouseNumber } from './street';
 
 interface Reference extends Span {
   score: number;
@@ -31,12 +31,14 @@ interface Reference extends Span {
 const IDENTIFIER_PATTERN =
   /(?<![\w$@/-]|\d[.,:])(?=[a-z_/-]*\d)[a-z\d][\w/-]{1,28}[a-z\d](?:(?<=\d{5})\.\d)?(?![\w@]|[.,:]\d)/gi;
 const PHONE_NUMBER = /^(?:1-)?\d{3}-\d{3}-\d{4}$/;
-const BARE_NUMBER = /^#? ?[A-Z-]{0,5}\d{6,}$|^# ?\S+$/;
+const BARE_NUMBER = /^[A-Z-]{0,5}\d{6,}$/;
+const DOCUMENT_NUMBER = /^(?:#|no\b|number\b)\W*\S+$/i;
 const EARLIER_LIST_ITEMS = /(?:\S*\d\S*[,;] ?)+$/;
 const MAX_REFERENCE_COUNT = 20;
 const MAX_LABEL_GAP_POINTS = 100;
 const QUALIFIED_LABEL_SCORE = 1;
 const UNLABELED_SCORE = 2;
+const DOCUMENT_NUMBER_SCORE = 5;
 const OWN_BILL_OF_LADING_SCORE = 9;
 const BROKER_LABEL_SCORE = 9;
 const MIN_LOAD_NUMBER_SCORE = 8;
@@ -72,19 +74,18 @@ export function findReferences(
   const texts = new Set([loadNumber, ...others.filter(isShipmentReference)].map(formatReference));
   return {
     value: [...texts].slice(0, MAX_REFERENCE_COUNT),
-    confidence: rateLoadNumber(loadNumber, others),
+    confidence: getLoadNumberConfidence(loadNumber, others),
   };
 }
 
-function isIdentifier({ text, textAfter }: Span): boolean {
-  const isHouseNumber =
-    /^ [a-z]/i.test(textAfter) && STREET_TYPES.anywhere.test(textAfter.split(' ', 5).join(' '));
+function isIdentifier(span: Span): boolean {
+  const { text, textAfter } = span;
   return (
     text.replace(DATE_PATTERN, '') !== '' &&
     !PHONE_NUMBER.test(text) &&
     !(MEASUREMENT_UNITS.atStart.test(textAfter) && !textAfter.includes(':')) &&
     !/^\d+(?:lbs?|ft|[ap]m)$/i.test(text) &&
-    !isHouseNumber
+    !isHouseNumber(span)
   );
 }
 
@@ -127,8 +128,14 @@ function scoreLabels(span: Span, isBillOfLading: boolean): number {
   // A label that ends in a colon or a number sign owns the value, even if it is not a reference.
   const isOwned = /[a-z] ?[:#]\W*$/i.test(leftLabel) && !textBefore.startsWith('#');
   if (leftScore > 0 || isOwned || /^ [a-z]/i.test(span.textAfter)) return leftScore;
-  const isAlone = isInLetterhead(span) && BARE_NUMBER.test(span.segment.text);
-  return scoreLabel(getCaption(span), isBillOfLading) || (isAlone ? UNLABELED_SCORE : 0);
+  return scoreLabel(getCaption(span), isBillOfLading) || scoreUnlabeledNumber(span);
+}
+
+/** A number that stands alone in the letterhead is the document's own, more surely after `No.`. */
+function scoreUnlabeledNumber(span: Span): number {
+  if (!isInLetterhead(span)) return 0;
+  if (DOCUMENT_NUMBER.test(span.segment.text)) return DOCUMENT_NUMBER_SCORE;
+  return BARE_NUMBER.test(span.segment.text) ? UNLABELED_SCORE : 0;
 }
 
 /** `450 cases` in another column does not belong to the label on its row. */
@@ -159,7 +166,7 @@ function scorePosition(span: Span): number {
   return RATE_CONFIRMATION_TITLES.anywhere.test(titleText) ? 4 : 2.5;
 }
 
-function rateLoadNumber(loadNumber: Reference, others: Reference[]): number {
+function getLoadNumberConfidence(loadNumber: Reference, others: Reference[]): number {
   const hasRival = others.some(({ score }) => loadNumber.score - score < MIN_SCORE_MARGIN);
   if (hasRival || loadNumber.score < MIN_LOAD_NUMBER_SCORE) return CONFIDENCE.uncertain;
   const mayBePartial = loadNumber.text.length < 4 || /^(?:-| \d+$)/.test(loadNumber.textAfter);

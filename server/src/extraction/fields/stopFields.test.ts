@@ -69,6 +69,16 @@ const STOP_LAYOUTS = {
     Delivery    Tulsa, OK 74107     1/7/27
     Stop Off    $75.00
     Omaha, NE 68103`,
+  'close under a remit-to address': `Summit Freight${'\n'.repeat(6)}
+              Remit To
+              Omaha, NE 68103
+
+    LLD       Denver, CO 80216    1/5/27
+    LUL       Tulsa, OK 74107     1/7/27`,
+  'whose activities are Load and Unload': `
+    Load      Denver, CO 80216    1/5/27
+    Unload    Wichita, KS 67202   1/6/27
+    Unload    Tulsa, OK 74107     1/7/27`,
   'above a remit-to address': `
     Pickup      Denver, CO 80216    1/5/27
     Delivery    Tulsa, OK 74107     1/7/27
@@ -118,6 +128,22 @@ describe('stop fields', () => {
     const { confidence } = parsePageTexts('Pickup   Denver, CO   1/5/27 00:00');
 
     expect(confidence.pickupStartTime).toBe(CONFIDENCE.doubtful);
+  });
+
+  it('does not read a house number as a time', () => {
+    const result = parsePageTexts('Pickup\n1/5/27      1010 Mill Rd, Denver, CO 80216');
+
+    expect(result.pickupStartTime).toBeNull();
+  });
+
+  it('prefers the labeled delivery date of a bill of lading to a date of its goods', () => {
+    const result = parsePageTexts(`
+      BILL OF LADING
+      Ship From             Ship To
+      Denver, CO 80216      Tulsa, OK 74107
+      Deliver By: 1/7/27    Pack Date: 12/1/26`);
+
+    expect(result.deliveryDate).toBe('2027-01-07');
   });
 
   it('drops the less plausible date when the delivery precedes the pickup', () => {

@@ -31,8 +31,9 @@ export function findRouteFields(
   const times = findTimes(segments);
   const route = findRoute(segments, dates, times, carrier);
   const pickupDate =
-    selectStopDate('pickup', route, dates) ?? (isBillOfLading ? findIssueDate(dates) : null);
-  const deliveryDate = selectStopDate('delivery', route, dates);
+    selectStopDate('pickup', route, dates, isBillOfLading) ??
+    (isBillOfLading ? findIssueDate(dates) : null);
+  const deliveryDate = selectStopDate('delivery', route, dates, isBillOfLading);
   const fields = {
     stops: route.stops,
     pickup: createStopFields(route.pickup, pickupDate, times),
@@ -60,6 +61,7 @@ function selectStopDate(
   kind: StopKind,
   route: Route,
   dates: DateMention[],
+  isBillOfLading: boolean,
 ): Field<DateMention> | null {
   const stop = route[kind];
   const labeledDates = dates.filter((date) => date.kind === kind && !date.isInNote);
@@ -72,8 +74,9 @@ function selectStopDate(
     const isContradicted =
       !sectionDate.kind && summaryDate && summaryDate.date !== sectionDate.date;
     if (!isContradicted) return { value: sectionDate, confidence: stop.confidence };
-    const value = sectionDate.isLabeled || route.stops.length > 2 ? sectionDate : summaryDate;
-    return { value, confidence: CONFIDENCE.uncertain };
+    // Under the addresses of a bill of lading are its goods, whose dates are not appointments.
+    const isAppointment = !isBillOfLading && (sectionDate.isLabeled || route.stops.length > 2);
+    return { value: isAppointment ? sectionDate : summaryDate, confidence: CONFIDENCE.uncertain };
   }
   if (summaryDate) {
     const isUnanimous = labeledDates.every(({ date }) => date === summaryDate.date);

@@ -56,8 +56,9 @@ export function findStopBlocks(
   });
   const headedBlocks = blocks.filter((block) => !isCorrespondent(block, blocks));
   if (headedBlocks.length >= 2) return sortBlocks(headedBlocks);
+  const otherPartyAddresses = listOtherPartyAddresses(evidence.addresses, sections);
   const inferredBlocks = addresses
-    .filter((address) => findHeadingOf(address, sections)?.role !== 'other')
+    .filter((address) => !otherPartyAddresses.includes(address))
     .filter((address) => !headedBlocks.some((block) => isSameCity(block.address, address)))
     .filter((address) => address.top > MIN_INFERRED_STOP_TOP_POINTS && !isInNote(address))
     .flatMap((address) => inferStop(address, evidence.dates) ?? []);
@@ -79,6 +80,13 @@ function isCarrierAddress(
   const [carrierStreet = ''] = carrier.address.split(/[,\n]/);
   return (
     isSameCompany(facilityName ?? '', carrier.name) || isSimilarText(street ?? '', carrierStreet)
+  );
+}
+
+/** A heading such as `Remit To` has one address, although its section can reach further ones. */
+function listOtherPartyAddresses(addresses: Address[], sections: Section[]): Address[] {
+  return [...Map.groupBy(addresses, (address) => findHeadingOf(address, sections))].flatMap(
+    ([heading, group]) => (heading?.role === 'other' ? group.slice(0, 1) : []),
   );
 }
 

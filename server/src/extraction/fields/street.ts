@@ -1,3 +1,4 @@
+import type { Span } from '../layout/spans';
 import {
   ADDRESS_LABELS,
   COMPASS_POINTS,
@@ -19,7 +20,7 @@ export interface StreetBlock {
 }
 
 const MAX_PART_LENGTH = 58;
-const PART_DELIMITER = new RegExp(`[\n|•·;]|,(?! ?${LEGAL_SUFFIXES.source})| - (?=\\d)`, 'i');
+const PART_DELIMITER = new RegExp(`[|•·;]|,(?! ?${LEGAL_SUFFIXES.source})| - (?=\\d)`, 'i');
 const EMBEDDED_STREET = new RegExp(
   `(?<=^\\D+) (?=\\d{2,6} (?:\\S+ ){1,4}${STREET_TYPES.source})`,
   'i',
@@ -29,7 +30,9 @@ const TIME_OR_PHONE = /\d:\d\d|\d{3}\W{1,2}\d{3}\W\d{4}|^\d{1,4} ?(?:[ap]m|to \d
 /** Splits the lines that precede a city into the facility's name and the street. */
 export function parseStreetBlock(text: string): StreetBlock {
   const parts = text
-    .split(PART_DELIMITER)
+    .split('\n')
+    .filter((line) => !ADDRESS_LABELS.whole.test(line.replaceAll(',', '')))
+    .flatMap((line) => line.split(PART_DELIMITER))
     .flatMap((part) => removeLabel(part).split(EMBEDDED_STREET))
     .filter((part) => part !== '' && part.length <= MAX_PART_LENGTH && !TIME_OR_PHONE.test(part));
   const streetIndex = findStreetIndex(parts);
@@ -39,6 +42,13 @@ export function parseStreetBlock(text: string): StreetBlock {
     street: laterParts.reduce(appendStreetPart, firstPart),
     facilityName: selectFacilityName(parts.slice(0, streetIndex)),
   };
+}
+
+/** Whether the words after a number name a street. */
+export function isHouseNumber({ textAfter }: Span): boolean {
+  return (
+    /^ [a-z]/i.test(textAfter) && STREET_TYPES.anywhere.test(textAfter.split(' ', 5).join(' '))
+  );
 }
 
 function removeLabel(part: string): string {

@@ -7,6 +7,7 @@ import { findSpans, getLeftLabel, getCaption, type Span } from '../layout/spans'
 import { NOTE_LABELS } from '../vocabulary/general';
 import { APPOINTMENT_LABELS, WINDOW_END_LABELS } from '../vocabulary/stops';
 import { countDaysBetween, DATE_PATTERN, type DateMention } from './dates';
+import { isHouseNumber } from './street';
 
 export interface TimeMention extends Span {
   /** `HH:mm`. */
@@ -85,7 +86,7 @@ function parseTime(text: string): string | undefined {
 function isMilitaryTime(span: Span): boolean {
   const { textBefore, textAfter } = span;
   const startsIsoDate = /^-\d\d?-/.test(textAfter);
-  if (startsIsoDate) return false;
+  if (startsIsoDate || isHouseNumber(span)) return false;
   const leftLabel = getLeftLabel(span);
   return (
     /^ ?(?:-|to) ?\d{4}\b/i.test(textAfter) ||

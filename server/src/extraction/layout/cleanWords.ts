@@ -9,6 +9,7 @@ const MAX_WORD_LENGTH = 80;
 const MIN_HEIGHT_POINTS = 2;
 const MAX_DIGIT_GAP_RATIO = 0.3;
 const MIN_OCR_CONFIDENCE = 0.45;
+const SPLIT_EMAIL = /\w @[\w-]+\.|\w@[\w-]+\. [a-z]{2}/i;
 const RULE_REMNANTS = /^[|[\]{}~=!'"]+|[|[\]{}~=]+$/g;
 
 /** Returns the page's words with plain punctuation, and without control characters or OCR noise. */
@@ -18,7 +19,7 @@ export function cleanWords({ words, source }: Page): Word[] {
     .map((word) => ({ ...word, text: normalizeText(word.text) }))
     .map((word) => (source === 'ocr' ? { ...word, text: correctOcrText(word) } : word))
     .filter((word) => word.text !== '' && getHeight(word) > MIN_HEIGHT_POINTS);
-  return source === 'ocr' ? joinSplitNumbers(cleanedWords) : cleanedWords;
+  return source === 'ocr' ? joinSplitWords(cleanedWords) : cleanedWords;
 }
 
 function normalizeText(text: string): string {
@@ -41,12 +42,11 @@ function correctOcrText({ text, confidence }: Word): string {
   return correctKeyword(text.replace(RULE_REMNANTS, ''));
 }
 
-/** The narrow digit 1 has wide margins, which OCR can take for a space. */
-function joinSplitNumbers(words: Word[]): Word[] {
+function joinSplitWords(words: Word[]): Word[] {
   const joinedWords: Word[] = [];
   for (const word of words) {
     const previous = joinedWords.at(-1);
-    if (previous && isSplitNumber(previous, word)) {
+    if (previous && (isSplitNumber(previous, word) || isSplitEmail(previous, word))) {
       previous.text += word.text;
       previous.right = word.right;
       previous.confidence = Math.min(previous.confidence, word.confidence);
@@ -57,6 +57,12 @@ function joinSplitNumbers(words: Word[]): Word[] {
   return joinedWords;
 }
 
+/** OCR can put a space before the `@` of an email address, or after the period of its domain. */
+function isSplitEmail(first: Word, second: Word): boolean {
+  return SPLIT_EMAIL.test(`${first.text} ${second.text}`) && isSameRow(first, second);
+}
+
+/** The narrow digit 1 has wide margins, which OCR can take for a space. */
 function isSplitNumber(first: Word, second: Word): boolean {
   const gapRatio = Math.abs(second.left - first.right) / getHeight(first);
   return (

@@ -35,3 +35,20 @@ export function mergeBoxes(boxes: Box[]): Box {
     bottom: Math.max(...boxes.map((box) => box.bottom)),
   };
 }
+
+/** Groups the boxes that follow each other on a row, less than `maxGapRatio` heights apart. */
+export function groupRowBoxes<Item extends Box>(boxes: Item[], maxGapRatio: number): Item[][] {
+  const groups: Item[][] = [];
+  for (const box of boxes.toSorted((a, b) => a.left - b.left)) {
+    const group = groups.find((candidate) => isNextBox(candidate.at(-1), box, maxGapRatio));
+    if (group) group.push(box);
+    else groups.push([box]);
+  }
+  return groups;
+}
+
+function isNextBox(previous: Box | undefined, box: Box, maxGapRatio: number): boolean {
+  if (!previous || !isSameRow(previous, box)) return false;
+  const gapRatio = (box.left - previous.right) / Math.min(getHeight(previous), getHeight(box));
+  return gapRatio < maxGapRatio;
+}

@@ -2,7 +2,14 @@ import { findMinimum, getQuantile } from '../collections';
 import type { Box, Page, Word } from '../page';
 import { FUNCTION_WORDS } from '../vocabulary/general';
 import { cleanWords } from './cleanWords';
-import { getHeight, getHorizontalGap, getVerticalOffset, isSameRow, mergeBoxes } from './geometry';
+import {
+  getHeight,
+  getHorizontalGap,
+  getVerticalOffset,
+  groupRowBoxes,
+  isSameRow,
+  mergeBoxes,
+} from './geometry';
 import { pairColumnHeadings } from './tableRows';
 
 type Direction = 'left' | 'right' | 'above' | 'below';
@@ -39,7 +46,7 @@ export function buildSegments(pages: Page[]): Segment[] {
       top: word.top + offset,
       bottom: word.bottom + offset,
     }));
-    const pageSegments = groupWords(movedWords, MAX_WORD_GAP_RATIO[page.source])
+    const pageSegments = groupRowBoxes(movedWords, MAX_WORD_GAP_RATIO[page.source])
       .map((group) => createSegment(group, pageIndex, page.source === 'ocr'))
       .sort(compareReadingOrder);
     linkNeighbors(pageSegments);
@@ -58,22 +65,6 @@ export function listNeighbors(segment: Segment, direction: Direction, maxCount: 
   const neighbor = segment.neighbors[direction];
   if (!neighbor || maxCount === 0) return [];
   return [neighbor, ...listNeighbors(neighbor, direction, maxCount - 1)];
-}
-
-function groupWords(words: Word[], maxGapRatio: number): Word[][] {
-  const groups: Word[][] = [];
-  for (const word of words.toSorted((a, b) => a.left - b.left)) {
-    const group = groups.find((candidate) => isNextWord(candidate.at(-1), word, maxGapRatio));
-    if (group) group.push(word);
-    else groups.push([word]);
-  }
-  return groups;
-}
-
-function isNextWord(previous: Word | undefined, word: Word, maxGapRatio: number): boolean {
-  if (!previous || !isSameRow(previous, word)) return false;
-  const gapRatio = (word.left - previous.right) / Math.min(getHeight(previous), getHeight(word));
-  return gapRatio < maxGapRatio;
 }
 
 function createSegment(words: Word[], pageIndex: number, isOcr: boolean): Segment {

@@ -1,4 +1,4 @@
-import type { Box } from '../page';
+import { type Box, MIN_TRUSTED_OCR_CONFIDENCE } from '../page';
 import { getHeight, mergeBoxes } from './geometry';
 import { listNeighbors, type Segment } from './segments';
 
@@ -12,8 +12,6 @@ export interface Span extends Box {
   legibility: number;
 }
 
-/** Below this OCR confidence, a misread character is likely enough to ask for a check. */
-const MIN_TRUSTED_OCR_CONFIDENCE = 0.8;
 const MAX_CAPTION_GAP_RATIO = 2.2;
 const LETTERHEAD_HEIGHT_POINTS = 110;
 

@@ -18,14 +18,23 @@ export function getAxes({ width, height }: GrayImage): { rows: Axis; columns: Ax
 /** A morphological closing: erases dark shapes that are under `2 * radius` long on any of `axes`. */
 export function closeImage(image: GrayImage, axes: Axis[], radius: number): GrayImage {
   const pixels = new Uint8Array(image.pixels);
-  // An erosion is a dilation of the inverted image.
-  for (let passIndex = 0; passIndex < 2; passIndex += 1) {
-    for (const axis of axes) dilateLines(pixels, axis, radius);
-    for (let index = 0; index < pixels.length; index += 1) {
-      pixels[index] = WHITE - (pixels[index] ?? 0);
-    }
-  }
+  for (const axis of axes) dilateLines(pixels, axis, radius);
+  return erodeImage({ ...image, pixels }, axes, radius);
+}
+
+/** Grows dark shapes by `radius` along each of `axes`, as a dilation of the inverted image. */
+export function erodeImage(image: GrayImage, axes: Axis[], radius: number): GrayImage {
+  const pixels = new Uint8Array(image.pixels);
+  invertPixels(pixels);
+  for (const axis of axes) dilateLines(pixels, axis, radius);
+  invertPixels(pixels);
   return { ...image, pixels };
+}
+
+function invertPixels(pixels: Uint8Array): void {
+  for (let index = 0; index < pixels.length; index += 1) {
+    pixels[index] = WHITE - (pixels[index] ?? 0);
+  }
 }
 
 /** The van Herk sliding maximum, whose cost does not depend on `radius`. */

@@ -1,6 +1,7 @@
 import { type Page, PAGE_SHORT_EDGE_POINTS, type Word } from '../page';
 import { decodeImage, type GrayImage } from './grayImage';
 import { orientPage } from './orientation';
+import { rereadPhrases } from './reread';
 import { removeShadows } from './shadows';
 import { sharpenImage } from './sharpen';
 import { listInkCorners } from './skew';
@@ -9,15 +10,15 @@ import { recognizeWords } from './tesseract';
 const MIN_SHORT_EDGE_PIXELS = 100;
 const LETTERHEAD_HEIGHT_RATIO = 0.16;
 
-/** Reads a JPEG or PNG of one page, in any orientation. */
-export async function recognizePage(bytes: Uint8Array): Promise<Page> {
+/** Reads a JPEG or PNG of one page, in any orientation. `rereadDeadlineMs` is an epoch time. */
+export async function recognizePage(bytes: Uint8Array, rereadDeadlineMs: number): Promise<Page> {
   const image = await decodeImage(bytes);
   if (getShortEdge(image) < MIN_SHORT_EDGE_PIXELS) return { source: 'ocr', words: [] };
   const evenImage = await removeShadows(image);
   // A blank page would be tried in all four orientations.
   if (listInkCorners(evenImage).length === 0) return { source: 'ocr', words: [] };
-  const uprightImage = await orientPage(evenImage);
-  const words = await recognizeWords(await sharpenImage(uprightImage));
+  const pageImage = await sharpenImage(await orientPage(evenImage));
+  const words = await rereadPhrases(pageImage, await recognizeWords(pageImage), rereadDeadlineMs);
   return { source: 'ocr', words: convertToPoints(words, image) };
 }
 

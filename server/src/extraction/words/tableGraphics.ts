@@ -1,13 +1,19 @@
 import { getQuantile } from '../collections';
 import { type GrayImage, WHITE } from './grayImage';
-import { type Axis, closeImage, getAxes } from './morphology';
+import { type Axis, closeImage, erodeImage, getAxes } from './morphology';
 
 /** One byte a pixel: 1 inside the mask and 0 outside. */
 type Mask = Uint8Array;
 
 /** Longer than any stroke of a heading's letters. */
 const MIN_RULE_LENGTH_PIXELS = 90;
+/** Perspective tilts a vertical rule, which moves it sideways by up to twice this over that length. */
+const MAX_RULE_DRIFT_PIXELS = 3;
+const MIN_CELL_HEIGHT_PIXELS = 40;
+const RULE_THRESHOLD = 205;
 const BAR_THRESHOLD = 190;
+/** The ends of a bar blend with the paper, and would invert to a vertical stroke. */
+const BAR_END_PIXELS = 4;
 /** Maps a bar's grain to pure white. */
 const BAR_GAIN = 1.15;
 const MAX_LETTER_WIDTH_PIXELS = 36;
@@ -15,17 +21,44 @@ const MIN_BAR_HEIGHT_PIXELS = 26;
 
 /** Tesseract skips light text on a dark bar, and misreads text that touches a table's rules. */
 export function removeTableGraphics(image: GrayImage): GrayImage {
-  const { rows, columns } = getAxes(image);
-  return removeRules(removeRules(whitenBars(image), rows), columns);
+  return removeRules(whitenBars(image));
 }
 
-/** Subtracts whatever stays dark for a rule's length along `axis`, which includes shaded cells. */
-function removeRules(image: GrayImage, axis: Axis): GrayImage {
-  const { pixels } = closeImage(image, [axis], MIN_RULE_LENGTH_PIXELS / 2);
+/**
+ * Subtracts whatever stays dark for a rule's length, which includes shaded cells. Both directions
+ * are found before either is removed, since removing one cuts the other into short pieces.
+ */
+function removeRules(image: GrayImage): GrayImage {
+  const { rows, columns } = getAxes(image);
+  const widenedImage = erodeImage(image, [rows], MAX_RULE_DRIFT_PIXELS);
+  const horizontalRules = closeImage(image, [rows], MIN_RULE_LENGTH_PIXELS / 2);
+  const verticalRules = closeImage(widenedImage, [columns], MIN_RULE_LENGTH_PIXELS / 2);
+  const cellBorders = findCellBorders(widenedImage, horizontalRules);
+  const pixels = new Uint8Array(image.pixels.length).fill(WHITE);
   for (let index = 0; index < pixels.length; index += 1) {
-    pixels[index] = WHITE - (pixels[index] ?? 0) + (image.pixels[index] ?? 0);
+    if (cellBorders[index]) continue;
+    const ruleLevel = Math.min(
+      horizontalRules.pixels[index] ?? 0,
+      verticalRules.pixels[index] ?? 0,
+    );
+    pixels[index] = Math.min(WHITE, WHITE - ruleLevel + (image.pixels[index] ?? 0));
   }
   return { ...image, pixels };
+}
+
+/** In a table of one row, a border is as short as a large letter, but it joins two rules. */
+function findCellBorders(image: GrayImage, horizontalRules: GrayImage): Mask {
+  const { columns } = getAxes(image);
+  const rules = createMask(horizontalRules, RULE_THRESHOLD);
+  const borders = new Uint8Array(rules.length);
+  visitRuns(createMask(image, RULE_THRESHOLD), 1, columns, (start, length) => {
+    if (length < MIN_CELL_HEIGHT_PIXELS) return;
+    const end = start + (length - 1) * image.width;
+    if (rules[start + image.width] && rules[end - image.width]) {
+      fillRun(borders, columns, start, length);
+    }
+  });
+  return borders;
 }
 
 /** Makes each bar white and its text dark, whether the text was lighter or darker than the bar. */
@@ -38,7 +71,9 @@ function whitenBars(image: GrayImage): GrayImage {
     barPixels.forEach((level, offset) => {
       const similarity = level < barLevel ? level / barLevel : (WHITE - level) / (WHITE - barLevel);
       const isGrain = level < barLevel && barLevel < WHITE / 2;
-      pixels[start + offset] = isGrain ? WHITE : Math.min(WHITE, similarity * WHITE * BAR_GAIN);
+      const isEnd = offset < BAR_END_PIXELS || offset >= length - BAR_END_PIXELS;
+      pixels[start + offset] =
+        isGrain || isEnd ? WHITE : Math.min(WHITE, similarity * WHITE * BAR_GAIN);
     });
   });
   return { ...image, pixels };

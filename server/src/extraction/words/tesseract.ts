@@ -11,11 +11,24 @@ const DESCENT_RATIO = 0.2;
 
 let enginePromise: Promise<Tesseract.Worker> | undefined;
 
-/** Returns words whose boxes are in pixels. The engine starts on first use and stays loaded. */
-export async function recognizeWords(image: GrayImage): Promise<Word[]> {
+/** Returns words whose boxes are in pixels. */
+export function recognizeWords(image: GrayImage): Promise<Word[]> {
+  return runEngine(image, Tesseract.PSM.SPARSE_TEXT);
+}
+
+/** Reads the whole image as one line, without page segmentation. */
+export function recognizeLine(image: GrayImage): Promise<Word[]> {
+  return runEngine(image, Tesseract.PSM.SINGLE_LINE);
+}
+
+/** The engine starts on first use and stays loaded. */
+async function runEngine(image: GrayImage, segmentationMode: Tesseract.PSM): Promise<Word[]> {
   enginePromise ??= startEngine();
   const engine = await enginePromise;
-  const { data } = await engine.recognize(encodePgm(image), {}, { text: false, blocks: true });
+  const options: Partial<Tesseract.RecognizeOptions & Tesseract.WorkerParams> = {
+    tessedit_pageseg_mode: segmentationMode,
+  };
+  const { data } = await engine.recognize(encodePgm(image), options, { text: false, blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
@@ -29,7 +42,6 @@ async function startEngine(): Promise<Tesseract.Worker> {
     cacheMethod: 'none',
   });
   await engine.setParameters({
-    tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT,
     user_defined_dpi: '270',
     // removeTableGraphics has already inverted light text.
     tessedit_do_invert: '0',
