@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { exportBrowserBuild } from '../../dev/browserBuild';
 import { seedDemoCarrier } from '../../dev/seed/seedDemoCarrier';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { clickButton, pickFiles, startBrowserApp } from '../support/browserApp';
+import { clickButton, openLoad, pickFiles, startBrowserApp } from '../support/browserApp';
 import { startScratchServer } from '../support/scratchServer';
 
 const OUTPUT_PATH = 'docs/screenshots.png';
@@ -27,14 +27,14 @@ async function captureScreens(app) {
   await admin.getByRole('button', { name: 'Save' }).waitFor();
   await captureScreen(admin);
 
-  await clickButton(driver, /SF-48204/);
+  await openLoad(driver, /SF-48204/);
   await clickButton(driver, 'Accept');
   await clickButton(driver, 'Accept and continue');
   await captureScreen(driver);
 
   await admin.goto('/');
   await admin.getByLabel(/^Delivered, /).click();
-  await clickButton(admin, /RT-20977/);
+  await openLoad(admin, /RT-20977/);
   await clickButton(admin, 'Create invoice');
   await captureScreen(admin);
 

@@ -1,6 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
 
-import { clickButton, pickFiles, startBrowserApp } from '../support/browserApp';
+import { clickButton, openLoad, pickFiles, startBrowserApp } from '../support/browserApp';
 import { createTestCarrier } from '../support/factories';
 import { startTestServer } from '../support/testServer';
 
@@ -20,7 +20,7 @@ async function scanAndDispatchLoad(page) {
 }
 
 async function acceptLoad(page) {
-  await clickButton(page, /Orwick/);
+  await openLoad(page, /Orwick/);
   await clickButton(page, 'Accept');
   await Promise.all([page.waitForResponse(/\/accept$/), clickButton(page, 'Accept and continue')]);
 }

@@ -40,6 +40,12 @@ export function clickButton(page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Waits for the load's screen, because its card has buttons of the same names and stays mounted. */
+export async function openLoad(page, cardName: RegExp) {
+  await clickButton(page, cardName);
+  await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
+}
+
 function fillInput(page, name: string | RegExp, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
