@@ -1,4 +1,11 @@
+import {
+  MAX_FILE_MEGABYTES,
+  MAX_IMAGE_MEGAPIXELS,
+  MAX_MERGED_PDF_MEGABYTES,
+  MAX_PAGE_COUNT,
+} from '@dockmile/domain/document';
 import { RuleViolationError } from '@dockmile/domain/errors';
+import { RATE_LIMIT_WINDOW_MINUTES } from '@dockmile/domain/session';
 
 import { ApiError, NetworkError } from '@/apis/errors';
 import { showToast } from '@/store/toastStore';
@@ -13,7 +20,7 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
 
   // Accounts
   invalid_code: 'Invalid code',
-  rate_limited: 'Too many tries. Wait 15 minutes and try again.',
+  rate_limited: `Too many tries. Wait ${RATE_LIMIT_WINDOW_MINUTES} minutes and try again.`,
   daily_limit_reached: 'Too many codes were sent to this email today. Try again tomorrow.',
   mail_unavailable: "We couldn't send the email. Try again in a minute.",
   unauthenticated: 'You were signed out. Sign in again to continue.',
@@ -46,9 +53,9 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
 
   // Files
   unsupported_file_type: 'Use a JPEG, PNG or PDF file.',
-  file_too_large: 'The file is larger than 25 MB.',
-  image_too_large: 'The photo is larger than 50 megapixels.',
-  too_many_pages: 'The PDF has more than 50 pages.',
+  file_too_large: `The file is larger than ${MAX_FILE_MEGABYTES} MB.`,
+  image_too_large: `The photo is larger than ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+  too_many_pages: `The PDF has more than ${MAX_PAGE_COUNT} pages.`,
   corrupt_file: 'The file is damaged or incomplete.',
   password_protected_file: 'The PDF needs a password. Use an unlocked copy.',
   file_missing: 'The file is no longer on this phone.',
@@ -68,7 +75,7 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   attachments_pending: 'Some documents are still uploading. Try again in a moment.',
   document_not_mergeable:
     "One of this load's PDFs is damaged and can't be merged. Share the documents one by one.",
-  merged_pdf_too_large: 'Together the documents are larger than 100 MB. Share them one by one.',
+  merged_pdf_too_large: `Together the documents are larger than ${MAX_MERGED_PDF_MEGABYTES} MB. Share them one by one.`,
   invoice_not_current: 'This invoice was voided.',
   invoice_voided: 'This invoice was voided.',
   invoice_paid: 'This invoice is paid. Undo the payment before you void it.',

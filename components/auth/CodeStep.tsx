@@ -1,4 +1,4 @@
-import { verifyCodeSchema } from '@dockmile/domain/session';
+import { CODE_LIFETIME_MINUTES, verifyCodeSchema } from '@dockmile/domain/session';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -52,7 +52,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         control={form.control}
         name="code"
         label="Code"
-        hint="It works for 10 minutes."
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes.`}
         onSubmitEditing={() => void submitCode()}
       />
       <Row isSpread canWrap>

@@ -1,4 +1,5 @@
 import { type AccountDeletionPreview, deleteAccountSchema } from '@dockmile/domain/accountDeletion';
+import { CODE_LIFETIME_MINUTES } from '@dockmile/domain/session';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -50,7 +51,7 @@ export function DeletionCodeStep({
         control={form.control}
         name="code"
         label="Code"
-        hint="It works for 10 minutes."
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       />
       <Button isCompact variant="text" label="Send a new code" onPress={resendCode} />
     </Screen>

@@ -18,9 +18,12 @@ export const FILE_EXTENSION_BY_MIME: Record<DocumentMimeType, string> = {
   'application/pdf': 'pdf',
 };
 
-export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+export const MEGABYTE_BYTES = 1024 * 1024;
+export const MAX_FILE_MEGABYTES = 25;
+export const MAX_MERGED_PDF_MEGABYTES = 100;
 export const MAX_PAGE_COUNT = 50;
-export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_IMAGE_MEGAPIXELS = 50;
+export const MAX_IMAGE_PIXELS = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 
 export interface LoadDocument {
   id: string;

@@ -13,6 +13,9 @@ export interface Session {
   isDeactivated?: boolean;
 }
 
+export const CODE_LIFETIME_MINUTES = 10;
+export const RATE_LIMIT_WINDOW_MINUTES = 15;
+
 export const oneTimeCodeSchema = z
   .string()
   .transform((text) => text.replace(/[\s-]/g, ''))

@@ -1,5 +1,6 @@
 import { hash, randomInt } from 'node:crypto';
 
+import { CODE_LIFETIME_MINUTES } from '@dockmile/domain/session';
 import { MINUTE_MS, shiftTimestamp } from '@dockmile/domain/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
@@ -9,7 +10,6 @@ import { HttpError } from '../http/errors';
 
 type CodePurpose = typeof oneTimeCodes.$inferSelect.purpose;
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 const EMAIL_TEXT_BY_PURPOSE: Record<CodePurpose, { subject: string; action: string }> = {

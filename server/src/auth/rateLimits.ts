@@ -1,3 +1,4 @@
+import { RATE_LIMIT_WINDOW_MINUTES } from '@dockmile/domain/session';
 import { hash } from 'node:crypto';
 
 import { getTableName } from 'drizzle-orm';
@@ -14,7 +15,7 @@ interface RateLimit {
   errorCode: string;
 }
 
-/** Counts one request against `key`, and throws 429 after `limit` requests in 15 minutes. */
+/** Counts one request against `key`, and throws 429 after `limit` requests in one window. */
 export function enforceRateLimit(
   dependencies: Dependencies,
   key: string,
@@ -23,7 +24,7 @@ export function enforceRateLimit(
   return countRequest(dependencies, {
     key,
     limit,
-    windowSeconds: 15 * 60,
+    windowSeconds: RATE_LIMIT_WINDOW_MINUTES * 60,
     errorCode: 'rate_limited',
   });
 }

@@ -1,4 +1,9 @@
-import { type DocumentMimeType, MAX_IMAGE_PIXELS, MAX_PAGE_COUNT } from '@dockmile/domain/document';
+import {
+  type DocumentMimeType,
+  MAX_IMAGE_MEGAPIXELS,
+  MAX_IMAGE_PIXELS,
+  MAX_PAGE_COUNT,
+} from '@dockmile/domain/document';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
@@ -36,7 +41,7 @@ async function validateImage(bytes: Uint8Array): Promise<void> {
     throw new HttpError(
       413,
       'image_too_large',
-      `Image exceeds the limit of 50 megapixels: width=${width}, height=${height}`,
+      `Image exceeds the limit of ${MAX_IMAGE_MEGAPIXELS} megapixels: width=${width}, height=${height}`,
     );
   }
   // A valid header does not prove a complete file, so every row is decoded.

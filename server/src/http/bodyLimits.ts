@@ -1,23 +1,23 @@
-import { MAX_FILE_BYTES } from '@dockmile/domain/document';
+import { MAX_FILE_MEGABYTES, MEGABYTE_BYTES } from '@dockmile/domain/document';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import { HttpError } from './errors';
 
-const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_JSON_MEGABYTES = 1;
 const FILE_BODY_PATH = /^\/(extract|documents\/[^/]+\/content)$/;
 
 const limitJsonSize = createBodyLimit(
-  MAX_JSON_BYTES,
+  MAX_JSON_MEGABYTES * MEGABYTE_BYTES,
   'body_too_large',
-  'JSON body exceeds the limit of 1 MB',
+  `JSON body exceeds the limit of ${MAX_JSON_MEGABYTES} MB`,
 );
 
 /** Runs after a route's authentication, because it buffers a body that declares no length. */
 export const limitFileSize = createBodyLimit(
-  MAX_FILE_BYTES,
+  MAX_FILE_MEGABYTES * MEGABYTE_BYTES,
   'file_too_large',
-  'File exceeds the limit of 25 MB',
+  `File exceeds the limit of ${MAX_FILE_MEGABYTES} MB`,
 );
 
 /** Applies the JSON limit to every route except those that use `limitFileSize`. */

@@ -1,4 +1,8 @@
-import type { LoadDocument } from '@dockmile/domain/document';
+import {
+  type LoadDocument,
+  MAX_MERGED_PDF_MEGABYTES,
+  MEGABYTE_BYTES,
+} from '@dockmile/domain/document';
 import { RuleViolationError } from '@dockmile/domain/errors';
 import type { Invoice } from '@dockmile/domain/invoice';
 import { getInvoiceAttachments } from '@dockmile/domain/invoiceAttachments';
@@ -13,7 +17,6 @@ import { createWorkerPool } from '../../workers/workerPool';
 import { assertNotVoided } from '../changeInvoice';
 import type { MergePart, MergeRequest, MergeResult } from './worker';
 
-const MAX_MERGED_BYTES = 100 * 1024 * 1024;
 /** About 200 dpi on a US Letter page. */
 const MAX_IMAGE_SIDE_PIXELS = 2200;
 
@@ -75,11 +78,11 @@ async function readParts(mediaStore: MediaStore, documents: LoadDocument[]): Pro
     const fileBytes = await mediaStore.readFile(storageKey);
     const bytes = format === 'pdf' ? fileBytes : await convertToUprightJpeg(fileBytes);
     totalBytes += bytes.length;
-    if (totalBytes > MAX_MERGED_BYTES) {
+    if (totalBytes > MAX_MERGED_PDF_MEGABYTES * MEGABYTE_BYTES) {
       throw new HttpError(
         422,
         'merged_pdf_too_large',
-        `Merged PDF exceeds the limit of 100 MB: totalBytes=${totalBytes}`,
+        `Merged PDF exceeds the limit of ${MAX_MERGED_PDF_MEGABYTES} MB: totalBytes=${totalBytes}`,
       );
     }
     parts.push({ documentId: id, format, bytes });
