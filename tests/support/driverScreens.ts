@@ -38,3 +38,10 @@ export async function fetchSyncedLoad({ admin, device, load }) {
   await device.backgroundSync.runTask();
   return admin.get(`/loads/${load.id}`);
 }
+
+export async function listStopEvents(trip) {
+  const { statusEvents } = await fetchSyncedLoad(trip);
+  return statusEvents
+    .filter(({ to }) => ['at_pickup', 'loaded', 'at_delivery'].includes(to))
+    .map(({ to, source }) => `${to} ${source}`);
+}

@@ -8,3 +8,8 @@ export const DELIVERY_ADDRESS = '5000 Kansas Ave, Kansas City, KS 66106';
 export function offsetNorth({ lat, lng }, distanceMeters: number) {
   return { lat: lat + distanceMeters / METERS_PER_DEGREE_OF_LATITUDE, lng };
 }
+
+export const ADDRESS_ONLY_STOPS = {
+  pickup: { address: PICKUP_ADDRESS },
+  delivery: { address: DELIVERY_ADDRESS },
+};

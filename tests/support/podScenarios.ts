@@ -2,8 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { confirmArrival } from './driving';
 import { createInTransitLoad, createTestCarrier } from './factories';
-import { pressButton } from './renderApp';
-import { server } from './testDevice';
+import { pressButton, renderApp } from './renderApp';
+import { createTestDevice, server } from './testDevice';
+
+export const UPLOADED_POD = { type: 'pod', uploaded: true };
 
 export async function createLoadAtDelivery() {
   const carrier = await createTestCarrier(server);
@@ -17,6 +19,23 @@ export async function takePodPhotos(pageCount) {
     await pressButton(pageNumber === 1 ? 'Take a photo' : 'Add page');
     await screen.findByText(`Page ${pageNumber} of ${pageNumber}`);
   }
+}
+
+/** Goes through My Loads, which the phone stores for an offline start. */
+export async function openPodCapture() {
+  const scenario = await createLoadAtDelivery();
+  const device = createTestDevice();
+  device.location.access = 'always';
+  await renderApp({ client: scenario.driver, device });
+  await pressButton(/Summit Freight/);
+  await pressButton('Capture POD');
+  await screen.findByRole('button', { name: 'Take a photo' });
+  return { ...scenario, device };
+}
+
+export async function confirmPod(pageCount = 1) {
+  await takePodPhotos(pageCount);
+  await pressButton('Confirm POD');
 }
 
 export function expectServerDocuments(getServerLoad, expectedDocuments) {

@@ -57,3 +57,8 @@ export async function enqueuePod({ device, load }) {
   const capture = { type: 'pod', files: [{ uri, mime: 'image/jpeg' }] };
   await writeQueue.enqueueChanges(load, [capture]);
 }
+
+export function parkAt(device, coordinates, startSeconds) {
+  const track = [0, 150, 300].map((seconds) => [startSeconds + seconds, 0]);
+  return driveTrack(device, track, coordinates);
+}

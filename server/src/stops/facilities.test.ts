@@ -10,6 +10,7 @@ import {
   uploadTestDocument,
 } from '@/tests/support/factories';
 import {
+  ADDRESS_ONLY_STOPS,
   DELIVERY_ADDRESS,
   DELIVERY_COORDINATES,
   offsetNorth,
@@ -20,10 +21,6 @@ import { startTestServer } from '@/tests/support/testServer';
 
 const server = await startTestServer();
 
-const ADDRESS_ONLY_STOPS = {
-  pickup: { address: PICKUP_ADDRESS },
-  delivery: { address: DELIVERY_ADDRESS },
-};
 const OTHER_DOCK = offsetNorth(PICKUP_COORDINATES, 1000);
 const PICKUP_QUERY = `?address=${encodeURIComponent(PICKUP_ADDRESS)}`;
 
